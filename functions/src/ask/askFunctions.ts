@@ -1,0 +1,3 @@
+export function createAskFunctions(): Record<string, unknown> {
+  return {};
+}

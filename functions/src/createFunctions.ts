@@ -1,0 +1,23 @@
+import { initializeApp } from 'firebase-admin/app';
+import { createAccountFunctions } from './accounts/accountFunctions';
+import type { ReceiptVerifier } from './accounts/receiptVerifier';
+import { createAlertFunctions } from './alerts/alertFunctions';
+import type { PushSender } from './alerts/pushSender';
+import { createAskFunctions } from './ask/askFunctions';
+import { createImportFunctions } from './import/importFunctions';
+
+export interface ServerServices {
+  receiptVerifier: ReceiptVerifier;
+  pushSender: PushSender;
+}
+
+/** Returns every Cloud Function, keyed by the name under which it is deployed. */
+export function createFunctions(services: ServerServices): Record<string, unknown> {
+  initializeApp();
+  return {
+    ...createImportFunctions(),
+    ...createAskFunctions(),
+    ...createAccountFunctions(services.receiptVerifier),
+    ...createAlertFunctions(services.pushSender),
+  };
+}

@@ -1,0 +1,3 @@
+export function createImportFunctions(): Record<string, unknown> {
+  return {};
+}
