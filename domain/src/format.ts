@@ -1,6 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { IsoDate } from './dates';
+import { roundHalfUp } from './roundHalfUp';
+
+/** A smaller amount reads "$0.00" and has no sign. */
+const HALF_CENT = 0.005;
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 const TWO_DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {
@@ -22,7 +26,8 @@ export function formatCount(count: number): string {
 
 /** 1000 → "$1,000.00"; -25 → "−$25.00" */
 export function formatDollarsAndCents(dollars: number): string {
-  return `${dollars < 0 ? '−' : ''}$${TWO_DECIMAL_FORMAT.format(Math.abs(dollars))}`;
+  const sign = dollars <= -HALF_CENT ? '−' : '';
+  return `${sign}$${TWO_DECIMAL_FORMAT.format(Math.abs(dollars))}`;
 }
 
 /** 1000 → "$1,000"; 2.5 → "$2.50" */
@@ -49,7 +54,7 @@ export function formatOdds(odds: number): string {
 
 /** 0.6785 → "68¢", or "67.9¢" with a fractionDigitCount of 1 */
 export function formatCents(dollars: number, fractionDigitCount = 0): string {
-  return `${(dollars * 100).toFixed(fractionDigitCount)}¢`;
+  return `${roundHalfUp(dollars * 100, fractionDigitCount).toFixed(fractionDigitCount)}¢`;
 }
 
 /** 79.6 → "80%". Only exactly 0 and 100 read as "0%" and "100%". */

@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { countDaysBetween, isoDateSchema, type IsoDate } from './dates';
 import { calculatePercentTopPrizesRemaining, calculateValueRatio } from './figures';
 import type { Game } from './game';
+import { roundHalfUp } from './roundHalfUp';
 
 export const MAX_SCORE = 100;
 export const MAX_SCORE_PARTS = { topPrizes: 40, value: 40, freshness: 20 } as const;
 export const MAX_SCORE_WITHOUT_TOP_PRIZES = 20;
 const VALUE_RATIO_FOR_MAX_POINTS = 1.2;
 const AGE_DAYS_FOR_ZERO_POINTS = 730;
-/** Keeps a sum that is exactly n.5 from rounding down through floating-point error. */
-const ROUNDING_TOLERANCE = 1e-9;
 
 export const scoreSchema = z.object({
   /** An integer from 0 to 100. */
@@ -38,7 +37,7 @@ export function calculateScore(game: Game, asOfDate: IsoDate): Score | null {
     value: MAX_SCORE_PARTS.value * Math.min(1, valueRatio / VALUE_RATIO_FOR_MAX_POINTS),
     freshness: MAX_SCORE_PARTS.freshness * Math.max(0, 1 - ageDays / AGE_DAYS_FOR_ZERO_POINTS),
   };
-  const sum = Math.round(parts.topPrizes + parts.value + parts.freshness + ROUNDING_TOLERANCE);
+  const sum = roundHalfUp(parts.topPrizes + parts.value + parts.freshness);
   const maxTotal = game.topPrizesRemaining === 0 ? MAX_SCORE_WITHOUT_TOP_PRIZES : MAX_SCORE;
   return { total: Math.min(sum, maxTotal), parts };
 }

@@ -17,8 +17,10 @@ export function buildSearchText(text: string): string {
   return removePunctuation(text.replace(/(?<=[a-z])\$|\$(?=[a-z])/gi, 's'));
 }
 
+/** Punctuation after a word separates terms ("honky-tonk"), but not in "H-E-B" or "1-2-3". */
 export function parseSearchTerms(searchQuery: string): string[] {
-  return buildSearchText(searchQuery).split(' ').filter(Boolean);
+  const spacedQuery = normalizeText(searchQuery).replace(/(?<=[a-z]{2})[-./]/g, ' ');
+  return buildSearchText(spacedQuery).split(' ').filter(Boolean);
 }
 
 /** searchText comes from buildSearchText, and searchTerms from parseSearchTerms. */
