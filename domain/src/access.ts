@@ -39,13 +39,18 @@ export interface StoredEntitlement extends Access {
   entitlementExpiresAt: number | null;
 }
 
+export const NO_ACCESS: Access = { tier: 'none', pricePoint: null };
+
+/** A user keeps the stored pricePoint on every tier, but it limits Silver alone. */
+export function getUnexpiredAccess({ tier, pricePoint }: Access): Access {
+  return { tier, pricePoint: tier === 'silver' ? pricePoint : null };
+}
+
 /** Returns tier none once entitlementExpiresAt is reached. `now` is in epoch milliseconds. */
 export function resolveAccess(entitlement: StoredEntitlement, now: number): Access {
-  const { tier, pricePoint, entitlementExpiresAt } = entitlement;
-  if (entitlementExpiresAt === null || entitlementExpiresAt <= now) {
-    return { tier: 'none', pricePoint: null };
-  }
-  return { tier, pricePoint: tier === 'silver' ? pricePoint : null };
+  const { entitlementExpiresAt } = entitlement;
+  const isExpired = entitlementExpiresAt === null || entitlementExpiresAt <= now;
+  return isExpired ? NO_ACCESS : getUnexpiredAccess(entitlement);
 }
 
 export function hasFeature({ tier }: Pick<Access, 'tier'>, feature: Feature): boolean {

@@ -69,8 +69,13 @@ export function formatDate(date: IsoDate): string {
   return format(parseISO(date), 'MMM d, yyyy');
 }
 
+/** "2027-01-28" → "Jan 28" */
+export function formatMonthAndDay(date: IsoDate): string {
+  return format(parseISO(date), 'MMM d');
+}
+
 /** Omits the year when it is the year of referenceDate: "Jan 28" */
 export function formatShortDate(date: IsoDate, referenceDate: IsoDate): string {
   const isSameYear = date.slice(0, 4) === referenceDate.slice(0, 4);
-  return isSameYear ? format(parseISO(date), 'MMM d') : formatDate(date);
+  return isSameYear ? formatMonthAndDay(date) : formatDate(date);
 }

@@ -1,0 +1,3 @@
+import type { Camera } from '../services/camera';
+
+export const expoCamera: Camera = {};

@@ -1,0 +1,3 @@
+import type { DeviceLocation } from '../services/location';
+
+export const expoLocation: DeviceLocation = {};

@@ -1,0 +1,3 @@
+import type { PlatformSignIn } from '../services/platformSignIn';
+
+export const nativePlatformSignIn: PlatformSignIn = {};

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { MIN_TOUCH_SIZE, type ThemeColor } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ThemeColor;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      width={MIN_TOUCH_SIZE}
+      alignItems="center"
+      justifyContent="center"
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+export function HeaderButton(props: Omit<IconButtonProps, 'color'>): ReactElement {
+  return <IconButton {...props} color="textOnFill" />;
+}

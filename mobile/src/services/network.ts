@@ -1,0 +1,4 @@
+export interface Network {
+  /** Reports the current state and each change. Returns a function that unsubscribes. */
+  watchConnection(onChange: (isConnected: boolean) => void): () => void;
+}
