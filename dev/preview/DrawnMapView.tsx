@@ -1,0 +1,3 @@
+export function DrawnMapView(): null {
+  return null;
+}
