@@ -32,7 +32,11 @@ interface StoreClaims {
 
 /** Ignores case and spaces, except between digits: "101 15TH ST" is not "1011 5TH ST". */
 function getStoreId({ address, zipCode }: Retailer): string {
-  const addressKey = address.toUpperCase().replace(/(?<!\d) | (?!\d)/g, '');
+  const addressKey = address
+    .toUpperCase()
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/[‘’]/g, "'")
+    .replace(/(?<!\d) | (?!\d)/g, '');
   const hash = createHash('sha256').update(`${zipCode} ${addressKey}`);
   return hash.digest('hex').slice(0, STORE_ID_LENGTH);
 }

@@ -3,7 +3,7 @@ import type { Store } from '@prizetally/domain/store';
 import { InvalidRecordError } from '../importErrors';
 import type { SourceFile } from '../sourceFiles';
 import { describeInvalidCell, readDate, readInteger, readText } from './readCells';
-import { readCsvTable, type CsvRow } from './readCsvTable';
+import { getCellText, readCsvTable, type CsvRow } from './readCsvTable';
 import { parseInteger } from './sourceText';
 
 const CLAIM_COLUMNS = [
@@ -32,7 +32,7 @@ export interface ReportedClaim {
 
 function readZipCode(row: ClaimRow): string {
   const column = 'Selling Retailer Zip Code';
-  const zipCode = String(parseInteger(row.getText(column).replace(/-\d{4}$/, '')));
+  const zipCode = String(parseInteger(getCellText(row, column).replace(/-\d{4}$/, '')));
   if (/^\d{5}$/.test(zipCode)) return zipCode;
   throw new InvalidRecordError(describeInvalidCell(row, column, 'five digits'));
 }

@@ -2,7 +2,7 @@ import { sumRemainingPrizes, sumTotalPrizes } from '@prizetally/domain/figures';
 import type { Game, PrizeTier } from '@prizetally/domain/game';
 import { InvalidRecordError } from '../importErrors';
 import { describeInvalidCell, readDate, readDollars, readInteger, readText } from './readCells';
-import type { CsvRow } from './readCsvTable';
+import { getCellText, type CsvRow } from './readCsvTable';
 
 export const REPORT_COLUMNS = [
   'Game Number',
@@ -21,15 +21,18 @@ export type ReportedGame = Pick<Game, 'gameNumber' | 'name' | 'price' | 'closeDa
 /** The game lacks a row. In a file's last game, that means the file is truncated. */
 export class IncompleteGameError extends InvalidRecordError {}
 
+/** The tiers differ from the TOTAL row in a way that no absent row explains. */
+export class TierSumError extends InvalidRecordError {}
+
 const ZERO_CLAIMED_PATTERN = /^-*$/;
 
 function isTotalRow(row: ReportRow): boolean {
-  return row.getText('Prize Level').toUpperCase() === 'TOTAL';
+  return /^total\W*$/i.test(getCellText(row, 'Prize Level'));
 }
 
 function readCounts(row: ReportRow): Omit<PrizeTier, 'amount'> {
   const total = readInteger(row, 'Total Prizes in Level');
-  const isZeroClaimed = ZERO_CLAIMED_PATTERN.test(row.getText('Prizes Claimed'));
+  const isZeroClaimed = ZERO_CLAIMED_PATTERN.test(getCellText(row, 'Prizes Claimed'));
   const claimedCount = isZeroClaimed ? 0 : readInteger(row, 'Prizes Claimed');
   if (claimedCount > total) {
     throw new InvalidRecordError(
@@ -48,15 +51,15 @@ function assertTierSums(prizeTiers: PrizeTier[], totalRow: ReportRow): void {
   const message =
     `its tiers sum to ${total} printed and ${total - remaining} claimed, but its TOTAL row ` +
     `has ${expected.total} and ${expected.total - expected.remaining}`;
-  throw total < expected.total ? new IncompleteGameError(message) : new InvalidRecordError(message);
+  throw total < expected.total ? new IncompleteGameError(message) : new TierSumError(message);
 }
 
 function readPrizeTiers(rows: GameRows): PrizeTier[] {
-  const totalRow = rows.find(isTotalRow);
+  const totalRow = rows.findLast(isTotalRow);
   if (!totalRow) throw new IncompleteGameError('it has no TOTAL row');
 
   const prizeTiers = rows
-    .filter((row) => !isTotalRow(row))
+    .filter((row) => row !== totalRow)
     .map((row) => ({ amount: readDollars(row, 'Prize Level'), ...readCounts(row) }))
     .sort((first, second) => second.amount - first.amount);
   if (prizeTiers.length === 0) throw new IncompleteGameError('it has no prize tier');
@@ -77,7 +80,7 @@ function readPrice(rows: GameRows): number {
 
 /** Throws InvalidRecordError when `rows` are malformed or contradict each other. */
 export function parseReportedGame(gameNumber: number, rows: GameRows): ReportedGame {
-  const closeDateRow = rows.find((row) => row.getText('Game Close Date') !== '');
+  const closeDateRow = rows.find((row) => getCellText(row, 'Game Close Date') !== '');
   return {
     gameNumber,
     prizeTiers: readPrizeTiers(rows),

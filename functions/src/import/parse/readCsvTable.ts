@@ -11,8 +11,8 @@ const MAX_HEADER_LINE_NUMBER = 20;
 export interface CsvRow<Column extends string> {
   fileName: string;
   lineNumber: number;
-  /** Returns the cell with its whitespace collapsed; '' when the row has no such cell. */
-  getText(column: Column): string;
+  cells: string[];
+  cellIndexes: ReadonlyMap<Column, number>;
 }
 
 interface CsvTable<Column extends string> {
@@ -68,20 +68,26 @@ export function readCsvTable<Column extends string>(
   const header = findHeader(file, columns[0]);
   const [headerCells = [], ...records] = parseRecords(file, header);
   const headerKeys = headerCells.map(getHeaderKey);
-  const cellIndexes = columns.map((column) => {
+  const cellIndexes = new Map<Column, number>();
+  for (const column of columns) {
     const cellIndex = headerKeys.indexOf(getHeaderKey(column));
     if (cellIndex < 0) throw new SourceFormatError(`${file.name} has no column "${column}"`);
-    return cellIndex;
-  });
+    cellIndexes.set(column, cellIndex);
+  }
 
-  const rows = records.flatMap((cells, index) => {
-    if (cells.every((cell) => cell === '')) return [];
-    const texts = cellIndexes.map((cellIndex) => collapseWhitespace(cells[cellIndex] ?? ''));
-    return {
-      fileName: file.name,
-      lineNumber: header.lineNumber + index + 1,
-      getText: (column: Column) => texts[columns.indexOf(column)] ?? '',
-    };
-  });
+  const rows = records
+    .map((cells, index) => {
+      const lineNumber = header.lineNumber + index + 1;
+      return { fileName: file.name, lineNumber, cells, cellIndexes };
+    })
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
   return { title: header.title, rows };
+}
+
+/** Returns the cell with its whitespace collapsed, or '' when the row has no such cell. */
+export function getCellText<Column extends string>(
+  row: CsvRow<Column>,
+  column: NoInfer<Column>,
+): string {
+  return collapseWhitespace(row.cells[row.cellIndexes.get(column) ?? -1] ?? '');
 }

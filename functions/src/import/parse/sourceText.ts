@@ -1,7 +1,8 @@
 const MAX_QUOTED_LENGTH = 60;
 
+/** Control characters count as whitespace. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** Returns a column name without its letter case, spacing and punctuation. */
@@ -17,6 +18,7 @@ export function quoteText(text: string): string {
 
 /** Accepts a dollar sign, thousands separators and zero cents: "$1,000.00" → 1000. */
 export function parseInteger(text: string): number | null {
+  if (/^\d{1,15}$/.test(text)) return Number(text);
   const digits = /^(?:\$ ?)?(\d{1,15}|\d{1,3}(?:[, ]\d{3}){1,4})(?:[.,]00?)?$/.exec(text)?.[1];
   return digits === undefined ? null : Number(digits.replace(/[, ]/g, ''));
 }
