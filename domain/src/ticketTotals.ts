@@ -1,0 +1,46 @@
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { addDays, toIsoDate, type IsoDate } from './dates';
+import { toCents, toDollars } from './money';
+import type { LoggedTicket } from './ticket';
+
+/** spent, won and net are in dollars. */
+export interface TicketTotals {
+  spent: number;
+  won: number;
+  net: number;
+  ticketCount: number;
+}
+
+/** Includes both of its dates. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+/** Sums in integer cents, so the totals carry no floating-point error. */
+export function calculateTicketTotals(
+  tickets: readonly Pick<LoggedTicket, 'cost' | 'prizeAmount'>[],
+): TicketTotals {
+  const spentCents = tickets.reduce((sum, ticket) => sum + toCents(ticket.cost), 0);
+  const wonCents = tickets.reduce((sum, ticket) => sum + toCents(ticket.prizeAmount), 0);
+  return {
+    spent: toDollars(spentCents),
+    won: toDollars(wonCents),
+    net: toDollars(wonCents - spentCents),
+    ticketCount: tickets.length,
+  };
+}
+
+/** Returns the Monday-to-Sunday week that contains `date`. */
+export function getWeekRange(date: IsoDate): DateRange {
+  const startDate = toIsoDate(startOfISOWeek(parseISO(date)));
+  return { startDate, endDate: addDays(startDate, 6) };
+}
+
+export function filterTicketsByDate<Ticket extends Pick<LoggedTicket, 'purchasedAt'>>(
+  tickets: readonly Ticket[],
+  { startDate, endDate }: DateRange,
+): Ticket[] {
+  return tickets.filter(({ purchasedAt }) => purchasedAt >= startDate && purchasedAt <= endDate);
+}

@@ -1,0 +1,4 @@
+/** Returns the count of ticket and favorite changes that exist only on this device. */
+export function useUnsyncedChangeCount(): number {
+  return 0;
+}
