@@ -25,7 +25,7 @@ const SCHEDULE_OPTIONS: ScheduleOptions = {
   timeZone: TEXAS_TIME_ZONE,
   retryCount: 0,
   // Covers the downloader's totalTimeout and the writes of a first import.
-  timeoutSeconds: 900,
+  timeoutSeconds: 540,
   memory: '1GiB',
   maxInstances: 1,
 };

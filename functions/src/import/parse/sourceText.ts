@@ -1,4 +1,7 @@
 const MAX_QUOTED_LENGTH = 60;
+const PLAIN_INTEGER_PATTERN = /^\d{1,15}$/;
+const FORMATTED_INTEGER_PATTERN = /^(?:\$ ?)?(\d{1,15}|\d{1,3}(?:[, ]\d{3}){1,4})(?:[.,]00?)?$/;
+const EXPONENT_NOTATION_PATTERN = /^\d\.(\d{1,14})E\+?(\d+)$/i;
 
 /** Control characters count as whitespace. */
 export function collapseWhitespace(text: string): string {
@@ -16,9 +19,16 @@ export function quoteText(text: string): string {
   return JSON.stringify(text.slice(0, MAX_QUOTED_LENGTH) + suffix);
 }
 
-/** Accepts a dollar sign, thousands separators and zero cents: "$1,000.00" → 1000. */
+/**
+ * Accepts the formats of a spreadsheet: "$1,000.00" and "1.000E+03" are 1000.
+ * Returns null for "1.000", which is ambiguous, and for "1.75E+06", which has lost digits.
+ */
 export function parseInteger(text: string): number | null {
-  if (/^\d{1,15}$/.test(text)) return Number(text);
-  const digits = /^(?:\$ ?)?(\d{1,15}|\d{1,3}(?:[, ]\d{3}){1,4})(?:[.,]00?)?$/.exec(text)?.[1];
+  if (PLAIN_INTEGER_PATTERN.test(text)) return Number(text);
+
+  const [, fraction, exponent] = EXPONENT_NOTATION_PATTERN.exec(text) ?? [];
+  if (fraction?.length === Number(exponent)) return Number(text);
+
+  const digits = FORMATTED_INTEGER_PATTERN.exec(text)?.[1];
   return digits === undefined ? null : Number(digits.replace(/[, ]/g, ''));
 }

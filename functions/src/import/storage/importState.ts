@@ -1,19 +1,17 @@
 import { isoDateSchema } from '@prizetally/domain/dates';
 import type { GameDailySeries } from '@prizetally/domain/gameDaily';
 import { z } from 'zod';
-import type { ClaimState } from '../claims/applyClaimsReports';
-import type { ClaimsDownloadDates } from '../claims/selectClaimsDownloads';
-import { previousDaySchema, type GameState } from '../games/gameState';
+import type { SourceState } from '../download/downloadNextState';
+import { previousDaySchema } from '../games/gameState';
 
 export const CATALOG_PATH = 'catalog/current';
 export const TRACKING_PATH = 'importState/current';
 
 /** The data that a run loads, advances and publishes. */
-export interface ImportState extends GameState, ClaimState {
+export interface ImportState extends SourceState {
   sourceName: string;
   /** A daily run holds the series of the reported games only. */
   dailySeries: GameDailySeries[];
-  claimsDownloadDates: ClaimsDownloadDates;
 }
 
 export interface PublishedState extends ImportState {

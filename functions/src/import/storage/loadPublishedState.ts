@@ -1,10 +1,12 @@
 import { catalogSchema } from '@prizetally/domain/catalog';
 import { claimPageSchema, unpackClaimPages, type ClaimPage } from '@prizetally/domain/claimPages';
-import { gameSchema } from '@prizetally/domain/game';
+import { gameSchema, type Game } from '@prizetally/domain/game';
 import { gameDailySeriesSchema, type GameDailySeries } from '@prizetally/domain/gameDaily';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { ClaimState } from '../claims/applyClaimsReports';
+import type { GameState } from '../games/gameState';
+import { indexById } from '../indexById';
 import {
   CATALOG_PATH,
   claimIdPageSchema,
@@ -69,13 +71,17 @@ export function loadPublishedState(firestore: Firestore): Promise<StoredState | 
   });
 }
 
-/** Omits the games that have no series yet. gameNumbers must not be empty. */
+/** Reads the series of each stored game that the report of `next` updated. */
 export async function loadDailySeries(
   firestore: Firestore,
-  gameNumbers: readonly number[],
+  storedGames: readonly Game[],
+  next: GameState,
 ): Promise<GameDailySeries[]> {
-  const references = gameNumbers.map((gameNumber) => firestore.doc(`gameDailies/${gameNumber}`));
-  const documents = await firestore.getAll(...references);
+  const storedGamesById = indexById(storedGames);
+  const references = next.games
+    .filter((game) => game.asOfDate === next.asOfDate && storedGamesById.has(game.id))
+    .map((game) => firestore.doc(`gameDailies/${game.id}`));
+  const documents = references.length > 0 ? await firestore.getAll(...references) : [];
   return documents
     .filter((document) => document.exists)
     .map((document) => gameDailySeriesSchema.parse(document.data()));
