@@ -2,7 +2,7 @@ export interface PushMessage {
   userId: string;
   /** The push tokens of all of the user's devices. */
   tokens: string[];
-  /** The id of the stored notification. A retry of one message carries the same id. */
+  /** The id of the stored notification. */
   notificationId: string;
   title: string;
   body: string;
@@ -10,7 +10,7 @@ export interface PushMessage {
   gameId: string | null;
 }
 
-/** Delivers a push through the push vendor. */
+/** Delivers a push through the push vendor. The evaluator passes each message at most once. */
 export interface PushSender {
   sendPush(message: PushMessage): Promise<void>;
 }
