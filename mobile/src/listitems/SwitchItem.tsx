@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { Box } from '../components/Box';
+import { Touchable } from '../components/Touchable';
+import { useThemeColors } from '../hooks/useThemeColors';
+import { ListItem, type ListItemProps } from './ListItem';
+
+interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'leading'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** A row that is one switch: a tap anywhere on it toggles. */
+export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+      <ListItem
+        {...itemProps}
+        trailing={
+          <Box aria-hidden style={{ pointerEvents: 'none' }}>
+            <Switch
+              value={isOn}
+              trackColor={{ false: colors.mutedFill, true: colors.accentFill }}
+              ios_backgroundColor={colors.mutedFill}
+              thumbColor={colors.textOnFill}
+            />
+          </Box>
+        }
+      />
+    </Touchable>
+  );
+}
