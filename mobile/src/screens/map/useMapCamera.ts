@@ -1,0 +1,56 @@
+import type { Position } from '@prizetally/domain/store';
+import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Region } from '../../services/mapView';
+import { enclosePositions, fitRegion, type Viewport } from './regions';
+import { isInTexas, TEXAS_REGION } from './texas';
+
+export interface MapCamera {
+  targetRegion: Region;
+  /** The map's last report, or an estimate from targetRegion, so the list needs no working map. */
+  visibleRegion: Region;
+  viewport: Viewport;
+  showRegion: (region: Region) => void;
+  reportRegion: (region: Region) => void;
+  reportViewport: (viewport: Viewport) => void;
+  reportTouch: () => void;
+}
+
+/** Starts on Texas, and moves to a user in Texas unless the map has been used by then. */
+export function useMapCamera(userPosition: Position | null): MapCamera {
+  const { width } = useWindowDimensions();
+  const [viewport, setViewport] = useState({ width, height: width });
+  const [targetRegion, setTargetRegion] = useState(TEXAS_REGION);
+  const [reportedRegion, setReportedRegion] = useState<Region | null>(null);
+  const [hasBeenUsed, setHasBeenUsed] = useState(false);
+  const estimatedRegion = useMemo(
+    () => fitRegion(targetRegion, viewport),
+    [targetRegion, viewport],
+  );
+
+  function showRegion(region: Region): void {
+    // The copy also moves the map back to a region that it has shown before.
+    setTargetRegion({ ...region });
+    setReportedRegion(null);
+    setHasBeenUsed(true);
+  }
+
+  function reportViewport(size: Viewport): void {
+    // A hidden screen is laid out with no size.
+    if (size.width > 0 && size.height > 0) setViewport(size);
+  }
+
+  if (!hasBeenUsed && userPosition && isInTexas(userPosition)) {
+    showRegion(enclosePositions([userPosition]));
+  }
+
+  return {
+    targetRegion,
+    visibleRegion: reportedRegion ?? estimatedRegion,
+    viewport,
+    showRegion,
+    reportRegion: setReportedRegion,
+    reportViewport,
+    reportTouch: () => setHasBeenUsed(true),
+  };
+}
