@@ -30,12 +30,13 @@ export function useSnapshots(
 }
 
 /** Returns undefined until the date is known, as when offline. */
-export function useFirstSnapshotDate(): IsoDate | undefined {
+export function useFirstSnapshotDate({ isEnabled }: { isEnabled: boolean }): IsoDate | undefined {
   const { firebase } = useServices();
   const { importQueryKey } = useGameData();
   const { data } = useQuery({
     queryKey: [...importQueryKey, 'firstSnapshotDate'],
     queryFn: () => fetchFirstSnapshotDate(firebase),
+    enabled: isEnabled,
   });
   return data ?? undefined;
 }

@@ -1,0 +1,65 @@
+import { hasFeature } from '@prizetally/domain/access';
+import { formatDate } from '@prizetally/domain/format';
+import type { Notification } from '@prizetally/domain/notification';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { MessageCard } from '../../components/MessageCard';
+import { PagedList } from '../../components/PagedList';
+import { PushToggle } from '../../components/PushToggle';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { useNotifications } from '../../hooks/useNotifications';
+import { GameLinkItem } from '../../listitems/GameLinkItem';
+import { useStackNavigation } from '../../navigation/routes';
+import { translate } from '../../translations/translate';
+
+function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+  return (
+    <Card testID="notification" padding="m" paddingBottom="xs" gap="none">
+      <Text role="heading" variant="captionStrong">
+        {formatDate(notification.asOfDate)}
+      </Text>
+      {notification.entries.map(({ type, game, description }) => (
+        <GameLinkItem
+          key={`${type}/${game.id}`}
+          game={game}
+          detail={description}
+          isMuted={type === 'lastTopPrize'}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function NotificationList(): ReactElement {
+  const navigation = useStackNavigation();
+  const hasAlerts = hasFeature(useAccount().access, 'alerts');
+  const query = useNotifications();
+  return (
+    <PagedList
+      testID="notifications-list"
+      query={query}
+      data={query.data?.items}
+      renderItem={({ item }) => <NotificationCard notification={item} />}
+      errorTitle={translate('notifications.failed')}
+      header={
+        <Card paddingHorizontal="m" paddingVertical="xs">
+          <PushToggle />
+        </Card>
+      }
+      emptyCard={
+        <MessageCard
+          icon="bell-outline"
+          title={translate('notifications.empty')}
+          description={translate(
+            hasAlerts ? 'notifications.emptyWithAlerts' : 'notifications.emptyWithFavorites',
+          )}
+          action={{
+            label: translate('notifications.browseGames'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Games' }),
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  calculatePercentTopPrizesRemaining,
+  estimatePercentSold,
+  estimateProfitOdds,
+  estimateRemainingTickets,
+  estimateReturnPerDollar,
+  estimateTopPrizeOdds,
+  sumRemainingValue,
+} from '@prizetally/domain/figures';
+import {
+  formatCents,
+  formatCompactDollars,
+  formatCount,
+  formatDate,
+  formatOdds,
+  formatPercent,
+  formatRoundedDollars,
+} from '@prizetally/domain/format';
+import type { Game } from '@prizetally/domain/game';
+import { describeCurrentOdds, describeFigure } from '../../translations/describeData';
+import { translate, type TranslationKey } from '../../translations/translate';
+
+export interface ComparedFigure {
+  labelKey: TranslationKey;
+  describeValue: (game: Game, score: number | null) => string;
+}
+
+export const COMPARED_FIGURES: readonly ComparedFigure[] = [
+  { labelKey: 'game.score', describeValue: (_game, score) => describeFigure(score, formatCount) },
+  {
+    labelKey: 'compare.topPrizeAmount',
+    describeValue: (game) => formatCompactDollars(game.topPrizeAmount),
+  },
+  {
+    labelKey: 'compare.topPrizesRemaining',
+    describeValue: (game) =>
+      translate('common.countOfTotal', {
+        part: formatCount(game.topPrizesRemaining),
+        total: formatCount(game.topPrizesTotal),
+      }),
+  },
+  {
+    labelKey: 'compare.topPrizeShare',
+    describeValue: (game) => formatPercent(calculatePercentTopPrizesRemaining(game)),
+  },
+  {
+    labelKey: 'compare.topPrizeOdds',
+    describeValue: (game) => describeCurrentOdds(game, estimateTopPrizeOdds(game)),
+  },
+  {
+    labelKey: 'compare.overallOdds',
+    describeValue: (game) => describeFigure(game.overallOdds, formatOdds),
+  },
+  {
+    labelKey: 'compare.profitOdds',
+    describeValue: (game) => describeCurrentOdds(game, estimateProfitOdds(game)),
+  },
+  {
+    labelKey: 'compare.returnPerDollar',
+    describeValue: (game) => describeFigure(estimateReturnPerDollar(game), formatCents),
+  },
+  {
+    labelKey: 'gameDetail.facts.remainingValue',
+    describeValue: (game) => formatRoundedDollars(sumRemainingValue(game)),
+  },
+  {
+    labelKey: 'gameDetail.facts.percentSold',
+    describeValue: (game) => describeFigure(estimatePercentSold(game), formatPercent),
+  },
+  {
+    labelKey: 'gameDetail.facts.remainingTickets',
+    describeValue: (game) => describeFigure(estimateRemainingTickets(game), formatCount),
+  },
+  {
+    labelKey: 'gameDetail.facts.startDate',
+    describeValue: (game) => describeFigure(game.startDate, formatDate),
+  },
+  {
+    labelKey: 'gameDetail.facts.closeDate',
+    describeValue: ({ closeDate }) =>
+      closeDate === null ? translate('gameDetail.facts.notAnnounced') : formatDate(closeDate),
+  },
+  { labelKey: 'compare.asOfDate', describeValue: (game) => formatDate(game.asOfDate) },
+];
