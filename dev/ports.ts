@@ -1,5 +1,6 @@
 import getPort, { portNumbers } from 'get-port';
 import { randomInt } from 'node:crypto';
+import { CommandError } from './runCommand';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -16,4 +17,15 @@ export function findFreePort(): Promise<number> {
     host: LOOPBACK_HOST,
     port: portNumbers(firstPort, firstPort + CANDIDATE_COUNT),
   });
+}
+
+/** `ports` maps each server's name to its port. Throws for the first port that is busy. */
+export async function assertPortsFree(host: string, ports: Record<string, number>): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) {
+    if ((await getPort({ host, port })) !== port) {
+      throw new CommandError(
+        `Port ${port} (${name}) is busy: stop the program that listens on it.`,
+      );
+    }
+  }
 }

@@ -74,7 +74,8 @@ async function waitUntilReady(cli: ChildProcess, logFile: string): Promise<void>
     if (log.includes(READY_MESSAGE)) return;
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new CommandError(`The emulators failed to start: see ${logFile}`);
+  const [cause = 'no error logged'] = /\w*Error:.*/.exec(await readFile(logFile, 'utf8')) ?? [];
+  throw new CommandError(`The emulators failed to start (${cause}): see ${logFile}`);
 }
 
 /**
@@ -92,6 +93,7 @@ export async function startEmulators(
 
   const logFile = path.join(BUILD_DIRECTORY, `${logName}-emulators.log`);
   const cli = spawnFirebaseCli(projectDirectory, logFile);
+  console.log(`Starting the emulators (log: ${path.relative('', logFile)})`);
   const exited = once(cli, 'exit');
   async function stop(): Promise<void> {
     if (!cli.killed) cli.kill('SIGINT');

@@ -56,7 +56,6 @@ function runUnitTests(): Promise<TestCounts> {
 /** The files share one database, so they run serially. */
 async function runEmulatorTests(): Promise<TestCounts> {
   const emulators = await startTestEmulators('test');
-  console.log(`Emulator log: ${emulators.logFile}`);
   const counts = await runJest(
     ['--testPathIgnorePatterns=<rootDir>/(?!tests/)', '--maxWorkers=1'],
     emulators.environment,

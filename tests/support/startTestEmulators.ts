@@ -1,6 +1,8 @@
+import { SAMPLE_SOURCE_NAME } from '../../dev/backEnd/sampleSourceName';
 import { findFreeEmulatorPorts } from '../../dev/emulators/emulatorPorts';
 import { startEmulators, type Emulators } from '../../dev/emulators/startEmulators';
 import { findFreePort, LOOPBACK_HOST } from '../../dev/ports';
+import { SITE_PATH } from '../../dev/sample-site/formats/siteLayout';
 
 /**
  * Starts empty emulators on free ports. The functions send mail to SMTP_PORT and download from
@@ -13,8 +15,8 @@ export async function startTestEmulators(logName: string): Promise<Emulators> {
     ports: await findFreeEmulatorPorts(),
     host: LOOPBACK_HOST,
     smtpPort,
-    sourceBaseUrl: `http://${LOOPBACK_HOST}:${sourceSitePort}/export/sites/lottery/Games/Scratch_Offs/`,
-    sourceName: 'Sample data',
+    sourceBaseUrl: `http://${LOOPBACK_HOST}:${sourceSitePort}${SITE_PATH}`,
+    sourceName: SAMPLE_SOURCE_NAME,
   });
   const environment = {
     ...emulators.environment,
