@@ -11,6 +11,8 @@ const POLL_INTERVAL_MS = 250;
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // Otherwise Expo writes a tsconfig.json beside each entry point; the root one covers them.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   // Otherwise Expo advertises itself over mDNS and downloads the DevTools desktop app.
   EXPO_UNSTABLE_HEADLESS: '1',
 };
