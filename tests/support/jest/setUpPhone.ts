@@ -5,9 +5,11 @@ import { runInThisContext } from 'node:vm';
 const NODE_GLOBALS = [
   'fetch',
   'Headers',
+  'ReadableStream',
   'Request',
   'Response',
   'TextDecoder',
+  'TransformStream',
   'URL',
   'URLSearchParams',
 ];
