@@ -1,6 +1,6 @@
 import { STATE_SOURCE_NAME } from '@prizetally/domain/catalog';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { applicationDefault, initializeApp } from 'firebase-admin/app';
+import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { runBackfill } from '../import/runBackfill';
 import { runImport } from '../import/runImport';
@@ -28,13 +28,16 @@ function parsePositiveInteger(text: string): number {
   return Number(text);
 }
 
-async function connectToProject(projectId: string): Promise<void> {
-  // Without this, a machine that has no credentials is asked for a metadata server's.
+/** Requires an explicit credentials file, because the SDK's last fallback is a metadata server. */
+function connectToProject(projectId: string): void {
+  if (!process.env.GOOGLE_APPLICATION_CREDENTIALS && !process.env.FIRESTORE_EMULATOR_HOST) {
+    throw new Error(
+      'Set GOOGLE_APPLICATION_CREDENTIALS to a credentials file, or set FIRESTORE_EMULATOR_HOST',
+    );
+  }
+  // The SDK probes for that server even when it connects to an emulator.
   process.env.METADATA_SERVER_DETECTION = 'none';
-  const credential = applicationDefault();
-  // Reports absent credentials as one error, before Firestore retries with them.
-  if (!process.env.FIRESTORE_EMULATOR_HOST) await credential.getAccessToken();
-  initializeApp({ projectId, credential });
+  initializeApp({ projectId });
 }
 
 async function importNow(options: SourceOptions, acceptedGameNumber?: number): Promise<void> {

@@ -31,8 +31,10 @@ interface SourceCheck {
   warnings: string[];
 }
 
-function roundFigure(value: number | null, fractionDigitCount: number): number | null {
-  return value === null ? null : Number(value.toFixed(fractionDigitCount));
+function roundFigure(value: number | null, maximumFractionDigits: number): number | null {
+  if (value === null) return null;
+  const options = { maximumFractionDigits, roundingMode: 'halfEven', useGrouping: false } as const;
+  return Number(value.toLocaleString('en-US', options));
 }
 
 function buildGameFigures(game: Game, score: Score | undefined): GameFigures {
