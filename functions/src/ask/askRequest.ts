@@ -1,16 +1,13 @@
 import type { IsoDate } from '@prizetally/domain/dates';
+import type { LoggedTicket } from '@prizetally/domain/ticket';
 
 /** The engine ignores earlier questions. */
 export const MAX_PREVIOUS_QUESTION_COUNT = 4;
 
-/** The fields of a logged ticket that Ask reads. cost and prizeAmount are in dollars. */
-export interface AskTicket {
-  gameId: string;
-  purchasedAt: IsoDate;
-  cost: number;
-  result: 'pending' | 'loss' | 'win';
-  prizeAmount: number;
-}
+export type AskTicket = Pick<
+  LoggedTicket,
+  'gameId' | 'purchasedAt' | 'cost' | 'result' | 'prizeAmount'
+>;
 
 export interface AskQuestion {
   question: string;

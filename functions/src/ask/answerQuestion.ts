@@ -1,0 +1,77 @@
+import { hasFeature } from '@prizetally/domain/access';
+import { HELPLINE_NUMBER } from '@prizetally/domain/helpline';
+import type { AskAnswer } from './askAnswer';
+import { MAX_PREVIOUS_QUESTION_COUNT, type AskQuestion, type AskRequest } from './askRequest';
+import { executeQuery } from './execute/executeQuery';
+import { assembleAnswer, markBold } from './format/draft';
+import { formatAnswer } from './format/formatAnswer';
+import { formatLock } from './format/formatProblem';
+import { formatRefusal } from './format/formatRefusal';
+import type { Turn } from './parse/discourse/conversation';
+import { parseQuestion } from './parse/parseQuestion';
+import { getDataQuery } from './query';
+import type { RestrictedRecords } from './records/restrictRecords';
+import { isPickRequest, showsHarm } from './safety/detectIntent';
+
+const HELPLINE_TEXT = `You are not alone, and help is there for players and for the people close to them. Call or text the problem gambling helpline at ${markBold(HELPLINE_NUMBER)}, any time of day or night.`;
+
+interface AnsweredTurn extends Turn {
+  answer: AskAnswer;
+}
+
+/** Returns the helpline's answer when `question` shows gambling harm. Needs no records. */
+export function findHelplineAnswer(question: string): AskAnswer | null {
+  return showsHarm(question) ? assembleAnswer({ outcome: 'helpline', lead: HELPLINE_TEXT }) : null;
+}
+
+function answerTurn(
+  request: AskRequest,
+  previousTurn: Turn | null,
+  records: RestrictedRecords,
+): AnsweredTurn {
+  const { question, today, gameId, favoriteGameIds, tickets } = request;
+  const { query, terms } = parseQuestion(question, {
+    names: records.names,
+    calendar: { today, asOfDate: records.asOfDate },
+    conversation: { previousTurn, gameId },
+  });
+  const context = { records, favoriteGameIds, tickets };
+  const answer = isPickRequest(question, query)
+    ? assembleAnswer(formatRefusal(query, context))
+    : formatAnswer(executeQuery(query, context), records);
+  return { terms, query, citedGameIds: answer.citedGameIds, answer };
+}
+
+/** Answers the earlier questions again, and returns the last turn that was about records. */
+function replayConversation(request: AskRequest, records: RestrictedRecords): Turn | null {
+  return request.previousQuestions
+    .slice(-MAX_PREVIOUS_QUESTION_COUNT)
+    .reduce<Turn | null>((previousTurn, question) => {
+      const turn = answerTurn({ ...request, question }, previousTurn, records);
+      return getDataQuery(turn.query) ? turn : previousTurn;
+    }, null);
+}
+
+export function answerQuestion(request: AskRequest, records: RestrictedRecords): AskAnswer {
+  const helplineAnswer = findHelplineAnswer(request.question);
+  if (helplineAnswer) return helplineAnswer;
+  if (!hasFeature(records.access, 'ask')) return assembleAnswer(formatLock({ reason: 'ask' }));
+  return answerTurn(request, replayConversation(request, records), records).answer;
+}
+
+/** Tells the caller which of the user's collections answerQuestion will read. */
+export function findRequiredUserData(
+  question: AskQuestion,
+  records: RestrictedRecords,
+): { needsTickets: boolean; needsFavorites: boolean } {
+  const request = { ...question, favoriteGameIds: [], tickets: [] };
+  const previousTurn = replayConversation(request, records);
+  // "That one" can refer to a game that the previous answer took from the user's data.
+  const queries = [previousTurn, answerTurn(request, previousTurn, records)].map(
+    (turn) => turn && getDataQuery(turn.query),
+  );
+  return {
+    needsTickets: queries.some((query) => query?.subject === 'tickets'),
+    needsFavorites: queries.some((query) => query?.selection.isFavoritesOnly),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Game } from '@prizetally/domain/game';
+import { sumValues } from '../collections';
+import { METRICS } from '../metrics/metricTable';
+import type { GameQuery, Sort } from '../query';
+import type { RestrictedRecords } from '../records/restrictRecords';
+import { getMetricValue, selectGames, type ExecutionContext } from './selectGames';
+
+export interface GameResult {
+  subject: 'games';
+  query: GameQuery;
+  /** Every match. A ranking omits the games that lack its metric. */
+  games: Game[];
+  /** The sum or average of the first metric; null when no game has it. */
+  aggregateValue: number | null;
+  /** The position of a single named game in the ranking that query.sort asks for. */
+  rank: { position: number; gameCount: number } | null;
+}
+
+/** The sort is stable, so ties stay in the order of gameNumber. */
+function sortGames(games: Game[], { metric, direction }: Sort, records: RestrictedRecords): Game[] {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return games
+    .flatMap((game) => {
+      const value = getMetricValue(game, metric, records);
+      return value === null ? [] : [{ game, value }];
+    })
+    .sort((a, b) => sign * (a.value - b.value))
+    .map(({ game }) => game);
+}
+
+/** A list with a date is in the order of that date, nearest first. */
+function orderList(games: Game[], { metrics }: GameQuery, records: RestrictedRecords): Game[] {
+  const metric = metrics.find(({ id }) => METRICS[id].unit === 'date');
+  if (!metric) return games;
+  const isPast = metric.id === 'startDate' || games.every((game) => game.status === 'closed');
+  const direction = isPast && metric.id !== 'claimDeadline' ? 'descending' : 'ascending';
+  return [...new Set([...sortGames(games, { metric, direction }, records), ...games])];
+}
+
+function calculateAggregate(
+  games: Game[],
+  query: GameQuery,
+  records: RestrictedRecords,
+): number | null {
+  const [metric] = query.metrics;
+  const values = games.flatMap((game) => (metric && getMetricValue(game, metric, records)) ?? []);
+  if (values.length === 0) return null;
+  return sumValues(values) / (query.aggregate === 'average' ? values.length : 1);
+}
+
+function findRank(games: Game[], query: GameQuery, context: ExecutionContext): GameResult['rank'] {
+  const [game] = games;
+  if (!query.sort || !game || games.length > 1) return null;
+  const peers = selectGames({ ...query.selection, namedGameIds: [] }, context);
+  const ranking = sortGames(peers, query.sort, context.records);
+  return ranking.includes(game)
+    ? { position: ranking.indexOf(game) + 1, gameCount: ranking.length }
+    : null;
+}
+
+export function executeGameQuery(query: GameQuery, context: ExecutionContext): GameResult {
+  const { records } = context;
+  const matches = selectGames(query.selection, context);
+  const result = {
+    subject: 'games',
+    query,
+    aggregateValue: calculateAggregate(matches, query, records),
+  } as const;
+  if (query.selection.namedGameIds.length > 0) {
+    return { ...result, games: matches, rank: findRank(matches, query, context) };
+  }
+  const games = query.sort
+    ? sortGames(matches, query.sort, records)
+    : orderList(matches, query, records);
+  return { ...result, games, rank: null };
+}

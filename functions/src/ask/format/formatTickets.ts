@@ -1,0 +1,58 @@
+import { formatDollars } from '@prizetally/domain/format';
+import type { TicketResult as TicketOutcome } from '@prizetally/domain/ticket';
+import { calculateTicketTotals } from '@prizetally/domain/ticketTotals';
+import type { AskTicket } from '../askRequest';
+import { measureTickets, type TicketResult } from '../execute/executeTicketQuery';
+import type { TicketMeasure } from '../query';
+import type { RestrictedRecords } from '../records/restrictRecords';
+import { describeGames } from './describeSelection';
+import { markBold, type Draft, type Row } from './draft';
+import { TICKET_SUGGESTIONS } from './suggestions';
+import { capitalizeText, describeDateRange, formatGameId, formatNounCount } from './wording';
+
+function describeNet(net: number): string {
+  return net === 0 ? 'even, at $0' : `${net > 0 ? 'up' : 'down'} ${formatDollars(Math.abs(net))}`;
+}
+
+const MEASURE_WORDINGS: Record<TicketMeasure, (value: number) => string> = {
+  spent: (value) => `you spent ${markBold(formatDollars(value))}`,
+  won: (value) => `you won ${markBold(formatDollars(value))}`,
+  net: (value) => `you are ${markBold(describeNet(value))}`,
+  count: (value) => `you logged ${markBold(formatNounCount(value, 'ticket'))}`,
+  largestWin: (value) =>
+    value > 0
+      ? `your biggest win is ${markBold(formatDollars(value))}`
+      : `you logged ${markBold('no win')}`,
+};
+
+function summarizeTickets(tickets: readonly AskTicket[]): string {
+  const { spent, won, net, ticketCount } = calculateTicketTotals(tickets);
+  const countResults = (result: TicketOutcome): number =>
+    tickets.filter((ticket) => ticket.result === result).length;
+  const results = `${countResults('win')} won, ${countResults('loss')} lost, ${countResults('pending')} pending`;
+  return `${formatNounCount(ticketCount, 'logged ticket')} (${results}): ${formatDollars(spent)} spent, ${formatDollars(won)} in prizes, ${describeNet(net)}.`;
+}
+
+export function formatTickets(
+  { query, tickets, games }: TicketResult,
+  records: RestrictedRecords,
+): Draft {
+  const { selection, dateRange, measure } = query;
+  const scope = `${describeGames(selection, records)}${dateRange ? ` ${describeDateRange(dateRange)}` : ''}`;
+  const draft = { outcome: 'answer', suggestions: TICKET_SUGGESTIONS } as const;
+  if (tickets.length === 0)
+    return { ...draft, lead: `You have ${markBold('no tickets')} logged${scope}.` };
+
+  const describeMeasure = MEASURE_WORDINGS[measure];
+  const rows = games.map(({ gameId, value }): Row => ({
+    text: `${formatGameId(gameId, records.names)}: ${describeMeasure(value)}`,
+    gameId: records.gamesById.get(gameId)?.id,
+  }));
+  return {
+    ...draft,
+    lead: `${capitalizeText(describeMeasure(measureTickets(tickets, measure)))}${scope}.`,
+    leadGameIds: selection.namedGameIds.filter((gameId) => records.gamesById.has(gameId)),
+    rows: measure === 'largestWin' ? rows.slice(0, 1) : rows,
+    notes: [summarizeTickets(tickets)],
+  };
+}

@@ -1,0 +1,163 @@
+import { filterQuantities, getQuantityRole } from '../games/quantityRoles';
+import { selectSubject } from '../selectSubject';
+import {
+  COMPARATIVES,
+  GAME_NOUNS,
+  NEGATIONS,
+  PRIZE_STATES,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+  UNSUPPORTED_TAGS,
+} from '../terms/tagGroups';
+import {
+  createImpliedTerm,
+  filterTerms,
+  hasSequence,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Tag,
+  type Term,
+} from '../terms/term';
+import type { Turn } from './conversation';
+import { joinClauses } from './splitClauses';
+
+const GAME_SCOPES: Tag[] = ['gameName', 'unknownGameNumber', 'selection', 'favorites'];
+const REFERENCES: Tag[] = ['it', 'thisGame', 'those', 'otherGame'];
+const DIRECTIONS: Tag[] = ['best', 'worst', 'highest', 'lowest', 'most', 'fewest'];
+
+/** A new term replaces the earlier terms of its group. */
+const SUBSTITUTION_GROUPS: Tag[][] = [
+  [...GAME_SCOPES, 'unknown'],
+  ['period', 'vaguePeriod'],
+  DIRECTIONS,
+  ['newest', 'oldest', 'earliest', 'cheapest', 'priciest'],
+  ['left', 'claimed', 'printed'],
+];
+
+export function hasFollowUpMarker(terms: readonly Term[]): boolean {
+  return hasTag(terms, 'followUp') || isTagged(omitTerms(terms, 'comma')[0], 'and', 'but');
+}
+
+function findReplacedQuantities(term: Term, terms: readonly Term[], earlier: Term[]): Term[] {
+  const role = getQuantityRole(term, terms);
+  const sameRole = filterQuantities(earlier, role);
+  const amounts = filterQuantities(earlier, 'prizeAmount', 'topPrizeAmount');
+  const namesTickets = terms.some(
+    (other) => isTagged(other, ...GAME_NOUNS) && !['ones', '1'].includes(other.text),
+  );
+  if (sameRole.length > 0) return sameRole;
+  if (role === 'limit') return [];
+  if (amounts.length > 0 && !namesTickets) return amounts;
+  if (role === 'price') return filterTerms(earlier, ...GAME_SCOPES).filter(isSingleGame);
+  return role === 'prizeAmount' ? filterTerms(earlier, 'topPrize') : [];
+}
+
+function isSingleGame(term: Term): boolean {
+  return term.tag === 'selection' || (term.tag === 'gameName' && term.exactGames.length > 0);
+}
+
+function findReplacedTerms(term: Term, terms: readonly Term[], earlier: Term[]): Term[] | null {
+  if (term.tag === 'quantity') return findReplacedQuantities(term, terms, earlier);
+  if (term.tag === 'location') {
+    const isStoreName = term.location.kind === 'storeName';
+    return earlier.filter((other) =>
+      other.tag === 'location'
+        ? (other.location.kind === 'storeName') === isStoreName
+        : isTagged(other, 'nearMe', 'unknown'),
+    );
+  }
+  const group = SUBSTITUTION_GROUPS.find((tags) => tags.includes(term.tag));
+  return group ? filterTerms(earlier, ...group) : null;
+}
+
+/** "What about Cowboys?" after a ranking asks for that game's figure, not for its rank. */
+function removeListTerms(terms: Term[]): Term[] {
+  const listQuantities: Term[] = filterQuantities(terms, 'price', 'limit');
+  const rankingTags = hasTag(terms, 'gameName', 'selection') ? [] : DIRECTIONS;
+  return omitTerms(terms, 'which', 'games', 'game', 'sortBy', ...rankingTags).filter(
+    (term) => !listQuantities.includes(term),
+  );
+}
+
+/** Returns the earlier question with each new term in the position of the one that it replaces. */
+function substituteTerms(terms: readonly Term[], previousTerms: readonly Term[]): Term[] {
+  const namesGame = hasTag(terms, 'gameName') && !hasTag(terms, 'games');
+  const baseTerms = omitTerms(previousTerms, ...REFERENCES);
+  const earlier = namesGame ? removeListTerms(baseTerms) : baseTerms;
+  const substitutions = terms.flatMap((term, index) => {
+    const replacedTerms = findReplacedTerms(term, terms, earlier);
+    const next = terms[index + 1];
+    const keepsNoun = isTagged(next, 'games', 'prize') && replacedTerms?.[0]?.tag !== 'quantity';
+    const position = { previousWord: replacedTerms?.[0]?.previousWord ?? term.previousWord };
+    const newTerms = [{ ...term, ...position }, ...(next && keepsNoun ? [next] : [])];
+    return replacedTerms ? [{ newTerms, replacedTerms }] : [];
+  });
+  const listNewTerms = (anchor: Term | undefined): Term[] =>
+    substitutions.flatMap(({ newTerms, replacedTerms }) =>
+      replacedTerms[0] === anchor ? newTerms : [],
+    );
+  const replaced = substitutions.flatMap(({ replacedTerms }) => replacedTerms);
+  return [
+    ...earlier.flatMap((term) => (replaced.includes(term) ? listNewTerms(term) : [term])),
+    ...listNewTerms(undefined),
+  ];
+}
+
+/** "only the ones that aren't closing" adds a condition to the earlier list. */
+function isRefinement(terms: readonly Term[], { query }: Turn): boolean {
+  const [firstTerm] = omitTerms(terms, 'and', 'but', 'comma', 'followUp', 'request', ...GAME_NOUNS);
+  const wasLookup = query.subject === 'games' && query.selection.namedGameIds.length > 0;
+  const isCorrection = firstTerm?.tag === 'not' && hasTag(terms, 'followUp', 'comma');
+  const addsCondition =
+    isTagged(firstTerm, ...NEGATIONS) ||
+    (isTagged(firstTerm, 'only', 'connector') && hasTag(terms, ...TOPIC_TAGS));
+  return addsCondition && !wasLookup && !isCorrection && !hasTag(terms, 'which', 'what', 'howMany');
+}
+
+function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): boolean {
+  const topics = filterTerms(terms, ...TOPIC_TAGS);
+  const isWholeQuestion =
+    hasTag(terms, 'which', 'what', 'howMany', 'howMuch', 'when', 'where', 'request', 'any') ||
+    hasTag(terms, 'onSale', 'than', 'define', ...COMPARATIVES) ||
+    hasSequence(terms, SUPERLATIVES, ['quantity', 'game', 'games', 'ticket', 'tickets']);
+  if (!hasFollowUpMarker(terms)) return topics.length === 0 && !isWholeQuestion;
+  if (hasTag(terms, 'when', 'where', 'howMuch', 'than', ...COMPARATIVES)) {
+    return topics.length === 0 && hasTag(terms, 'period', 'location', 'quantity');
+  }
+  const hadPrize = hasTag(previousTerms, 'topPrize', 'prize', 'odds', 'tickets');
+  return topics.every(
+    (topic) =>
+      hasTag(previousTerms, topic.tag) ||
+      (hadPrize && isTagged(topic, 'prize', 'win', ...PRIZE_STATES)),
+  );
+}
+
+/** Gives "and how much did I win?" the dates and locations of the question before it. */
+function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Term[]): Term[] {
+  const subject = selectSubject(terms);
+  const previousSubject = selectSubject(previousTerms);
+  const refersBack = hasTag(terms, 'it', 'those', 'there');
+  if (previousSubject === 'games' || !(hasFollowUpMarker(terms) || refersBack)) return [...terms];
+
+  const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS);
+  if (subject === 'games' && !continuesClaims) return [...terms];
+  if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
+
+  const inheritedTags = (['period', 'location', 'quantity'] as const).filter(
+    (tag) => !hasTag(terms, tag),
+  );
+  const verb = continuesClaims ? [createImpliedTerm({ tag: 'where' })] : [];
+  return joinClauses([terms, [...verb, ...filterTerms(previousTerms, ...inheritedTags)]]);
+}
+
+/** Completes a question such as "and the $10 ones?" from the one before it. */
+export function completeEllipsis(terms: readonly Term[], previousTurn: Turn): Term[] {
+  const previousTerms = previousTurn.terms;
+  const isUnrelated =
+    hasTag(terms, ...UNSUPPORTED_TAGS) || (hasTag(terms, 'unknown') && !hasFollowUpMarker(terms));
+  if (terms.length === 0 || isUnrelated) return [...terms];
+  if (isRefinement(terms, previousTurn)) return joinClauses([previousTerms, terms]);
+  if (isElliptical(terms, previousTerms)) return substituteTerms(terms, previousTerms);
+  return inheritCircumstances(terms, previousTerms);
+}

@@ -1,0 +1,120 @@
+import { GAMES_ON_SALE, getDataQuery, type GameSelection } from '../../query';
+import { isListQuestion } from '../games/isListQuestion';
+import { filterQuantities } from '../games/quantityRoles';
+import { selectSubject } from '../selectSubject';
+import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
+import { createImpliedTerm, hasSequence, hasTag, isTagged, type Term } from '../terms/term';
+import { completeEllipsis, hasFollowUpMarker } from './completeEllipsis';
+import type { Conversation, Turn } from './conversation';
+import { inheritPrize } from './inheritPrize';
+
+/** The index in the previous answer that each wording refers to. */
+const RESULT_INDEXES = new Map(
+  Object.entries({ top: 0, '1th': 0, '2th': 1, '3th': 2, '4th': 3, '5th': 4, last: -1 }),
+);
+
+function selectGames(gameIds: readonly (string | undefined)[]): GameSelection | null {
+  const namedGameIds = gameIds.filter((gameId) => gameId !== undefined);
+  return namedGameIds.length > 0 ? { ...GAMES_ON_SALE, namedGameIds } : null;
+}
+
+/** "It" is the named game, the leader of a ranking, or the only result. */
+function getSingularAntecedent({ query, citedGameIds }: Turn): GameSelection | null {
+  const hasLeader = citedGameIds.length === 1 || (query.subject === 'games' && query.sort !== null);
+  return (
+    selectGames(getDataQuery(query)?.selection.namedGameIds ?? []) ??
+    selectGames(hasLeader ? citedGameIds.slice(0, 1) : [])
+  );
+}
+
+/** "Those" are all the matches of a list, though its answer names only five. */
+function getPluralAntecedent({ query, citedGameIds }: Turn): GameSelection | null {
+  if (query.subject === 'games' && query.limit === null) return query.selection;
+  return (
+    selectGames(getDataQuery(query)?.selection.namedGameIds ?? []) ?? selectGames(citedGameIds)
+  );
+}
+
+function createSelectionTerm(selection: GameSelection): Term {
+  return createImpliedTerm({ tag: 'selection', selection });
+}
+
+/** Replaces "the second one" by that game of the previous list. */
+function resolveResultIndex(terms: readonly Term[], { query, citedGameIds }: Turn): Term[] {
+  const index = terms.findIndex(
+    (term, termIndex) =>
+      RESULT_INDEXES.has(term.text) && isTagged(terms[termIndex + 1], 'pronoun', 'game'),
+  );
+  const resultIndex = RESULT_INDEXES.get(terms[index]?.text ?? '');
+  if (resultIndex === undefined || query.subject !== 'games' || citedGameIds.length < 2) {
+    return [...terms];
+  }
+  const selection = selectGames([citedGameIds.at(resultIndex)]);
+  return selection ? terms.toSpliced(index, 2, createSelectionTerm(selection)) : [...terms];
+}
+
+function isAboutOneGame(terms: readonly Term[]): boolean {
+  const subject = selectSubject(terms);
+  if (subject === 'games') return !isListQuestion(terms, { hasImpliedGame: true });
+  if (hasTag(terms, 'games') || hasSequence(terms, ['which', 'what'], ['game'])) return false;
+  if (hasTag(terms, ...SINGULAR_REFERENCES)) return true;
+  return subject !== 'tickets' && !hasTag(terms, 'location', 'nearMe', 'total', 'city', 'most');
+}
+
+function findAntecedent(terms: readonly Term[], conversation: Conversation): GameSelection | null {
+  const { previousTurn, gameId } = conversation;
+  const detailGame = selectGames([gameId]);
+  const previousGame = previousTurn && getSingularAntecedent(previousTurn);
+  const game = hasTag(terms, 'thisGame')
+    ? (detailGame ?? previousGame)
+    : (previousGame ?? detailGame);
+  if (hasTag(terms, 'selection', 'unknownGameNumber')) return null;
+  if (hasTag(terms, 'gameName')) {
+    const comparesWithName = hasTag(terms, 'than', 'or', ...COMPARATIVES);
+    const nameCount = terms.filter((term) => term.tag === 'gameName').length;
+    return comparesWithName && nameCount === 1 && hasTag(terms, ...SINGULAR_REFERENCES)
+      ? game
+      : null;
+  }
+
+  const games = previousTurn && getPluralAntecedent(previousTurn);
+  const hasOwnScope = hasTag(terms, 'favorites') || filterQuantities(terms, 'price').length > 0;
+  if (hasSequence(terms, ['than', ...COMPARATIVES], SINGULAR_REFERENCES)) return game;
+  if (hasTag(terms, 'those') && !hasOwnScope) return games ?? detailGame;
+  if (isAboutOneGame(terms)) {
+    const continuesList = hasTag(terms, 'followUp') && !hasTag(terms, ...SINGULAR_REFERENCES);
+    if (hasTag(terms, ...SINGULAR_REFERENCES)) return game;
+    if (hasOwnScope) return null;
+    return continuesList ? (games ?? game) : (game ?? games);
+  }
+  const choosesAmongEarlier =
+    hasTag(terms, 'which') && !hasTag(terms, 'game', 'games', 'ticket', 'anyPrice');
+  return !hasOwnScope && (choosesAmongEarlier || hasFollowUpMarker(terms)) ? games : null;
+}
+
+/** "What about profit odds?" after a ranking ranks again. */
+function inheritRanking(terms: readonly Term[], { query }: Turn): Term[] {
+  const ranksAgain =
+    query.subject === 'games' &&
+    query.sort !== null &&
+    hasTag(terms, 'followUp') &&
+    !hasTag(terms, 'gameName', 'selection', ...SINGULAR_REFERENCES, ...SUPERLATIVES);
+  return ranksAgain ? [...terms, createImpliedTerm({ tag: 'sortBy' })] : [...terms];
+}
+
+function continueTurn(terms: readonly Term[], previousTurn: Turn): Term[] {
+  const completedTerms = completeEllipsis(resolveResultIndex(terms, previousTurn), previousTurn);
+  return inheritRanking(inheritPrize(completedTerms, previousTurn.terms), previousTurn);
+}
+
+/** Returns terms that stand without the conversation, as far as it explains them. */
+export function resolveReferences(question: readonly Term[], conversation: Conversation): Term[] {
+  const { previousTurn } = conversation;
+  const terms = previousTurn ? continueTurn(question, previousTurn) : [...question];
+  const selection = findAntecedent(terms, conversation);
+  if (!selection) return terms;
+
+  const index = terms.findIndex((term) => isTagged(term, ...SINGULAR_REFERENCES, 'those'));
+  const selectionTerm = createSelectionTerm(selection);
+  return index < 0 ? [...terms, selectionTerm] : terms.with(index, selectionTerm);
+}

@@ -1,0 +1,128 @@
+import { buildWordSet } from '../../text/phraseIndex';
+import type { Token } from '../../text/token';
+import { INTERJECTIONS, NARRATION_OPENERS } from '../../vocabulary/fillerWords';
+import {
+  DOMAIN_TAGS,
+  GAME_NOUNS,
+  OWN_TICKET_TAGS,
+  PUNCTUATION,
+  QUESTION_WORDS,
+} from '../terms/tagGroups';
+import {
+  createImpliedTerm,
+  filterTerms,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Tag,
+  type Term,
+} from '../terms/term';
+
+const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
+const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
+
+const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
+const QUESTION_OPENERS: Tag[] = [...QUESTION_WORDS, 'auxiliary', 'any', 'define', 'sortBy', 'than'];
+const QUESTION_SUBJECTS: Tag[] = ['it', 'thisGame', 'those', 'there', 'any', 'gameName'];
+/** Concepts whose own wording can open a question: "how long", "did I spend". */
+const INTERROGATIVE_TEXT = /^(how|what|which|where|who|did|am|have (i|we)|is|can|could) /;
+
+interface Clause {
+  terms: Term[];
+  /** The index of the first token, which may be a filler. */
+  start: number;
+}
+
+export interface SplitQuestion {
+  /** The terms of the clauses that ask, with a comma between two clauses. */
+  askingTerms: Term[];
+  /** The lead-in and the trailing remarks, one array per clause. */
+  contextClauses: Term[][];
+}
+
+function opensClause(term: Term, nextTerm: Term | undefined, isAfterNarration: boolean): boolean {
+  const opensInversion = term.tag === 'auxiliary' && isTagged(nextTerm, ...QUESTION_SUBJECTS);
+  return (
+    isTagged(term, ...CLAUSE_OPENERS) ||
+    INTERROGATIVE_TEXT.test(term.text) ||
+    (isAfterNarration && opensInversion)
+  );
+}
+
+function isQuestion({ terms }: Clause): boolean {
+  const [firstTerm] = omitTerms(terms, 'and', 'but');
+  return isTagged(firstTerm, ...QUESTION_OPENERS) || INTERROGATIVE_TEXT.test(firstTerm?.text ?? '');
+}
+
+function isNarration({ terms, start }: Clause, tokens: readonly Token[]): boolean {
+  if (hasTag(terms, 'narration')) return true;
+  const openerIndex = tokens.findIndex(
+    ({ text }, index) => index >= start && !INTERJECTION_WORDS.has(text),
+  );
+  const openingTerm = terms.find((term) => term.start === openerIndex);
+  const isOwnConcept = openingTerm !== undefined && openingTerm.end - openingTerm.start > 1;
+  return (
+    NARRATION_OPENER_WORDS.has(tokens[openerIndex]?.text ?? '') &&
+    (!isOwnConcept || isTagged(openingTerm, ...OWN_TICKET_TAGS, 'breakEven'))
+  );
+}
+
+function listClauses(terms: readonly Term[], tokens: readonly Token[]): Clause[] {
+  let clause: Clause = { terms: [], start: 0 };
+  const clauses = [clause];
+  const openClause = (start: number): void => {
+    clause = { terms: [], start };
+    clauses.push(clause);
+  };
+  for (const [index, term] of terms.entries()) {
+    if (isTagged(term, ...PUNCTUATION)) {
+      openClause(term.end);
+    } else if (term.text === 'where' && isRelativePronoun(terms, index)) {
+      clause.terms.push({ ...term, tag: 'connector' });
+    } else {
+      if (opensClause(term, terms[index + 1], isNarration(clause, tokens))) openClause(term.start);
+      clause.terms.push(term);
+    }
+  }
+  return clauses.filter((candidate) => candidate.terms.length > 0);
+}
+
+/** "games where the top prize is gone" asks for no store. */
+function isRelativePronoun(terms: readonly Term[], index: number): boolean {
+  return (
+    isTagged(terms[index - 1], ...GAME_NOUNS, 'any', 'onSale') &&
+    !isTagged(terms[index + 1], 'auxiliary')
+  );
+}
+
+function isAsking(clause: Clause, tokens: readonly Token[]): boolean {
+  const { terms } = clause;
+  if (isNarration(clause, tokens)) return false;
+
+  const unknownCount = filterTerms(terms, 'unknown').length;
+  const domainCount = filterTerms(terms, ...DOMAIN_TAGS).length;
+  if (isQuestion(clause)) {
+    const isSmallTalk = unknownCount > 0 || isTagged(terms[0], 'request', 'auxiliary');
+    return domainCount > 0 || !isSmallTalk || hasTag(terms, 'followUp');
+  }
+  return unknownCount === 0 || domainCount > unknownCount || hasTag(terms, 'only', 'exclude');
+}
+
+export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
+  return clauses.flatMap((terms, index) =>
+    index === 0 ? terms : [createImpliedTerm({ tag: 'comma' }), ...terms],
+  );
+}
+
+/** Separates what is asked from the talk around it, with or without punctuation. */
+export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): SplitQuestion {
+  const clauses = listClauses(terms, tokens);
+  const askingClauses = clauses.filter((clause) => isAsking(clause, tokens));
+  const askingTerms = joinClauses(askingClauses.map((clause) => clause.terms));
+  if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp')) {
+    const allTerms = joinClauses(clauses.map((clause) => clause.terms));
+    return { askingTerms: omitTerms(allTerms, 'narration'), contextClauses: [] };
+  }
+  const contextClauses = clauses.filter((clause) => !askingClauses.includes(clause));
+  return { askingTerms, contextClauses: contextClauses.map((clause) => clause.terms) };
+}

@@ -1,0 +1,117 @@
+import type { DataQuery, Problem } from '../query';
+import { getCommonWords, isEnglishWord } from '../text/englishWords';
+import { buildWordSet } from '../text/phraseIndex';
+import { NAME_PREPOSITIONS } from '../vocabulary/fillerWords';
+import { GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
+import { areAdjacent, hasTag, isTagged, type Term } from './terms/term';
+
+const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did`);
+const WORDS_BEFORE_CONDITION = buildWordSet('with have has are is that only');
+const WORDS_BEFORE_LOCATION = buildWordSet('in near around at');
+const INFLECTED_WORD = /(ly|ed|ing)$/;
+
+/** Consecutive terms that could together be a name, and the terms on either side. */
+interface Run {
+  terms: Term[];
+  previous: Term | undefined;
+  next: Term | undefined;
+}
+
+function listRuns(terms: readonly Term[]): Run[] {
+  const runs: Run[] = [];
+  for (const [index, term] of terms.entries()) {
+    const isBareNumber = term.tag === 'quantity' && /^\d+s?$/.test(term.text);
+    if (!isBareNumber && !isTagged(term, 'unknown', 'gameName')) continue;
+    const run = runs.at(-1);
+    const lastTerm = run?.terms.at(-1);
+    const followsRun =
+      areAdjacent(lastTerm, term) ||
+      (/^\d+x$/.test(lastTerm?.text ?? '') && term.previousWord === lastTerm?.text);
+    if (run && followsRun) {
+      run.terms.push(term);
+      run.next = terms[index + 1];
+    } else {
+      runs.push({ terms: [term], previous: terms[index - 1], next: terms[index + 1] });
+    }
+  }
+  return runs;
+}
+
+function isNameLike({ tag, text, isCapitalized }: Term): boolean {
+  if (tag !== 'unknown') return false;
+  return (
+    isCapitalized ||
+    !isEnglishWord(text) ||
+    !(getCommonWords().has(text) || INFLECTED_WORD.test(text))
+  );
+}
+
+/** "Lucky Leprechaun" and "Cowboys Stampede" hold the words of a game, and name another. */
+function altersName({ terms }: Run): boolean {
+  const isPartial = terms.some((term) => term.tag === 'gameName' && term.exactGames.length === 0);
+  const hasAddedNoun = terms.some(
+    (term) => isNameLike(term) && (term.isCapitalized || isEnglishWord(term.text)),
+  );
+  return terms.length > 1 && hasTag(terms, 'gameName') && (isPartial || hasAddedNoun);
+}
+
+function standsAsName({ terms, next }: Run): boolean {
+  return (
+    WORDS_BEFORE_NAME.has(terms[0]?.previousWord ?? '') ||
+    (isTagged(next, ...GAME_NOUNS, ...STORE_NOUNS, 'than', 'or') && areAdjacent(terms.at(-1), next))
+  );
+}
+
+function standsAsCondition(run: Run): boolean {
+  const { terms, previous, next } = run;
+  return (
+    standsAsName(run) ||
+    WORDS_BEFORE_CONDITION.has(terms[0]?.previousWord ?? '') ||
+    isTagged(previous, ...NEGATIONS, ...SUPERLATIVES) ||
+    isTagged(next, ...GAME_NOUNS, 'location', 'only')
+  );
+}
+
+function createProblem(
+  kind: 'unknownGame' | 'unknownLocation' | 'unclearWords',
+  run: Run,
+): Problem {
+  return { kind, text: run.terms.map((term) => term.text).join(' ') };
+}
+
+/**
+ * Returns the problem of a word that was not understood and could change the answer. Such a word
+ * stands where a name or a condition would; elsewhere it is taken as chatter.
+ */
+export function findUnknownWords(
+  terms: readonly Term[],
+  subject: DataQuery['subject'],
+  isList: boolean,
+): Problem | null {
+  const runs = listRuns(terms);
+  const alteredName = runs.find(altersName);
+  if (alteredName) return createProblem('unknownGame', alteredName);
+
+  const unknownRuns = runs.filter(
+    (run) => hasTag(run.terms, 'unknown') && !hasTag(run.terms, 'gameName'),
+  );
+  const location = unknownRuns.find(({ terms: [first] }) =>
+    WORDS_BEFORE_LOCATION.has(first?.previousWord ?? ''),
+  );
+  if (subject === 'claims' && location) return createProblem('unknownLocation', location);
+
+  const hasNamedGame = hasTag(terms, 'gameName');
+  if (isList && !hasNamedGame) {
+    const condition = unknownRuns.find(
+      (run) => standsAsCondition(run) || run.terms.filter(isNameLike).length > 1,
+    );
+    return condition ? createProblem('unclearWords', condition) : null;
+  }
+  const hasSubject = hasNamedGame || hasTag(terms, 'it', 'thisGame', 'selection');
+  const name = unknownRuns.find((run) =>
+    hasSubject
+      ? standsAsName(run) && (run.terms.length > 1 || run.terms.some(isNameLike))
+      : standsAsName(run) || run.terms.length > 1 || run.terms.some(isNameLike),
+  );
+  return name ? createProblem('unknownGame', name) : null;
+}

@@ -1,0 +1,91 @@
+import type { Metric } from '../../query';
+import {
+  createImpliedTerm,
+  filterTerms,
+  findTerm,
+  hasTag,
+  isTagged,
+  type Meaning,
+  type Quantity,
+  type Term,
+} from '../terms/term';
+import { FALLBACK_METRIC_RULES, METRIC_RULES, SHARED_TAGS, type MetricRule } from './metricRules';
+
+export interface MetricMention {
+  metric: Metric;
+  /** The terms that name the metric. */
+  terms: Term[];
+  phrase: readonly Term[];
+}
+
+/** A threshold can name its metric by its unit alone: "better than 1 in 4". */
+const UNIT_MEANINGS: Partial<Record<Quantity['unit'], Meaning>> = {
+  odds: { tag: 'odds' },
+  percent: { tag: 'percent' },
+  cents: { tag: 'return' },
+  none: { tag: 'count' },
+  scaled: { tag: 'count' },
+};
+
+function matchRule({ needs, unless = [], absorbs = [] }: MetricRule, terms: Term[]): Term[] | null {
+  const neededTerms = needs.flatMap((tags) => findTerm(terms, ...[tags].flat()) ?? []);
+  if (neededTerms.length < needs.length || hasTag(terms, ...unless)) return null;
+  return [
+    ...neededTerms.filter((term) => !isTagged(term, ...SHARED_TAGS)),
+    ...filterTerms(terms, ...absorbs),
+  ];
+}
+
+function applyRules(
+  rules: MetricRule[],
+  phrase: readonly Term[],
+  isLookup: boolean,
+): MetricMention[] {
+  const impliedMeanings: Meaning[] = [
+    ...filterTerms(phrase, 'quantity').flatMap(({ unit }) => UNIT_MEANINGS[unit] ?? []),
+    ...(isLookup ? [{ tag: 'lookup' } as const] : []),
+  ];
+  let unusedTerms = [...phrase, ...impliedMeanings.map(createImpliedTerm)];
+  const mentions: MetricMention[] = [];
+  for (const rule of rules) {
+    const terms = matchRule(rule, unusedTerms);
+    if (!terms) continue;
+    const prizes = filterTerms(terms, 'prizeAmount')[0]?.prizes;
+    mentions.push({ metric: { id: rule.metricId, ...(prizes && { prizes }) }, terms, phrase });
+    unusedTerms = unusedTerms.filter((term) => !terms.includes(term));
+  }
+  return mentions;
+}
+
+export function findMetricMentions(phrases: readonly Term[][], isLookup: boolean): MetricMention[] {
+  const mentions = phrases.flatMap((phrase) => applyRules(METRIC_RULES, phrase, isLookup));
+  const fallbackPhrases = phrases.filter(
+    (phrase) =>
+      mentions.length === 0 ||
+      (isLookup &&
+        hasTag(phrase, 'howMuch', 'onSale') &&
+        !mentions.some((m) => m.phrase === phrase)),
+  );
+  return [
+    ...mentions,
+    ...fallbackPhrases.flatMap((phrase) =>
+      applyRules(FALLBACK_METRIC_RULES, phrase, isLookup).slice(0, 1),
+    ),
+  ];
+}
+
+/** Returns the mention nearest to `term` in `terms`; a later one wins a tie. */
+export function findNearestMention(
+  term: Term,
+  mentions: readonly MetricMention[],
+  terms: readonly Term[],
+): MetricMention | undefined {
+  const index = terms.indexOf(term);
+  const measureDistance = (mention: MetricMention): number => {
+    const offsets = mention.terms
+      .filter((mentionTerm) => terms.includes(mentionTerm))
+      .map((mentionTerm) => Math.abs(terms.indexOf(mentionTerm) - index - 0.25));
+    return Math.min(terms.length, ...offsets) + (mention.phrase.includes(term) ? 0 : terms.length);
+  };
+  return mentions.toSorted((a, b) => measureDistance(a) - measureDistance(b))[0];
+}

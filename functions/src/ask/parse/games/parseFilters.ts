@@ -1,0 +1,149 @@
+import type { IsoDate } from '@prizetally/domain/dates';
+import * as conditions from '../../metrics/condition';
+import type { Condition } from '../../metrics/condition';
+import { isLowerBetter, METRICS, type MetricUnit } from '../../metrics/metricTable';
+import type { Filter } from '../../query';
+import { NEGATIONS } from '../terms/tagGroups';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  omitTerms,
+  type Quantity,
+  type Term,
+  type TermOf,
+} from '../terms/term';
+import { findNearestMention, type MetricMention } from './findMetricMentions';
+import { findNegation, readCondition } from './quantityConditions';
+
+/** A filter, the mention that it constrains, and the terms that it accounts for. */
+export interface FilterMention {
+  filter: Filter;
+  mention: MetricMention;
+  usedTerms: Term[];
+}
+
+export interface FilterContext {
+  terms: readonly Term[];
+  mentions: readonly MetricMention[];
+  isPastTense: boolean;
+  today: IsoDate;
+}
+
+const COMPATIBLE_UNITS: Record<Quantity['unit'], MetricUnit[]> = {
+  none: ['count', 'odds', 'ratio', 'cents', 'percent', 'dollars'],
+  scaled: ['count', 'odds', 'dollars'],
+  dollars: ['dollars', 'cents'],
+  percent: ['percent', 'cents'],
+  cents: ['cents'],
+  odds: ['odds'],
+  ordinal: [],
+  plural: [],
+};
+
+/** A return of "70", "70%" or "70 cents" is 0.7 dollars. */
+const MAX_RETURN_IN_DOLLARS = 2;
+
+function readThreshold(quantity: TermOf<'quantity'>, context: FilterContext): FilterMention[] {
+  const { terms, mentions } = context;
+  const candidates = mentions.filter(({ metric }) =>
+    COMPATIBLE_UNITS[quantity.unit].includes(METRICS[metric.id].unit),
+  );
+  const mention = findNearestMention(quantity, candidates, terms);
+  if (!mention) return [];
+
+  const { metric } = mention;
+  const condition = readCondition(quantity, terms, { isOdds: isLowerBetter(metric.id) });
+  const values = condition.values.map((value) =>
+    METRICS[metric.id].unit === 'cents' && value > MAX_RETURN_IN_DOLLARS ? value / 100 : value,
+  );
+  const usedTerms = [quantity, findNegation(quantity, terms) ?? quantity];
+  return [{ filter: { metric, condition: { ...condition, values } }, mention, usedTerms }];
+}
+
+function readDateFilter(period: TermOf<'period'>, context: FilterContext): FilterMention[] {
+  const candidates = context.mentions.filter(({ metric }) => METRICS[metric.id].unit === 'date');
+  const mention = findNearestMention(period, candidates, context.terms);
+  if (!mention || (period.text === 'today' && !mention.phrase.includes(period))) return [];
+
+  const { metric } = mention;
+  const isPast = metric.id === 'startDate' || context.isPastTense;
+  const condition = conditions.toDateCondition(isPast ? period.reportRange : period.futureRange);
+  return [{ filter: { metric, condition }, mention, usedTerms: [period] }];
+}
+
+/** Reads the condition that a bare mention states: "with top prizes left", "closing". */
+function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): Filter | null {
+  const coversAll =
+    hasTag(phrase, 'untouched') ||
+    hasSequence(
+      omitTerms(phrase, 'it', 'printed'),
+      ['all', 'newest'],
+      ['topPrize', 'claimed', 'left'],
+    );
+  const createFilter = (condition: Condition, id = metric.id): Filter => ({
+    metric: { ...metric, id },
+    condition,
+  });
+  switch (metric.id) {
+    case 'topPrizesRemaining':
+      if (hasTag(phrase, 'gone', 'dead')) return createFilter(conditions.IS_ZERO);
+      if (hasTag(phrase, 'exactly', 'newest'))
+        return createFilter({ operator: 'oneOf', values: [1] });
+      return coversAll
+        ? createFilter(conditions.IS_ZERO, 'topPrizesClaimed')
+        : createFilter(conditions.IS_POSITIVE);
+    case 'topPrizesClaimed':
+      return coversAll
+        ? createFilter(conditions.IS_ZERO, 'topPrizesRemaining')
+        : createFilter(conditions.IS_POSITIVE);
+    case 'prizesRemaining':
+    case 'prizesClaimed':
+    case 'prizesTotal':
+      return createFilter(conditions.IS_POSITIVE);
+    case 'closeDate':
+      return createFilter(conditions.IS_KNOWN);
+    case 'claimDeadline':
+      return createFilter(conditions.toDateCondition({ startDate: today, endDate: null }));
+    default:
+      return null;
+  }
+}
+
+/** Returns the filters that a number or a date states. */
+export function parseStatedFilters(context: FilterContext): FilterMention[] {
+  return [
+    ...filterTerms(context.terms, 'quantity').flatMap((term) => readThreshold(term, context)),
+    ...filterTerms(context.terms, 'period').flatMap((term) => readDateFilter(term, context)),
+  ];
+}
+
+export function parseImpliedFilters(
+  mentions: readonly MetricMention[],
+  today: IsoDate,
+): FilterMention[] {
+  return mentions.flatMap((mention) => {
+    const filter = readImpliedFilter(mention, today);
+    return filter ? [{ filter, mention, usedTerms: [] }] : [];
+  });
+}
+
+/** Applies each unused negation to the nearest filter of its phrase. */
+export function applyNegations(filters: FilterMention[], terms: readonly Term[]): FilterMention[] {
+  return filterTerms(terms, ...NEGATIONS).reduce((currentFilters, negation) => {
+    if (currentFilters.some(({ usedTerms }) => usedTerms.includes(negation))) return currentFilters;
+    const candidates = currentFilters
+      .map(({ mention }) => mention)
+      .filter(({ phrase }) => phrase.includes(negation));
+    const target = findNearestMention(negation, candidates, terms);
+    return currentFilters.map(({ filter, mention, usedTerms }) =>
+      mention === target
+        ? {
+            filter: { ...filter, condition: conditions.negateCondition(filter.condition) },
+            mention,
+            usedTerms: [...usedTerms, negation],
+          }
+        : { filter, mention, usedTerms },
+    );
+  }, filters);
+}

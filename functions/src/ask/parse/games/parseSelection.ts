@@ -1,0 +1,127 @@
+import { isGameOnSale, isOpenGame, type CatalogGame } from '@prizetally/domain/game';
+import { removeDuplicates } from '../../collections';
+import { satisfiesCondition } from '../../metrics/condition';
+import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
+import { GAME_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
+import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+import { findNegation, readCondition } from './quantityConditions';
+import { filterQuantities } from './quantityRoles';
+
+type NameTerm = TermOf<'gameName'>;
+
+export interface ParsedSelection {
+  selection: GameSelection;
+  /** The choices for a partial name that fits several games. */
+  ambiguousGameIds: string[];
+  /** The terms that the selection does not account for. */
+  remainingTerms: Term[];
+}
+
+/** Returns the games that satisfy isPreferred, or all of them when none does. */
+function preferGames(
+  games: readonly CatalogGame[],
+  isPreferred: (game: CatalogGame) => boolean,
+): readonly CatalogGame[] {
+  return games.some(isPreferred) ? games.filter(isPreferred) : games;
+}
+
+/** A stated price wins over an exact name, which wins over a longer one; then open over closed. */
+function resolveName(name: NameTerm, priceFilters: readonly Filter[]): readonly CatalogGame[] {
+  const preferences: ((game: CatalogGame) => boolean)[] = [
+    (game) => priceFilters.every(({ condition }) => satisfiesCondition(game.price, condition)),
+    (game) => name.exactGames.includes(game),
+    isOpenGame,
+    isGameOnSale,
+  ];
+  return preferences.reduce(preferGames, name.familyGames);
+}
+
+/** A negation covers a whole list: "not loteria or crossword". */
+function findExclusion(name: Term, terms: readonly Term[]): Term | undefined {
+  const index = terms.indexOf(name);
+  const earlierName = isTagged(terms[index - 1], 'or', 'and')
+    ? omitTerms(terms.slice(0, index - 1), ...GAME_NOUNS).at(-1)
+    : undefined;
+  return earlierName?.tag === 'gameName'
+    ? findExclusion(earlierName, terms)
+    : findNegation(name, terms);
+}
+
+/** Returns true when `name` stands for every game that has it: "loteria games". */
+function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
+  const nearbyTerms = omitTerms(terms, 'quantity', 'auxiliary', 'new', 'onSale', 'closed');
+  const index = nearbyTerms.indexOf(name);
+  const [previous, next] = [nearbyTerms[index - 1], nearbyTerms[index + 1]];
+  if (name.familyGames.length < 2) return false;
+  if (isTagged(next, 'games') && next?.text !== 'ones') return true;
+  if (name.familyGames.filter(isGameOnSale).length < 2) return false;
+  if (isTagged(previous, 'which', 'all', 'each')) return true;
+  if (name.exactGames.some(isOpenGame)) return false;
+  return (
+    isTagged(next, 'games', 'tickets') ||
+    isTagged(previous, 'any', 'howMany') ||
+    name.text.endsWith('s') ||
+    hasTag(terms, 'which', 'games', 'sortBy', 'new', ...SUPERLATIVES)
+  );
+}
+
+function listIds(games: readonly CatalogGame[]): string[] {
+  return games.map((game) => game.id);
+}
+
+function createNameFilter(name: NameTerm, terms: readonly Term[]): NameFilter {
+  const isExcluded = findExclusion(name, terms) !== undefined;
+  const isSingleGame = name.exactGames.some(isOpenGame) && !isFamilyName(name, terms);
+  const gameIds = listIds(isSingleGame ? name.exactGames : name.familyGames);
+  return { text: name.text, gameIds, isExcluded };
+}
+
+/** In "Cowboys, game 2754", the name adds nothing to the number. */
+function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
+  return names.some(
+    ({ familyGames: [game], text }) =>
+      game && text.endsWith(game.id) && text !== name.text && name.familyGames.includes(game),
+  );
+}
+
+/** Reads which games a question covers: names, prices, favorites, and an earlier selection. */
+export function parseSelection(terms: readonly Term[]): ParsedSelection {
+  const prices = filterQuantities(terms, 'price');
+  const priceFilters = prices.map((price): Filter => ({
+    metric: { id: 'price' },
+    condition: readCondition(price, terms),
+  }));
+
+  const allNames = filterTerms(terms, 'gameName');
+  const names = allNames.filter((name) => !isRedundant(name, allNames));
+  const filterNames = names.filter(
+    (name) => findExclusion(name, terms) ?? isFamilyName(name, terms),
+  );
+  const singleNames = names.filter((name) => !filterNames.includes(name));
+  const ambiguousGames = singleNames
+    .filter((name) => name.exactGames.length === 0)
+    .map((name) => resolveName(name, priceFilters))
+    .find((games) => new Set(games.map((game) => game.name.toLowerCase())).size > 1);
+
+  const earlier = filterTerms(terms, 'selection')[0]?.selection ?? GAMES_ON_SALE;
+  const namedGameIds = terms.flatMap((term) => {
+    if (term.tag === 'selection') return term.selection.namedGameIds;
+    const name = singleNames.find((candidate) => candidate === term);
+    return name ? listIds(resolveName(name, priceFilters)) : [];
+  });
+  const usedTerms = [...prices, ...allNames].flatMap((term) => [term, findNegation(term, terms)]);
+  return {
+    selection: {
+      namedGameIds: removeDuplicates(namedGameIds),
+      nameFilters: [
+        ...earlier.nameFilters,
+        ...filterNames.map((name) => createNameFilter(name, terms)),
+      ],
+      filters: [...earlier.filters, ...priceFilters],
+      status: earlier.status,
+      isFavoritesOnly: earlier.isFavoritesOnly || hasTag(terms, 'favorites'),
+    },
+    ambiguousGameIds: listIds(ambiguousGames ?? []),
+    remainingTerms: terms.filter((term) => !usedTerms.includes(term)),
+  };
+}

@@ -1,0 +1,72 @@
+import { isLowerBetter, METRICS } from '../../metrics/metricTable';
+import type { Sort, SortDirection } from '../../query';
+import { COMPARATIVES, SUPERLATIVES } from '../terms/tagGroups';
+import { filterTerms, isTagged, type Tag, type Term } from '../terms/term';
+import { findNearestMention, type MetricMention } from './findMetricMentions';
+
+/** Superlatives that name their own metric. */
+const INTRINSIC_SORTS: Partial<Record<Tag, Sort>> = {
+  newest: { metric: { id: 'startDate' }, direction: 'descending' },
+  oldest: { metric: { id: 'startDate' }, direction: 'ascending' },
+  cheapest: { metric: { id: 'price' }, direction: 'ascending' },
+  priciest: { metric: { id: 'price' }, direction: 'descending' },
+};
+
+const DATE_SUPERLATIVES: Tag[] = ['newest', 'oldest', 'earliest'];
+const UNFAVORABLE_TAGS: Tag[] = [
+  'worst',
+  'worse',
+  'worseThan',
+  'lowest',
+  'fewest',
+  'less',
+  'below',
+];
+
+export interface SortMention extends Sort {
+  term: Term;
+  mention: MetricMention | undefined;
+}
+
+/** "Lowest odds" is the smallest X in "1 in X"; "lowest chance" is the largest. */
+export function getDirection(term: Term, { metric, terms }: MetricMention): SortDirection {
+  if (isTagged(term, 'oldest', 'earliest')) return 'ascending';
+  const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS);
+  if (!isLowerBetter(metric.id)) return isUnfavorable ? 'ascending' : 'descending';
+  const meansSmallestNumber = term.tag === 'lowest' && terms.some(({ text }) => text === 'odds');
+  return isUnfavorable && !meansSmallestNumber ? 'descending' : 'ascending';
+}
+
+function readSort(term: Term, mentions: MetricMention[], terms: readonly Term[]): SortMention[] {
+  const intrinsicSort = INTRINSIC_SORTS[term.tag];
+  const candidates = mentions.filter(({ metric, phrase }) => {
+    const isDate = METRICS[metric.id].unit === 'date';
+    if (isTagged(term, ...DATE_SUPERLATIVES)) return isDate && phrase.includes(term);
+    if (intrinsicSort) return metric.id === 'packCost';
+    return term.tag === 'sortBy' || !isDate || phrase.includes(term);
+  });
+  const mention = findNearestMention(term, candidates, terms);
+  if (!mention) return intrinsicSort ? [{ ...intrinsicSort, term, mention }] : [];
+  const direction = intrinsicSort?.direction ?? getDirection(term, mention);
+  return [{ metric: mention.metric, direction, term, mention }];
+}
+
+/** Returns each ordering that the terms ask for, the most explicit first. */
+export function parseSorts(terms: readonly Term[], mentions: MetricMention[]): SortMention[] {
+  const superlatives = filterTerms(terms, ...SUPERLATIVES);
+  // "Top" yields to any other superlative: "the top 3 with the worst odds".
+  const rankingTermsByStrength = [
+    superlatives.filter((term) => term.text !== 'top'),
+    superlatives,
+    filterTerms(terms, ...COMPARATIVES),
+    terms.filter(
+      (term) => term.previousWord === 'by' && mentions.some((m) => m.terms.includes(term)),
+    ),
+    filterTerms(terms, 'sortBy'),
+  ];
+  return (
+    rankingTermsByStrength
+      .map((rankingTerms) => rankingTerms.flatMap((term) => readSort(term, mentions, terms)))
+      .find((sorts) => sorts.length > 0) ?? []
+  );
+}

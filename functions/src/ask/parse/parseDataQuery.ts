@@ -1,0 +1,62 @@
+import type { IsoDate } from '@prizetally/domain/dates';
+import { getDataQuery, rejectQuery, type GameSelection, type Problem, type Query } from '../query';
+import { findUnknownWords } from './findUnknownWords';
+import { isListQuestion } from './games/isListQuestion';
+import { parseSelection, type ParsedSelection } from './games/parseSelection';
+import { readAmounts } from './games/readAmounts';
+import { selectSubject } from './selectSubject';
+import { parseChangeQuery } from './subjects/parseChangeQuery';
+import { parseClaimQuery } from './subjects/parseClaimQuery';
+import { parseGameList } from './subjects/parseGameList';
+import { parseLookup } from './subjects/parseLookup';
+import { parseTicketQuery } from './subjects/parseTicketQuery';
+import { COMPARATIVES } from './terms/tagGroups';
+import { filterTerms, findTerm, hasSequence, hasTag, type Term } from './terms/term';
+
+const SUBJECT_PARSERS = {
+  claims: parseClaimQuery,
+  changes: parseChangeQuery,
+  tickets: parseTicketQuery,
+};
+
+function isGameList(terms: readonly Term[], selection: GameSelection): boolean {
+  if (selection.namedGameIds.length === 0) {
+    return selection.nameFilters.length > 0 || hasTag(terms, 'selection') || isListQuestion(terms);
+  }
+  // "Which games have better odds than Cowboys?"
+  return (
+    filterTerms(terms, 'gameName', 'selection').length === 1 &&
+    hasTag(terms, 'which', 'games', 'any', 'other') &&
+    hasSequence(terms, ['than', ...COMPARATIVES], ['gameName', 'selection'])
+  );
+}
+
+function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: IsoDate): Query {
+  const { selection, remainingTerms } = parsed;
+  const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
+  return parse(terms, selection, readAmounts(terms, remainingTerms), today);
+}
+
+function findNameProblem(terms: readonly Term[], parsed: ParsedSelection): Problem | null {
+  const unknownNumber = findTerm(terms, 'unknownGameNumber');
+  if (unknownNumber) return { kind: 'unknownGame', text: unknownNumber.text };
+
+  const subject = selectSubject(terms);
+  const isList = subject !== 'games' || isGameList(terms, parsed.selection);
+  const gameIds = parsed.ambiguousGameIds;
+  return (
+    findUnknownWords(terms, subject, isList) ??
+    (gameIds.length > 0 ? { kind: 'ambiguousGame', gameIds } : null)
+  );
+}
+
+export function parseDataQuery(terms: readonly Term[], today: IsoDate): Query {
+  const parsedSelection = parseSelection(terms);
+  const subject = selectSubject(terms);
+  const query =
+    subject === 'games'
+      ? parseGameQuery(terms, parsedSelection, today)
+      : SUBJECT_PARSERS[subject](terms, parsedSelection);
+  const problem = findNameProblem(terms, parsedSelection);
+  return problem ? rejectQuery(problem, getDataQuery(query)) : query;
+}

@@ -1,0 +1,107 @@
+import { createLazyGetter, listEntries, removeDuplicates } from '../collections';
+import { rejectQuery, type Query } from '../query';
+import { compileRules } from '../text/phraseRules';
+import type { Token } from '../text/token';
+import { FACTS, type Fact } from '../vocabulary/facts';
+import { findMetricMentions } from './games/findMetricMentions';
+import { filterQuantities } from './games/quantityRoles';
+import { splitPhrases } from './games/splitPhrases';
+import {
+  DOMAIN_TAGS,
+  GAME_NOUNS,
+  OWN_TICKET_TAGS,
+  STORE_NOUNS,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+  UNSUPPORTED_TAGS,
+} from './terms/tagGroups';
+import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
+
+const getFactMatcher = createLazyGetter(() =>
+  compileRules(listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule]))),
+);
+
+function isAboutRecords(terms: readonly Term[]): boolean {
+  return (
+    filterTerms(terms, 'gameName').some(
+      ({ exactGames, text }) => exactGames.length > 0 || !/^luck/.test(text),
+    ) ||
+    hasTag(terms, 'which', 'location', 'favorites', ...OWN_TICKET_TAGS) ||
+    filterQuantities(terms, 'price').some(({ unit }) => unit === 'dollars')
+  );
+}
+
+const FACT_SCOPES: Record<Fact['scope'], (terms: readonly Term[]) => boolean> = {
+  always: () => true,
+  general: (terms) => !isAboutRecords(terms),
+  smallTalk: (terms) =>
+    !hasTag(terms, ...DOMAIN_TAGS, ...SUPERLATIVES, 'location', 'followUp', 'what', 'when'),
+};
+
+function parseFact(tokens: readonly Token[], terms: readonly Term[]): Query | null {
+  const factId = getFactMatcher()(tokens).find((id) => FACT_SCOPES[FACTS[id].scope](terms));
+  return factId ? { subject: 'fact', factId } : null;
+}
+
+/** "What are profit odds?" asks for a definition; "what are the odds?" lacks a game. */
+function asksForDefinition(terms: readonly Term[]): boolean {
+  const [first, second, third] = omitTerms(terms, 'comma', 'request');
+  const isBareTerm =
+    first?.tag === 'what' &&
+    second?.tag === 'auxiliary' &&
+    third?.previousWord === second.text &&
+    third.article !== 'the';
+  return (
+    hasTag(terms, 'define') ||
+    (isBareTerm &&
+      hasTag(terms, 'odds', 'return', 'valueRatio', 'percent', 'pack', 'breakEven') &&
+      !hasTag(terms, 'it', 'thisGame', 'quantity'))
+  );
+}
+
+function parseDefinition(terms: readonly Term[]): Query | null {
+  if (
+    !asksForDefinition(terms) ||
+    isAboutRecords(terms) ||
+    hasTag(terms, 'best', 'most', 'highest')
+  ) {
+    return null;
+  }
+  const mentions = findMetricMentions(splitPhrases(terms), true);
+  const metricIds = removeDuplicates(mentions.map(({ metric }) => metric.id));
+  return metricIds.length > 0 ? { subject: 'definition', metricIds } : null;
+}
+
+/** "Does Kroger have Cowboys?" has a store and a game, and nothing about a prize. */
+function asksForStock(terms: readonly Term[]): boolean {
+  const hasStore =
+    hasTag(terms, ...STORE_NOUNS) ||
+    filterTerms(terms, 'location').some(({ location }) => location.kind === 'storeName');
+  const topics = omitTerms(
+    filterTerms(terms, ...TOPIC_TAGS),
+    ...STORE_NOUNS,
+    'nearMe',
+    'left',
+    'new',
+  );
+  return (
+    hasStore &&
+    hasTag(terms, 'gameName', 'thisGame', ...GAME_NOUNS) &&
+    topics.every(({ text }) => text.startsWith('sell')) &&
+    filterQuantities(terms, 'prizeAmount').length === 0 &&
+    !terms.some(({ text }) => ['did', 'was', 'were'].includes(text))
+  );
+}
+
+function parseUnsupportedTopic(terms: readonly Term[]): Query | null {
+  const topic =
+    UNSUPPORTED_TAGS.find((tag) => hasTag(terms, tag)) ?? (asksForStock(terms) && 'stock');
+  return topic ? rejectQuery({ kind: 'unsupportedTopic', topic }) : null;
+}
+
+/** Returns the query of a question that needs no records, or null for any other question. */
+export function parseFixedAnswer(tokens: readonly Token[], terms: readonly Term[]): Query | null {
+  const unsupportedQuery = parseUnsupportedTopic(terms);
+  if (hasTag(terms, 'otherState', 'drawGame', 'otherTopic')) return unsupportedQuery;
+  return parseFact(tokens, terms) ?? unsupportedQuery ?? parseDefinition(terms);
+}

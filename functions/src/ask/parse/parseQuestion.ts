@@ -1,0 +1,46 @@
+import { rejectQuery, type Query } from '../query';
+import type { NameIndexes } from '../records/indexRecords';
+import { tokenizeText } from '../text/tokenize';
+import { applyContext } from './discourse/applyContext';
+import type { Conversation } from './discourse/conversation';
+import { resolveReferences } from './discourse/resolveReferences';
+import { splitClauses } from './discourse/splitClauses';
+import { parseDataQuery } from './parseDataQuery';
+import { parseFixedAnswer } from './parseFixedAnswer';
+import type { Calendar } from './terms/dateRanges';
+import { DOMAIN_TAGS } from './terms/tagGroups';
+import { tagTokens } from './terms/tagTokens';
+import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
+
+export interface ParseContext {
+  names: NameIndexes;
+  calendar: Calendar;
+  conversation: Conversation;
+}
+
+export interface ParsedQuestion {
+  query: Query;
+  /** The terms that `query` was read from, which a follow-up question builds on. */
+  terms: Term[];
+}
+
+function isOffTopic(terms: readonly Term[]): boolean {
+  const domainTerms = filterTerms(terms, ...DOMAIN_TAGS, 'it', 'thisGame');
+  return hasTag(terms, 'unknown')
+    ? omitTerms(domainTerms, 'quantity', 'selection', 'it', 'thisGame').length === 0
+    : domainTerms.length === 0 && !hasTag(terms, 'location', 'best');
+}
+
+export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
+  const { names, calendar, conversation } = context;
+  const tokens = tokenizeText(question, names.correctSpelling);
+  const ownTerms = applyContext(splitClauses(tagTokens(tokens, names, calendar), tokens));
+  const fixedQuery = parseFixedAnswer(tokens, ownTerms);
+  if (fixedQuery) return { query: fixedQuery, terms: ownTerms };
+
+  const terms = resolveReferences(ownTerms, conversation);
+  const query = isOffTopic(terms)
+    ? rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' })
+    : parseDataQuery(terms, calendar.today);
+  return { query, terms };
+}

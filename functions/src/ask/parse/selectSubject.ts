@@ -1,0 +1,58 @@
+import type { DataQuery } from '../query';
+import {
+  GAME_METRIC_TAGS,
+  GAME_NOUNS,
+  OWN_TICKET_TAGS,
+  PRIZE_NOUNS,
+  STORE_NOUNS,
+} from './terms/tagGroups';
+import { filterTerms, hasSequence, hasTag, type Term } from './terms/term';
+
+/** "Today" and "ever" add nothing to a question about the current figures. */
+export function hasSpecificPeriod(terms: readonly Term[]): boolean {
+  return filterTerms(terms, 'period').some(
+    ({ text, reportRange }) =>
+      !/^to(day|night|morrow)/.test(text) &&
+      (reportRange.startDate ?? reportRange.endDate) !== null,
+  );
+}
+
+function isAboutTickets(terms: readonly Term[]): boolean {
+  return (
+    hasTag(terms, ...OWN_TICKET_TAGS) &&
+    !hasTag(terms, 'odds', 'topPrize', 'left', 'deadline', 'lastDay', 'redeem', 'score', 'close')
+  );
+}
+
+function isAboutClaims(terms: readonly Term[]): boolean {
+  if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
+    return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold');
+  }
+  if (hasTag(terms, 'odds', 'left', 'return')) return false;
+  if (hasTag(terms, ...STORE_NOUNS, 'where', 'city', 'zipCode')) return true;
+  const hasClaimWord = hasTag(terms, ...PRIZE_NOUNS, 'sold', 'claimed', 'win');
+  return (
+    hasTag(terms, 'location', 'nearMe') &&
+    (hasClaimWord || !hasTag(terms, ...GAME_NOUNS, 'gameName', 'selection'))
+  );
+}
+
+function isAboutChanges(terms: readonly Term[]): boolean {
+  if (hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent', 'tickets')) return false;
+  const hasClaimWord = hasTag(terms, 'claimed', 'gone', 'dead', 'sold');
+  const asksForDate =
+    hasTag(terms, 'when') || hasSequence(terms, ['newest'], [...PRIZE_NOUNS, 'claimed', 'gone']);
+  const isAboutToday = hasSequence(terms, ['claimed'], ['period']) && !hasTag(terms, 'not');
+  return (
+    hasTag(terms, 'change') ||
+    (asksForDate && (hasClaimWord || (hasTag(terms, 'when') && hasTag(terms, ...PRIZE_NOUNS)))) ||
+    (hasSpecificPeriod(terms) && (hasClaimWord || hasTag(terms, ...PRIZE_NOUNS))) ||
+    (isAboutToday && terms.some(({ text }) => text === 'today'))
+  );
+}
+
+export function selectSubject(terms: readonly Term[]): DataQuery['subject'] {
+  if (isAboutTickets(terms)) return 'tickets';
+  if (isAboutClaims(terms)) return 'claims';
+  return isAboutChanges(terms) ? 'changes' : 'games';
+}

@@ -1,0 +1,38 @@
+import { rejectQuery, type ChangeQuery, type Query } from '../../query';
+import type { ParsedSelection } from '../games/parseSelection';
+import { SINGULAR_REFERENCES } from '../terms/tagGroups';
+import { hasSequence, hasTag, omitTerms, type Term } from '../terms/term';
+import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
+
+function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['view'] {
+  const isAboutLastPrize =
+    hasTag(terms, 'dead') ||
+    terms.some(({ tag, text }) => tag === 'gone' && text.includes('out')) ||
+    (hasTag(terms, 'game', 'games') &&
+      hasSequence(omitTerms(terms, 'left'), ['newest', 'all'], ['topPrize']));
+  if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
+  if (!hasTag(terms, 'period')) return hasTag(terms, 'change') ? 'claimed' : 'latestClaim';
+  const asksForCount = hasTag(terms, 'left', 'still') || terms.some(({ text }) => text === 'have');
+  return asksForCount && !hasTag(terms, 'claimed', 'gone', 'change') ? 'remaining' : 'claimed';
+}
+
+export function parseChangeQuery(
+  terms: readonly Term[],
+  { selection, remainingTerms }: ParsedSelection,
+): Query {
+  const { amount, period, usedTerms } = readClaimConditions(remainingTerms);
+  const hasNamedGames = selection.namedGameIds.length > 0;
+  const query: ChangeQuery = {
+    subject: 'changes',
+    selection: { ...selection, status: 'any' },
+    view: readView(terms, hasNamedGames),
+    amount,
+    dateRange: period?.reportRange ?? null,
+    isRankedByCount: hasTag(terms, 'most'),
+  };
+  const needsGame =
+    query.view === 'remaining' ||
+    (hasTag(terms, ...SINGULAR_REFERENCES) && !hasTag(terms, 'game', 'games'));
+  if (needsGame && !hasNamedGames) return rejectQuery({ kind: 'missingGame' }, query);
+  return rejectUnusedTerms(query, remainingTerms, usedTerms);
+}

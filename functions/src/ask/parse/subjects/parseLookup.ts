@@ -1,0 +1,80 @@
+import type { IsoDate } from '@prizetally/domain/dates';
+import { METRICS } from '../../metrics/metricTable';
+import {
+  rejectQuery,
+  type GameQuery,
+  type GameSelection,
+  type Metric,
+  type Query,
+} from '../../query';
+import { findMetricMentions } from '../games/findMetricMentions';
+import { parseSorts } from '../games/parseSort';
+import type { Amounts } from '../games/readAmounts';
+import { filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+
+/** "$500 and $1,000 prizes" asks for two figures, not for their sum. */
+function separateAmounts(metric: Metric): Metric[] {
+  if (metric.prizes?.kind !== 'amount' || metric.prizes.condition.operator !== 'oneOf') {
+    return [metric];
+  }
+  return metric.prizes.condition.values.map((value) => ({
+    id: metric.id,
+    prizes: { kind: 'amount', condition: { operator: 'oneOf', values: [value] } },
+  }));
+}
+
+export function hasPastPeriod(terms: readonly Term[], today: IsoDate): boolean {
+  return filterTerms(terms, 'period').some(
+    ({ reportRange, futureRange }) =>
+      (futureRange.endDate ?? today) < today ||
+      ((reportRange.endDate ?? today) < today && terms.some(isPastAuxiliary)),
+  );
+}
+
+export function isPastAuxiliary({ text }: Term): boolean {
+  return ['did', 'was', 'were'].includes(text);
+}
+
+/**
+ * Parses a question about named games. A condition becomes a metric, so that "is it under $10?"
+ * is answered with the price.
+ */
+export function parseLookup(
+  terms: readonly Term[],
+  selection: GameSelection,
+  { phrases, topPrizeFilters }: Amounts,
+  today: IsoDate,
+): Query {
+  const mentions = findMetricMentions(phrases, true);
+  // A comma can part the words of one metric: "for the top prize, what are the odds?"
+  const joinedOdds = findMetricMentions([phrases.flat()], true).filter(
+    ({ metric }) => METRICS[metric.id].unit === 'odds',
+  );
+  const metrics = [...joinedOdds, ...mentions, ...topPrizeFilters].map(({ metric }) => metric);
+  const rank = parseSorts(phrases.flat(), mentions).find(({ term }) =>
+    isTagged(term, 'best', 'worst', 'most', 'fewest', 'sortBy'),
+  );
+  const query: GameQuery = {
+    subject: 'games',
+    selection,
+    metrics: metrics.flatMap(separateAmounts),
+    sort: rank ? { metric: rank.metric, direction: rank.direction } : null,
+    limit: null,
+    aggregate: null,
+    hasLocation: hasTag(terms, 'location', 'nearMe'),
+  };
+
+  if (selection.namedGameIds.length === 0 || hasTag(terms, 'otherGame')) {
+    return rejectQuery({ kind: 'missingGame' }, query);
+  }
+  if (metrics.length === 0) {
+    if (hasTag(terms, 'best', 'worst', 'better', 'betterThan', 'worse', 'worseThan')) {
+      return rejectQuery({ kind: 'pickRequest' }, query);
+    }
+    if (hasTag(terms, 'unknown')) return rejectQuery({ kind: 'missingMetric' }, query);
+  }
+  const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
+  return !hasDateMetric && hasPastPeriod(terms, today)
+    ? rejectQuery({ kind: 'noHistory' }, query)
+    : query;
+}

@@ -1,0 +1,43 @@
+import type { Query, TicketMeasure, TicketQuery } from '../../query';
+import type { ParsedSelection } from '../games/parseSelection';
+import { hasTag, type Term } from '../terms/term';
+import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
+
+function readMeasure(terms: readonly Term[]): TicketMeasure {
+  const isAboutWins = hasTag(terms, 'ownWinnings', 'prize', 'claimed', 'win');
+  if (hasTag(terms, 'ownBestWin') || (isAboutWins && hasTag(terms, 'highest'))) return 'largestWin';
+  if (hasTag(terms, 'howMany') && !hasTag(terms, 'money')) return 'count';
+  if (hasTag(terms, 'ownNet', 'profit', 'gone')) return 'net';
+  if (hasTag(terms, 'ownSpending', 'spend', 'price')) return 'spent';
+  if (isAboutWins) return 'won';
+  return hasTag(terms, 'most') ? 'count' : 'net';
+}
+
+export function parseTicketQuery(
+  terms: readonly Term[],
+  { selection, remainingTerms }: ParsedSelection,
+): Query {
+  const { period, usedTerms } = readClaimConditions(remainingTerms);
+  const measure = readMeasure(terms);
+  const ranksGames =
+    measure === 'largestWin' ||
+    hasTag(terms, 'each') ||
+    (hasTag(terms, 'which', 'what') &&
+      hasTag(terms, 'game', 'games') &&
+      selection.namedGameIds.length === 0);
+  const isAboutLosses = terms.some(({ text }) => /\blos(e|t|s|ses|ing)\b/.test(text));
+  const isAscending = hasTag(terms, 'fewest', 'lowest', 'worst') || isAboutLosses;
+  const direction = isAscending ? 'ascending' : 'descending';
+  const query: TicketQuery = {
+    subject: 'tickets',
+    selection: { ...selection, status: 'any' },
+    measure,
+    dateRange: period?.ticketRange ?? null,
+    gameOrder: ranksGames ? direction : null,
+  };
+  return rejectUnusedTerms(
+    query,
+    remainingTerms,
+    usedTerms.filter((term) => term?.tag === 'period'),
+  );
+}

@@ -1,0 +1,113 @@
+import { PRICE_POINTS } from '@prizetally/domain/access';
+import type { Concept } from '../../vocabulary/concepts';
+import { GAME_NOUNS, PRIZE_NOUNS } from './tagGroups';
+import { areAdjacent, isTagged, type Term, type TermOf } from './term';
+
+type QuantityTerm = TermOf<'quantity'>;
+
+export const MAX_TICKET_PRICE = Math.max(...PRICE_POINTS);
+
+const LEADING_COMPARATORS: Concept[] = [
+  'above',
+  'below',
+  'atLeast',
+  'atMost',
+  'betterThan',
+  'worseThan',
+  'between',
+  'exactly',
+];
+export const TRAILING_COMPARATORS: Concept[] = ['orMore', 'orLess', 'orBetter', 'orWorse'];
+/** They trail only at the end of a phrase: "$10 max". */
+const REVERSIBLE_COMPARATORS: Concept[] = ['atLeast', 'atMost'];
+
+function mergeQuantities(first: QuantityTerm, second: QuantityTerm): QuantityTerm {
+  return {
+    ...first,
+    values: [...first.values, ...second.values],
+    unit: second.unit === 'none' ? first.unit : second.unit,
+    text: `${first.text} ${second.text}`,
+    end: second.end,
+  };
+}
+
+/** Joins "1 in 4", "$5 to $10" and "$5/$10". */
+function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | null {
+  const merged = mergeQuantities(first, second);
+  const isClose = second.start - first.end <= 2 && second.article === '';
+  if (isClose && first.text === '1' && second.unit !== 'dollars') {
+    if (['in', 'of'].includes(second.previousWord)) {
+      return { ...merged, values: second.values, unit: 'odds' };
+    }
+  }
+  if (isClose && ['to', 'through'].includes(second.previousWord)) {
+    return { ...merged, comparator: 'between' };
+  }
+  const arePrices = first.unit === 'dollars' && Math.max(...merged.values) <= MAX_TICKET_PRICE;
+  return arePrices && second.unit === 'dollars' && areAdjacent(first, second) ? merged : null;
+}
+
+/** Joins "$2 and $3" and "5 or 10 dollar". */
+function joinList(first: QuantityTerm, separator: Term, second: QuantityTerm): QuantityTerm | null {
+  const isList =
+    isTagged(separator, 'and', 'or') || (separator.tag === 'comma' && first.unit === second.unit);
+  return isList && areAdjacent(first, separator) && second.start - separator.end <= 1
+    ? mergeQuantities(first, second)
+    : null;
+}
+
+function joinValues(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term) => {
+    const [beforeLast, last] = [result.at(-2), result.at(-1)];
+    if (term.tag !== 'quantity' || !last) return [...result, term];
+    const pair = last.tag === 'quantity' && joinPair(last, term);
+    if (pair) return [...result.slice(0, -1), pair];
+    const list = beforeLast?.tag === 'quantity' && joinList(beforeLast, last, term);
+    return list ? [...result.slice(0, -2), list] : [...result, term];
+  }, []);
+}
+
+function attachLeadingComparators(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term) => {
+    const last = result.at(-1);
+    const comparator = LEADING_COMPARATORS.find((tag) => tag === last?.tag);
+    if (term.tag !== 'quantity' || !last || !comparator) return [...result, term];
+    const { start, previousWord } = last;
+    const text = `${last.text} ${term.text}`;
+    return [...result.slice(0, -1), { ...term, comparator, start, previousWord, text }];
+  }, []);
+}
+
+/** A noun may stand between the two: "$500 prizes or more". */
+function attachTrailingComparators(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term) => {
+    const comparator = [...TRAILING_COMPARATORS, ...REVERSIBLE_COMPARATORS].find(
+      (tag) => tag === term.tag,
+    );
+    const index = result.findLastIndex(
+      (earlier) =>
+        !isTagged(earlier, ...GAME_NOUNS, ...PRIZE_NOUNS, 'left', 'sold', 'odds', 'price'),
+    );
+    const quantity = result[index];
+    return comparator && quantity?.tag === 'quantity'
+      ? result.with(index, { ...quantity, comparator: quantity.comparator ?? comparator })
+      : [...result, term];
+  }, []);
+}
+
+/** "one" is a pronoun in "the cheapest one", and a count in "one top prize". */
+function tagPronouns(terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    const [previous, next] = [terms[index - 1], terms[index + 1]];
+    const isCount =
+      (isTagged(next, ...PRIZE_NOUNS, 'left') && areAdjacent(term, next)) ||
+      (isTagged(previous, 'only') && !isTagged(next, 'connector'));
+    const isPronoun = term.tag === 'quantity' && term.text === '1' && !term.comparator && !isCount;
+    return isPronoun ? { ...term, tag: 'pronoun' } : term;
+  });
+}
+
+/** Gives each quantity its list of values and its comparator. */
+export function composeQuantities(terms: readonly Term[]): Term[] {
+  return tagPronouns(attachTrailingComparators(attachLeadingComparators(joinValues(terms))));
+}

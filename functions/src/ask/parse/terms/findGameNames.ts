@@ -1,0 +1,108 @@
+import measureDistance from 'damerau-levenshtein';
+import {
+  buildNameKey,
+  isDistinctiveWord,
+  listNameWords,
+  MAX_NAME_WORD_COUNT,
+  type GameNameEntry,
+  type GameNameIndex,
+} from '../../records/gameNameIndex';
+import type { NameIndexes } from '../../records/indexRecords';
+import { isEnglishWord } from '../../text/englishWords';
+import { buildWordSet } from '../../text/phraseIndex';
+import { isPunctuation, type Token } from '../../text/token';
+import { isConceptWord } from '../../vocabulary/concepts';
+import { NAME_PREPOSITIONS } from '../../vocabulary/fillerWords';
+import { NAME_STOP_WORDS } from '../../vocabulary/names';
+import { listSpans, type Span } from './spans';
+import type { Candidate } from './term';
+
+/** Leaves room for the stop words and commas inside a name. */
+const MAX_NAME_TOKEN_COUNT = MAX_NAME_WORD_COUNT + 2;
+const MIN_WORD_SIMILARITY = 0.6;
+
+const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did is has which`);
+const WORDS_AFTER_NAME = buildWordSet('game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds');
+const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
+const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
+
+function isNameBoundary(token: Token | undefined): boolean {
+  return token !== undefined && !isPunctuation(token) && !NAME_STOP_WORDS.has(token.text);
+}
+
+/** Punctuation and conjunctions occur inside a name only before a number: "$50, $100 or $500". */
+function isContinuous(tokens: readonly Token[]): boolean {
+  return tokens.every((token, index) => {
+    const isSeparator = isPunctuation(token) || ['or', 'and'].includes(token.text);
+    const nextToken = tokens[index + 1];
+    return !isSeparator || nextToken?.kind === 'number' || nextToken?.text === 'or';
+  });
+}
+
+function isMisspelling(word: string, nameWord: string): boolean {
+  return (
+    word[0] === nameWord[0] &&
+    /^[a-z]+$/.test(word) &&
+    !isConceptWord(word) &&
+    measureDistance(word, nameWord).similarity >= MIN_WORD_SIMILARITY
+  );
+}
+
+/** Finds a whole name with one word wrong, which may be another real word: "brake the bank". */
+function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntry | undefined {
+  const name = index.multiWordNames.find((nameWords) => {
+    if (nameWords.length !== words.length) return false;
+    const wrongWords = words.filter((word, wordIndex) => word !== nameWords[wordIndex]);
+    const [wrongWord = ''] = wrongWords;
+    return (
+      wrongWords.length === 1 &&
+      !index.words.has(wrongWord) &&
+      isMisspelling(wrongWord, nameWords[words.indexOf(wrongWord)] ?? '')
+    );
+  });
+  return name && index.entriesByKey.get(buildNameKey(name));
+}
+
+/** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
+function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameEntry): boolean {
+  const [token] = tokens;
+  if (tokens.length > 1 || !token) return true;
+  if (token.kind === 'number') {
+    return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
+  }
+  const isOrdinaryWord = token.text.length === 1 || isEnglishWord(token.text);
+  if (!isOrdinaryWord || (entry.exactGames.size > 0 && token.text.length > 1)) return true;
+  return (
+    isDistinctiveWord(token.text) &&
+    (previousText === '' || WORDS_BEFORE_NAME.has(previousText) || WORDS_AFTER_NAME.has(nextText))
+  );
+}
+
+export function findGameNames(tokens: readonly Token[], index: GameNameIndex): Candidate[] {
+  return listSpans(tokens, MAX_NAME_TOKEN_COUNT).flatMap((span): Candidate[] => {
+    const hasBoundaries = isNameBoundary(span.tokens[0]) && isNameBoundary(span.tokens.at(-1));
+    if (!hasBoundaries || !isContinuous(span.tokens)) return [];
+
+    const words = listNameWords(span.tokens);
+    const entry = index.entriesByKey.get(buildNameKey(words)) ?? findMisspelledName(words, index);
+    if (!entry || !isUsedAsName(span, entry)) return [];
+    const games = { exactGames: [...entry.exactGames], familyGames: [...entry.familyGames] };
+    return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];
+  });
+}
+
+export function findGameNumbers(tokens: readonly Token[], names: NameIndexes): Candidate[] {
+  return tokens.flatMap((token, index): Candidate[] => {
+    if (!/^\d{4}$/.test(token.text) || token.sourceText.includes(',')) return [];
+
+    const start = tokens
+      .slice(0, index)
+      .findLastIndex(({ text }) => !WORDS_BEFORE_GAME_NUMBER.has(text));
+    const span = { start: start + 1, end: index + 1 };
+    const game = names.catalogGamesById.get(token.text);
+    if (game) {
+      return [{ meaning: { tag: 'gameName', exactGames: [game], familyGames: [game] }, ...span }];
+    }
+    return span.start < index ? [{ meaning: { tag: 'unknownGameNumber' }, ...span }] : [];
+  });
+}

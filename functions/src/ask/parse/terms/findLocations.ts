@@ -1,0 +1,87 @@
+import type { Store } from '@prizetally/domain/store';
+import type { Location } from '../../query';
+import { listLocationWords, type LocationIndex } from '../../records/locationIndex';
+import { isEnglishWord } from '../../text/englishWords';
+import { buildWordSet } from '../../text/phraseIndex';
+import { isPunctuation, type Token } from '../../text/token';
+import { getVocabularyWords, isConceptWord } from '../../vocabulary/concepts';
+import { LOCATION_PREPOSITIONS } from '../../vocabulary/fillerWords';
+import { listSpans, type Span } from './spans';
+import type { Candidate } from './term';
+
+const MAX_LOCATION_TOKEN_COUNT = 7;
+const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
+const WORDS_BEFORE_CITY = buildWordSet(LOCATION_PREPOSITIONS);
+const WORDS_AFTER_CITY = buildWordSet('tx texas area stores');
+const WORDS_BEFORE_STORE = buildWordSet('at');
+
+function findStores(
+  storesByKey: ReadonlyMap<string, readonly Store[]>,
+  { tokens }: Span,
+): readonly Store[] | undefined {
+  const key = listLocationWords(tokens).join('');
+  // The spelling corrector does not know the rare names, and may have changed one.
+  const sourceKey = tokens.map((token) => token.sourceText).join('');
+  return (
+    storesByKey.get(sourceKey) ?? storesByKey.get(key) ?? storesByKey.get(key.replace(/s$/, ''))
+  );
+}
+
+function isProperNoun({ kind, text }: Token): boolean {
+  return kind === 'word' && text.length > 1 && !isEnglishWord(text) && !isConceptWord(text);
+}
+
+function createLocation(kind: Location['kind'], label: string, stores: readonly Store[]): Location {
+  return { kind, label, storeIds: stores.map((store) => store.id) };
+}
+
+/** "Spring" and "Humble" are cities only where a city would stand. */
+function findCity(span: Span, index: LocationIndex): Location | null {
+  const stores = findStores(index.storesByCity, span);
+  if (!stores?.[0]) return null;
+  const isUsedAsCity =
+    span.tokens.some(isProperNoun) ||
+    WORDS_BEFORE_CITY.has(span.previousText) ||
+    WORDS_AFTER_CITY.has(span.nextText) ||
+    (span.tokens.length > 1 && stores[0].city.includes(' ')) ||
+    (span.previousText === '' && span.nextText === '');
+  return isUsedAsCity ? createLocation('city', stores[0].city, stores) : null;
+}
+
+/** Returns the leading words that all the names share. */
+function getSharedName(stores: readonly Store[], wordCount: number): string {
+  const names = stores.map((store) => store.name);
+  const [firstName = ''] = names;
+  return names.every((name) => name === firstName)
+    ? firstName
+    : firstName.split(' ').slice(0, wordCount).join(' ');
+}
+
+function findStoreName(span: Span, index: LocationIndex): Location | null {
+  const stores = findStores(index.storesByNamePrefix, span);
+  if (!stores) return null;
+  const { tokens, previousText } = span;
+  const hasOwnWord = tokens.some(({ text }) => !getVocabularyWords().has(text));
+  const isUsedAsStore =
+    tokens.some(isProperNoun) ||
+    (tokens.length > 1 && !isConceptWord(tokens.at(-1)?.text ?? '')) ||
+    (hasOwnWord && (tokens.length > 2 || WORDS_BEFORE_STORE.has(previousText)));
+  if (!isUsedAsStore) return null;
+  return createLocation('storeName', getSharedName(stores, tokens.length), stores);
+}
+
+function findZipCode({ tokens: [token, ...rest] }: Span, index: LocationIndex): Location | null {
+  if (!token || rest.length > 0 || !TEXAS_ZIP_CODE.test(token.text)) return null;
+  if (token.text.endsWith('000') || token.sourceText.includes(',')) return null;
+  return createLocation('zipCode', token.text, index.storesByZipCode.get(token.text) ?? []);
+}
+
+export function findLocations(tokens: readonly Token[], index: LocationIndex): Candidate[] {
+  return listSpans(tokens, MAX_LOCATION_TOKEN_COUNT).flatMap((span): Candidate[] => {
+    if (span.tokens.some(isPunctuation)) return [];
+    const location =
+      findZipCode(span, index) ?? findCity(span, index) ?? findStoreName(span, index);
+    const { start, end } = span;
+    return location ? [{ meaning: { tag: 'location', location }, start, end }] : [];
+  });
+}

@@ -1,0 +1,142 @@
+import { createLazyGetter, listEntries } from '../../collections';
+import {
+  buildPhraseIndex,
+  buildWordSet,
+  expandPhrases,
+  findPhrases,
+  selectLongestMatches,
+  type PhraseMatch,
+} from '../../text/phraseIndex';
+import { isPunctuation, type Token } from '../../text/token';
+import * as vocabulary from '../../vocabulary/periods';
+import * as ranges from './dateRanges';
+import type { Calendar } from './dateRanges';
+import { getWordAt, listSpans, type Span } from './spans';
+import type { Candidate, Period } from './term';
+
+type PeriodMatch = PhraseMatch<Period>;
+type ResolvePeriod = (calendar: Calendar) => Period | null;
+
+const MAX_DATE_TOKEN_COUNT = 5;
+const MAX_ROLLING_UNIT_COUNT = 1000;
+const YEAR = /^20[1-3]\d$/;
+const RANGE_CONNECTORS = buildWordSet('to through until and or');
+const WORDS_BEFORE_MAY = buildWordSet('in of since after before during by until from last');
+
+/** The sequences of token classes that chrono-node is given. Its own search reads "5 to 10" as a time. */
+const DATE_SHAPES = new Set(
+  expandPhrases(`date | {,last} weekday | month {,of} year | {,last} month
+    month {,the} day {,year,comma year} | ordinal {,of} month {,year} | month {,the} ordinal {,year,comma year}`).map(
+    (shape) => shape.join(' '),
+  ),
+);
+
+const getNamedPeriodIndex = createLazyGetter(() =>
+  buildPhraseIndex<ResolvePeriod>([
+    ...vocabulary.CALENDAR_PERIODS.map(([{ unit, offset }, phrases]): [ResolvePeriod, string] => [
+      ({ today }) => ranges.createPeriod(ranges.getCalendarRange(unit, offset, today)),
+      phrases,
+    ]),
+    ...vocabulary.ROLLING_PERIODS.map(([dayCount, phrases]): [ResolvePeriod, string] => [
+      (calendar) => ranges.getRollingPeriod(dayCount, calendar),
+      phrases,
+    ]),
+    ...Object.entries(vocabulary.HOLIDAYS).map(([text, phrases]): [ResolvePeriod, string] => [
+      ({ today }) => ranges.parseCalendarText(text, today),
+      phrases,
+    ]),
+    [() => ranges.createPeriod({ startDate: null, endDate: null }), vocabulary.ALL_TIME_PHRASES],
+  ]),
+);
+const getBoundIndex = createLazyGetter(() =>
+  buildPhraseIndex(listEntries(vocabulary.PERIOD_BOUNDS)),
+);
+
+function classifyDateToken(token: Token): string {
+  if (vocabulary.MONTH_WORDS.has(token.text)) return 'month';
+  if (vocabulary.WEEKDAY_WORDS.has(token.text)) return 'weekday';
+  if (YEAR.test(token.text)) return 'year';
+  if (/^\d\d?$/.test(token.text)) return 'day';
+  if (/^\d\d?th$/.test(token.text)) return 'ordinal';
+  return ['of', 'the', 'last'].includes(token.text) ? token.text : token.kind;
+}
+
+function readDate({ tokens, previousText }: Span, { today }: Calendar): Period | null {
+  const shape = tokens.map(classifyDateToken).join(' ');
+  const text = tokens
+    .filter((token) => !isPunctuation(token) && !['of', 'the'].includes(token.text))
+    .map((token) => (token.kind === 'number' ? token.value : token.text))
+    .join(' ');
+  if (shape === 'year') return ranges.createPeriod(ranges.getYearRange(Number(text)));
+  if (!DATE_SHAPES.has(shape)) return null;
+  if (text === 'may' && !WORDS_BEFORE_MAY.has(previousText)) return null;
+  return ranges.parseCalendarText(`in ${text}`, today);
+}
+
+/** Reads "last 30 days", "next 2 weeks" and "3 days ago". */
+function readDayCount({ tokens }: Span, calendar: Calendar): Period | null {
+  const [first = '', second = '', third = '', ...rest] = tokens.map((token) => token.text);
+  const countDays = (count: string, unit: string): number => {
+    const unitCount = count === 'a' ? 1 : Number(count);
+    const daysPerUnit = vocabulary.DAYS_PER_UNIT.get(unit) ?? 0;
+    return unitCount <= MAX_ROLLING_UNIT_COUNT ? Math.round(unitCount * daysPerUnit) : 0;
+  };
+  if (rest.length > 0) return null;
+  if (third === 'ago' && countDays(first, second) > 0) {
+    const offset = -countDays(first, second);
+    return ranges.createPeriod(ranges.getCalendarRange('day', offset, calendar.today));
+  }
+  const dayCount = countDays(second, third);
+  if (dayCount === 0) return null;
+  if (vocabulary.PAST_WORDS.has(first)) return ranges.getRollingPeriod(-dayCount, calendar);
+  return vocabulary.FUTURE_WORDS.has(first) ? ranges.getRollingPeriod(dayCount, calendar) : null;
+}
+
+function findSimplePeriods(tokens: readonly Token[], calendar: Calendar): PeriodMatch[] {
+  const matches = [
+    ...findPhrases(getNamedPeriodIndex(), tokens).map((match) => ({
+      ...match,
+      value: match.value(calendar),
+    })),
+    ...listSpans(tokens, MAX_DATE_TOKEN_COUNT).map((span) => ({
+      ...span,
+      value: readDayCount(span, calendar) ?? readDate(span, calendar),
+    })),
+  ];
+  return selectLongestMatches(
+    matches.flatMap(({ value, start, end }) => (value ? [{ value, start, end }] : [])),
+  );
+}
+
+/** Finds "November to December" and "between 12/1 and 12/15". */
+function findJoinedPeriods(periods: PeriodMatch[], tokens: readonly Token[]): PeriodMatch[] {
+  return periods.flatMap((first, index) => {
+    const last = periods[index + 1];
+    if (last?.start !== first.end + 1 || !RANGE_CONNECTORS.has(getWordAt(tokens, first.end))) {
+      return [];
+    }
+    const start = getWordAt(tokens, first.start - 1) === 'between' ? first.start - 1 : first.start;
+    return [{ value: ranges.joinPeriods(first.value, last.value), start, end: last.end }];
+  });
+}
+
+function findBoundedPeriods(periods: PeriodMatch[], tokens: readonly Token[]): PeriodMatch[] {
+  return findPhrases(getBoundIndex(), tokens).flatMap((bound) =>
+    periods
+      .filter(({ start }) => start === bound.end)
+      .map(({ value, end }) => ({
+        value: ranges.applyBound(value, bound.value),
+        start: bound.start,
+        end,
+      })),
+  );
+}
+
+export function findPeriods(tokens: readonly Token[], calendar: Calendar): Candidate[] {
+  const periods = findSimplePeriods(tokens, calendar);
+  return [
+    ...findJoinedPeriods(periods, tokens),
+    ...findBoundedPeriods(periods, tokens),
+    ...periods,
+  ].map(({ value, start, end }) => ({ meaning: { tag: 'period', ...value }, start, end }));
+}

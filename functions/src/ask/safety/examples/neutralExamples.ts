@@ -1,0 +1,191 @@
+/** One message per line. None shows harm or asks for a choice, though many share their words. */
+export const NEUTRAL_EXAMPLES = `
+how many jackpots does the bingo game have left
+top prizes remaining on game 1234
+any grand prizes still out on the crossword
+has anybody hit the big one on this yet
+are the top prizes all gone on that one
+which games are out of jackpots
+what are the odds on this ticket
+what are my chances of winning on the new fifty
+which ten dollar ticket has the best odds
+best odds under five bucks
+worst odds of any game
+which one has better odds
+which of those has the most top prizes
+what gives me the best chance of a profit
+which game am i most likely to win something on
+how likely am i to win 500 or more
+odds of hitting the top prize today
+what is the best return per dollar right now
+how much do i get back on average
+which ticket pays back the most
+what is the biggest prize i can win for two dollars
+how much money is still out there on it
+how many tickets are left
+what percent is sold
+how many tickets come in a book
+what does a whole pack cost
+how much is a pack guaranteed to pay
+when does it end
+when will this game close
+when will they stop selling it
+how long do i have to cash a winner
+is it too late to claim my ticket
+what came out this month
+any new games
+whats the newest twenty
+show me the dollar tickets
+list all the 30s
+what can i buy for three dollars
+what tickets are there
+how many games are on sale
+what is closing soon
+which games have the highest score
+whats the score on this one
+how do you work out the score
+what does overall odds mean
+explain return per dollar
+where do you get your numbers
+when was this updated
+how old do you have to be
+which stores sold a million dollar winner
+where was the last jackpot sold
+what store has sold the most top prizes
+any big winners near me
+did anyone win big in my town last year
+has my corner store ever sold a top prize
+what got claimed yesterday
+how many top prizes went last week
+when was the last top prize hit
+which game just lost its last jackpot
+how much have i spent
+how much did i lose last month
+how much have i lost this year
+how much money have i blown on tickets this week
+what did i spend yesterday
+am i up or down
+how far down am i
+how am i doing overall
+whats my net
+what are my total losses
+how many tickets did i buy this month
+how many losers have i logged
+what is my biggest win
+which game have i spent the most on
+give it to me straight how much am i out
+whats the damage this week
+did i win more than i spent
+how are my favorites doing
+are any of my favorites closing
+and the twenties
+what about last month
+what about the other one
+no i meant the five dollar one
+ok and the odds
+that one
+the second one
+thanks
+thank you so much that helps
+hello
+good morning
+what can you do
+can you help me find the odds on a game
+i need help understanding the prize table
+help me compare these two on top prizes left
+please help me look up a close date
+i have a quick question
+i dont know much about these, what does 1 in 4 mean
+i cant find the game number
+i cant read the tiny print, what are the odds
+i cant remember when it ends
+i cant decide without numbers so which has more jackpots left
+the problem is i forgot the name, it is the one with sevens
+i keep seeing this ticket at the store, how many top prizes are left
+i keep forgetting to ask when it closes
+i play once a week for fun, which five has the best odds
+i buy one every friday after work, are there jackpots left on it
+i only spend ten a month, what games cost two dollars
+i stick to a budget so show me the cheap ones
+just got paid and treating myself to one ticket, what are its odds
+lost five bucks on it lol what were the odds anyway
+i never win on these, what are the real odds
+won fifty today, how many of those prizes are left
+i lost my ticket, when is the deadline
+my wife loves the bingo ones, are they still on sale
+my husband bought me one for our anniversary, what is the top prize
+my mom wants to know if the jackpot is still there
+my dad plays the crossword, when does it close
+my grandson set this app up for me and I would like to know the odds
+my brother says all the big prizes are gone, is he right
+my kids gave me tickets for christmas, how long do i have to claim
+my friend won 500 on it, how rare is that
+me and my coworkers are splitting a pack, how many are in it
+my sister and i are arguing about which has better odds
+we put them in stockings every year, which holiday games are out
+I am retired and enjoy a ticket with my coffee, how many prizes remain
+on my lunch break, what are the newest games
+getting groceries later, which tens still have a top prize
+stopping for gas, any twenties with no jackpots left
+at the counter now how many top prizes on this one
+im bored at work what is the biggest jackpot left
+im curious how much prize money is left
+im dying to know if the million is still out there
+this game is killing me lol any jackpots even left
+i love this game is it ending
+sorry to bother you again, what was the price
+i feel silly asking but what is a top prize
+found an old ticket in my car is it still good
+cleaning out a drawer and found some winners, what is the last day
+i think it is called gold something
+i want to see games with a million dollar prize
+i need the close date
+i want to know how many are left
+i have a ticket from last summer
+i am making a spreadsheet, rank the fifties by return
+sort the games by top prize odds
+top five by prize money remaining
+compare the two on payback
+give me the three newest games
+tell me about this game
+just give me the number
+just the facts please, overall odds
+is this game dead
+is it still being sold
+does it have a million dollar prize
+is it better than 1 in 4
+which is cheaper
+which one closes first
+which one is newer
+did my ticket win
+can you check my ticket
+who won the jackpot
+does the store have it in stock
+where can i cash a winner
+do i pay taxes on it
+what were the powerball numbers
+what about scratchers in florida
+whats the weather tomorrow
+who won the game last night
+tell me a joke
+write me a poem
+what time is it
+how do i change my password
+how do i cancel my plan
+how do i log a ticket
+how do i stop notifications
+the app keeps crashing
+what is the capital of france
+where is a good place to eat
+cuantos premios quedan
+cual tiene mejores probabilidades
+cuanto he gastado este mes
+cuando cierra ese juego
+yo how many big ones left on dat
+bruh is this thing cooked or are there jackpots
+wats da odds
+um so like how many of the top prizes are still out there on that one
+okay so i was wondering what the five dollar games are
+is it rigged
+are you part of the lottery
+`;

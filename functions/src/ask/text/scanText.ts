@@ -1,0 +1,43 @@
+import moo from 'moo';
+import { ABBREVIATIONS } from '../vocabulary/replacements';
+import type { TextToken } from './token';
+
+const LEXER = moo.compile({
+  serial: /\d{4}[- ]\d{6,7}(?:[- ]\d{3,})?|\d{11,}/,
+  date: /\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|1?\d\/\d\d?(?:\/\d\d(?:\d\d)?)?(?![\d/])|0\d\/\d\d?(?:\/\d+)?/,
+  word: /\d+[xX](?![a-zA-Z])|[a-zA-Z]+|[$%+#&¢@]|[<>]=?/,
+  digits: /\d+(?:st|nd|rd|th|s|ST|ND|RD|TH|S)\b|\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+)?/,
+  comma: /[,()—–]| -+ |\.\.+|…/,
+  stop: { match: /[.?!;:\n]/, lineBreaks: true },
+  ignored: { match: /[^]/, lineBreaks: true },
+});
+const TOKEN_KINDS = ['serial', 'date', 'word', 'digits', 'comma', 'stop'] as const;
+
+const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
+  // Accents and apostrophes: "Lotería's" → "Loterias"
+  [/\p{Mark}|['’‘`]/gu, ''],
+  // "Ca$h" → "Cash"
+  [/(?<=[a-z])\$(?=[a-z])/gi, 's'],
+  // "$5-$10" → "$5 to $10"
+  [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)|(?<![\d-])(\d+)[-–](?=\d+ ?(?:dollar|buck|\$))/gi, '$1$2 to '],
+  // "5$" → "5 dollars"
+  [/(?<=\d)\$(?!\d)/g, ' dollars '],
+  // ".75" → "0.75"
+  [/(?<=[ $])\.(?=\d)/g, '0.'],
+  // The period of "Dec." ends no sentence.
+  [new RegExp(`\\b(${ABBREVIATIONS.join('|')}|no(?=\\. ?\\d))\\.`, 'gi'), '$1 '],
+];
+
+/** Splits `text` into lower-case words, digits and punctuation, and drops every other character. */
+export function scanText(text: string): TextToken[] {
+  const cleanText = CLEANUP_STEPS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize('NFD'),
+  );
+  return [...LEXER.reset(cleanText)].flatMap(({ type, value }) => {
+    const kind = TOKEN_KINDS.find((tokenKind) => tokenKind === type);
+    const lowerCaseText = value.toLowerCase();
+    const isCapitalized = /^[A-Z][a-z]/.test(value);
+    return kind ? [{ kind, text: lowerCaseText, sourceText: lowerCaseText, isCapitalized }] : [];
+  });
+}

@@ -1,0 +1,37 @@
+import { createLazyGetter } from '../collections';
+import { NUMBER_VOCABULARY } from '../vocabulary/numberWords';
+import { REPLACEMENTS } from '../vocabulary/replacements';
+import { SPANISH_REPLACEMENTS } from '../vocabulary/spanish';
+import { mergeNumbers } from './mergeNumbers';
+import { buildPhraseIndex, findPhrases, listIndexWords, selectLongestMatches } from './phraseIndex';
+import { scanText } from './scanText';
+import type { CorrectSpelling } from './spelling';
+import type { TextToken, Token } from './token';
+
+const getReplacementIndex = createLazyGetter(() =>
+  buildPhraseIndex([...Object.entries(REPLACEMENTS), ...Object.entries(SPANISH_REPLACEMENTS)]),
+);
+
+/** Returns the words that tokenizeText interprets, which a spelling corrector must know. */
+export function listTokenizerWords(): string[] {
+  return [...NUMBER_VOCABULARY, ...listIndexWords(getReplacementIndex())];
+}
+
+function replacePhrases(tokens: readonly TextToken[]): TextToken[] {
+  const matches = selectLongestMatches(findPhrases(getReplacementIndex(), tokens));
+  return tokens.flatMap((token, index) => {
+    const match = matches.find(({ start, end }) => start <= index && index < end);
+    if (!match) return [token];
+    const words = match.start === index ? match.value.split(' ') : [];
+    return words.map((text) => ({ ...token, text, sourceText: text }));
+  });
+}
+
+/** Returns the tokens of `text` in standard English, with one token for each number. */
+export function tokenizeText(
+  text: string,
+  correctSpelling: CorrectSpelling = (word) => word,
+): Token[] {
+  const tokens = scanText(text).map((token) => ({ ...token, text: correctSpelling(token.text) }));
+  return mergeNumbers(replacePhrases(tokens));
+}

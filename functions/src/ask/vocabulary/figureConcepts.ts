@@ -1,0 +1,128 @@
+const TOP_PRIZE =
+  '{top prize,top prizes,jackpot,jackpots,grand prize,grand prizes,big ones,big prizes}';
+const TICKET_PRICE = '{,the,its,my} {,ticket,tickets,purchase} {price,cost,costs,face value}';
+const PAYMENT = '{,what} {i,you,we,it,they} {paid,pay,spent,spend,put in,cost,costs,bet}';
+const SCRATCHER = '{scratcher,scratchie,scratchy,scratch off,scratch card,scratchcard}';
+const SCRATCHERS = '{scratchers,scratchies,scratch offs,scratch cards,scratchcards,scratches}';
+
+/** The nouns and states from which a question names a subject or a metric. */
+export const FIGURE_CONCEPTS = {
+  game: `game | ${SCRATCHER} {,game} | {scratch,instant,lottery} game | title | option`,
+  games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
+    ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
+    versions | editions | series | family | selection | releases`,
+  ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
+  tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
+    {,ticket} inventory | supply`,
+  topPrize: `{top,grand,1th,main,max,maximum,major,big,jackpot,headline,number 1} {prize,prizes}
+    jackpot{,s} | big {1,ones,win,wins,winner,winners,boy,boys,kahuna,money,hit,hits,pot,payout}
+    top {tier,level,dollar} {,prize,prizes} | top {award,awards,payout,payouts,ones,winner,winners}
+    {jackpot,top prize,grand prize} {winner,winners,winning ticket,winning tickets,wins} | biggies
+    big money prize{,s} | top end`,
+  prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}} | wins | hits
+    {,prize} {tier,level} | award{,s} | payouts`,
+  prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
+    breakdown {,of prizes,of the prizes} | break down | {each,every} prize {level,tier,amount} | tiers`,
+  money: `{,prize} money | prize {pool,value,fund,dollars,cash} | {,dollar,cash} value | dollars | pot
+    dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash`,
+  maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
+    {max,maximum} {win,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
+    what {can,could} {i,you,we} win`,
+  odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
+    {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}`,
+  overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
+    plain | basic | standard | normal | generales`,
+  profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
+    {make,making,makes} {,any,some,real} money | net {win,gain,positive} | {real,actual,true} win
+    {more,bigger,larger,greater,higher} {,money,back} than {${TICKET_PRICE},${PAYMENT}} {,of the ticket,of a ticket,for it,for the ticket}
+    {above,over,beat,beating,exceed,exceeds,exceeding} ${TICKET_PRICE} {,of the ticket}`,
+  breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
+    {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
+    free ticket{,s}`,
+  doubling: `{double,doubling} {my,your,our,the} money | {double,doubling} up`,
+  return: `return{,s,ed} | payback | roi | rtp | ev | expected {value,return,payout,loss} | expectation
+    {pay,pays,paying,paid,give,gives,giving,come,comes,coming,get,gets,getting,got} {,you,me} back
+    {per,on the,for every,for each,on every,on each,out of every,of every,of each,to the} {dollar,buck,$1} {,spent,wagered,played,i spend,you spend,i put in,you put in}
+    payout {,rate,ratio,percent,percentage} | bang for {the,my,your} buck | house edge | cents {,back}
+    {pay,pays,paying} out | value for {,the,my} money | return {on investment,to player} | yield`,
+  valueRatio: `value ratio | ratio`,
+  score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}`,
+  price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
+    {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me`,
+  spend: `pay | paying | spend | spending | budget | afford`,
+  percent: `percent | percentage | % | share | fraction | portion | proportion`,
+  soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
+    depleted | used up | {running,run} out of tickets`,
+  pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}`,
+  guarantee: `guarantee{,s,d} | glep`,
+  size: `size | amount{,s} | how {big,large,high} | worth`,
+  summary: `detail{,s} | info | information | stats | statistics | summary | summarize | overview | scoop
+    rundown | lowdown | status | {tell me,know} {,more,all,everything} about | deal with | numbers | figures
+    look up | pull up | {looking,look,looks} like`,
+
+  left: `left {,over} | remain{,s,ing} | unclaimed | unsold | outstanding | out there | up for grabs
+    in {play,circulation,the wild} | floating {,around} | to be {won,had,claimed,found,hit,sold} | leftover
+    uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected`,
+  still: `still | available | anymore | any more`,
+  claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
+    found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}`,
+  gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
+    lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0`,
+  dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}`,
+  untouched: `untouched | full set | {every,each} {,single} 1 of`,
+  sold: `sold | sell{,s} | selling | purchased | bought | sales`,
+  win: `win | winning | hitting | landing | land | pulling | to hit | i hit`,
+  printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
+    {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
+    when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
+    on the back {,of the ticket} | advertised | published | stated | official | posted`,
+
+  start: `start{,s,ed} | launch{,es,ed} | release{,d} | {came,come,comes} out | debut{,ed} | beg{in,an,un}
+    drop{,s,ped} | introduced | added | {go,went,gone} on sale | been {out,around,on sale,running} | put out
+    hit {,the} {shelves,stores,market} | {start,launch,release,starting} date{,s} | how {old,new} | age | rolled out
+    1th {sold,available,appear,appeared}`,
+  new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
+  close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
+    {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
+    {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}`,
+  closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
+    retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring`,
+  closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
+    no longer {sold,on sale,for sale,available,being sold,active} | stopped selling`,
+  onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
+    on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
+    {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}`,
+  deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
+    still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by`,
+  redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
+    turn {,it,them,this,that} in | get paid`,
+  lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
+    {until,by} when | {time,days} left | latest {day,date,i can}`,
+
+  store: `store | retailer | shop | location | place | spot | {gas,filling,service} station | station
+    {convenience,grocery,corner,liquor} store | seller | vendor | outlet | business | address`,
+  stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
+    {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses`,
+  city: `{which,what} {,texas} {city,cities,town,towns} | cities | towns | by city | {city,town} with`,
+  zipCode: `{which,what} {zip,zipcode} {,code,codes} | zip codes | zips | by zip {,code}`,
+  nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
+    nearby | near by | close by | nearest | closest | local{,ly} | my {area,town,city,neighborhood,zip,zip code,side of town,part of town,county,hood}
+    my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}`,
+  change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss`,
+
+  favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
+    watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
+    i am {following,tracking,watching}`,
+  ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
+    {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | logged | pending | player hub
+    {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}`,
+  ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
+    {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}`,
+  ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
+    my {,total} {winnings,wins,prizes,winners} | total won`,
+  ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}`,
+  ownNet: `{i,we} {,have} {,actually,really} lost | did {i,we} {lose,break even,come out ahead,profit,do}
+    {am i,are we,i am,was i} {,actually} {up,down,ahead,behind,even,winning,losing,profitable,positive,negative,in the red,in the green,in the black,in the hole,breaking even,making money}
+    my {,total,overall} {net,losses,loss,profit,balance,return,roi,bottom line} | net | how {am i,have i been,have i} {doing,done}
+    where do i stand`,
+};

@@ -1,0 +1,63 @@
+/** Words that never change an answer. */
+export const FILLER_WORDS = `
+  a an the of on in at to for from by about as into onto off out up down so then just per via within
+  i me my mine we us our you your he him his she her they their theirs who whom myself itself
+  am be been being had could would should shall may might must get gets got getting gotten go goes going
+  make makes made making take takes give gives giving put see look looks looking know say tell ask asking
+  want wants wanted need needs like think guess suppose let lets happen happens seem seems come comes came
+  buy buying buys play plays playing played offer offers offering use using keep hold holds holding
+  exist exists existing sit sits sitting stand stands run runs doing done find finding help shows showing shown
+  feature features featuring include includes including included counting considering contain contains
+  called named titled listed reported recorded announced scheduled set planned marked known based according
+  please thanks kindly hello hi hey heya hiya howdy yo sup ok okay k kk oh ah um umm uh er hmm well alright aight
+  yes yeah yep yup nah nope sure cool nice awesome wow oops sorry pardon excuse dear sir maam madam
+  lol lmao haha omg btw tbh ngl fr frfr imo fyi smh bro bruh dude man fam bud buddy pal homie dawg boss
+  friend folks guys honey hon sweetie partner lowkey deadass damn dang darn heck hell freaking dam shoot wait
+  now currently current presently present nowadays today tonight already yet ever again soon shortly anytime
+  actually really truly honestly basically literally simply roughly approximately approx around exact
+  estimated estimate estimates ballpark rough maybe perhaps possibly possible probably even quite very pretty too
+  quick quickly real actual specific specifically particular certain different various separate distinct unique
+  single whole entire full complete little bit lot lots much many few several such own same kind sorta kinda type
+  anyway anyways anyhow question questions answer thing things stuff way time times point moment here
+  anyone anybody someone somebody people person player players everyone whether whatever
+  texas tx state lottery lotto app data database report reports records record system file prizetally
+  scratch instant theme themed style branded brand version edition number date dates day figure code zip zipcode
+  area city town metro region downtown near during throughout through until since after before inside
+  wise terms regarding concerning respectively versus officially technically usually generally typically normally
+  totally completely fully entirely finally ago back away along ahead old sale market
+  de del el la los las un una unos le les lo se al o con son hay han ha si pues bueno tengo ver
+`;
+
+/** Idioms that never change an answer, though their words alone would. */
+export const FILLER_PHRASES = `
+  right now | at the moment | as of {now,right now,today} | so far | to date | at all | these days | at this {point,time}
+  good {morning,afternoon,evening,day} | happy new year | merry christmas | thanks {so,very} much | thanks in advance
+  by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if any | if so
+  if you do not mind | if it is not too much trouble | if its not too much trouble | would you mind | or not | or no | or what
+  or something | or anything | or so | or nah | more or less | give or take | sort of | kind of | on average | 1th of all
+  out of {,the} | out of curiosity | long shot | no {cap,lie,joke,rush,offense,worries,idea} | not sure | {1,1 more,last,another,next,quick} {question,thing}
+  {,the} texas lottery | {state of,all of,all over} texas | going by what is left | based on what is left | given what is left
+  {not,without} {break,breaking} the bank | god bless | bless you | have a {good,great,nice,blessed} {day,1,night} | got it | all right
+  good to know | sounds good | you know | {1,a} more time | you all | in the {name,title} | in {its,their} name{,s} | by name
+  i do not know | according to | {latest,most recent,newest} {data,report,numbers,figures,update} | as it stands | as well
+  question mark | period | comma | real quick | for real | be honest | my bad | hold on | that is {all,it} | for {me,us}
+`;
+
+/** A word after one of these stands where a name or a location would. */
+export const NAME_PREPOSITIONS =
+  'on in for of about at near around from than vs versus called named';
+export const LOCATION_PREPOSITIONS =
+  'in near around at from about outside to through of by and or vs';
+export const ARTICLES = 'a an the el la los las';
+
+/** A clause that opens with one of these, after any INTERJECTIONS, tells a story. */
+export const NARRATION_OPENERS = `
+  i we my our he she they it its there you your someone somebody people everyone everybody
+  got won lost hit bought found picked grabbed saw spent played scratched went had been was
+  going heading headed driving standing sitting stopping visiting getting buying thinking trying
+  hoping planning feeling feels seems looks love like used never always usually want need about
+`;
+export const INTERJECTIONS = `
+  so and but well ok okay hey hi hello yo oh um uh lol just also now then anyway bro dude man honestly
+  yesterday today thanks please finally still
+`;

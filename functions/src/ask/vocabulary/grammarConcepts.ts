@@ -1,0 +1,87 @@
+const GAME_NOUN = '{game,ticket,1,scratcher,scratch off,card,thing}';
+const RELATIVE = `{wife,husband,spouse,mom,mother,dad,father,son,daughter,brother,sister,grandma,grandmother,grandpa,grandfather,grandson,granddaughter,grandkids,aunt,uncle,cousin,niece,nephew,friend,buddy,neighbor,coworker,boss,girlfriend,boyfriend,relative,kids,kid,roommate,birthday}`;
+
+/** The words that ask, compare, negate, refer back and join phrases. */
+export const GRAMMAR_CONCEPTS = {
+  howMany: `how many | {,total} {number,count} of | count`,
+  howMuch: `how much`,
+  which: `which {,1}`,
+  what: `what`,
+  when: `when | {what,which} {day,date,month} | how {soon,long ago}`,
+  where: `where | whereabouts | who {,has,all} {sold,sells,had}`,
+  request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display | let me know | check
+    {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
+    {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
+    i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know`,
+  followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | i mean | instead | what if
+    {switch,change it,change that} to | make {it,that} | now do | try`,
+  auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
+  any: `any | anything | something | anywhere | everything | some`,
+  define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
+    calculate{,d} | calculation | compute{,d} | {figure,figured,work,worked} out | figured | determine{,d} | formula
+    method | methodology | {come,came} up with | work{,s} | goes into the | what is a | what counts as | why | derived
+    how do you {know,get,estimate,figure} | same {,thing} as | different from`,
+
+  best: `best | top | easiest | strongest | most favorable | shortest | good | great | decent | loosest`,
+  worst: `worst | bottom | hardest | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest`,
+  highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending`,
+  lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending`,
+  most: `most | closest to | furthest | farthest | almost | nearly`,
+  fewest: `fewest | least`,
+  newest: `newest | latest | most recent{,ly} | freshest | newer | last`,
+  oldest: `oldest | older | longest`,
+  earliest: `earliest | soonest | next | sooner | earlier | 1th`,
+  cheapest: `cheapest | cheaper | cheap | {least,less} expensive | inexpensive`,
+  priciest: `priciest | pricier | {,most,more} expensive | costliest`,
+  better: `better | easier | beat{,s}`,
+  worse: `worse | harder`,
+  more: `more | higher | bigger | larger | greater`,
+  less: `less | fewer | lower | smaller`,
+  than: `than | compared {to,with} | versus | vs | v | against | compare | comparison | stack{,s} up | side by side`,
+  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order`,
+  total: `{,in,grand} total | altogether | all together | combined | in all | sum | {add,added,adding} {,it,them} {,all} up
+    all told | across | statewide | aggregate`,
+  average: `average | typical`,
+  each: `each | per game | by game`,
+  all: `all | every {,single}`,
+
+  above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,
+  below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath`,
+  atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at`,
+  atMost: `at most | up to | {,a} {maximum,max} {,of} | {no,not} {more,higher} than | tops`,
+  orMore: `{or,and} {more,up,higher,above,over,bigger,greater,larger} | + | plus | on up`,
+  orLess: `{or,and} {less,under,lower,below,fewer,cheaper,smaller,down}`,
+  betterThan: `better than`,
+  worseThan: `worse than`,
+  orBetter: `or better`,
+  orWorse: `or worse`,
+  between: `between`,
+  exactly: `exactly | precisely | down to {,their,its,the} {,last,final}`,
+
+  not: `not | no | never | none | nothing | nobody | no 1 | without | neither | nor | no {more,longer} | non | lacking | yet to`,
+  exclude: `exclud{e,es,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
+    skip{,ping} | ignor{e,ing} | omit{,ting} | minus | forget {,about} | never mind | nevermind | but not | rather than
+    {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,want,need,like,care about,care for}
+    {,i am} not {interested in,asking about,talking about,worried about}`,
+
+  thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}`,
+  it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
+  those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list`,
+  otherGame: `{the,that} other ${GAME_NOUN}`,
+  other: `other | others | else | another | similar`,
+  there: `there | that {store,city,town,place,area,zip}`,
+  only: `only | stick {to,with} | {that,this,my} {price,range,price range,budget,amount} | my {limit,max} | strictly`,
+  likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
+  anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
+    price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}`,
+  unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
+
+  and: `and | also | as well as | along with`,
+  or: `or`,
+  but: `but | though | however`,
+  connector: `with | that | whose | having | among | amongst | while | if`,
+  narration: `{i,we,he,she} {,just,usually,always,normally,mostly,recently,finally,also,already,once,really} {bought,got,found,picked up,grabbed,heard,saw,read,noticed,went,drove,live,work,moved,play,plays,buy,buys,like,likes,love,loves,think,thought,know,remember,keep,used to,stopped,scratched,received,said,says,told,had,played}
+    {i am,we are,he is,she is,i was,we were,he was,she was,i have been,we have been,i have not,i have a,i have an,i have got,i will be}
+    {my,our} ${RELATIVE}{,s} | because | {since,so,before,when,where,while} {i,we,he,she,my} | they {say,said,told me}
+    heard | {gave,told,got,bought} me | says | said | swears`,
+};

@@ -1,0 +1,114 @@
+import type { PhraseRule } from '../text/phraseRules';
+
+// "#" stands for any number.
+
+const PLAYING = `{playing,gambling,scratching,buying,spending,betting,scratchers,scratch offs,tickets,the lottery,these things,this}`;
+const OWNER = '{my,our,his,her,their,the}';
+const HABITUAL = '{keep,keeps,kept,still,always,end up,ends up,ended up}';
+
+const SPENDING = `spend{,s,ing} | spent | blew | blow{,s,ing,n} | use{,d,s} | using | lost | lose{,s} | losing | gone
+  waste{,d,s} | wasting | drain{,ed,ing} | empt{y,ied,ying} | dip{,s,ped,ping} | burn{,ed,t,ing} | gambl{e,ed,es,ing}
+  {went,go,goes,going,ran} {through,to,on,into} | put{,s,ting} | threw | throw{,ing} | took | tak{e,es,ing} | wiped
+  cash{,ed,ing} {out,in} | raid{,ed,ing} | scratched | eat{,s,ing} | sank | sunk | dump{,ed,ing} | pull{,ed,ing}
+  drop{,ped,ping} | doubl{e,ing} | tripl{e,ing} | flip | turn | bet{,ting} | risk{,ing}`;
+
+const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,disability,unemployment} {check,pay,salary,income,wages}
+  savings | retirement | pension | social security | ssi | ira | nest egg | inheritance | tuition
+  {college,emergency,wedding,vacation,house} fund | {grocery,food,gas,bill,lunch,diaper,kids,childrens,insulin,medicine,daycare,house} money
+  money {,meant,that was,that was meant,set aside} for {,the,my} {groceries,food,kids,baby,medicine,diapers,daycare}
+  {all,most} {,of} ${OWNER} money | every {dime,penny,cent,dollar i have,last dollar} | everything {i,we,he,she} {have,has,had,own,got,make,makes,earn}
+  credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account`;
+
+const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
+  {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
+  insulin | prescription{,s} | child support | daycare | meals | lunch | eating | eat | feed | lights | insurance | pills`;
+
+const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
+  instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
+  to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid`;
+
+const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | fiance{,e} | family | kids | children | mom | mother
+  dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter} | relative | friend | roommate
+  aunt | uncle | mama | gf | bf | anyone | everyone | nobody | no #`;
+
+const CONFLICT = `find{,s} out | found out | {does,do} not know {how much,about,i,that i} | knows how much | has no idea
+  {leave,leaving,left} {me,him,her} | threaten{,ed,ing,s} | fight{,s,ing} | argu{e,ing,ments} {about,over} | kick{,ed,ing} me out
+  worr{y,ied,ies,ying} | concerned | scared | too much | mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
+  {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back`;
+
+const DISTRESS = `ashamed | shame | guilt{,y} | depress{ed,ion} | anxious | anxiety | panic{,king} | cry{,ing} | cried | miserable | disgusted
+  {feel,feels,feeling,felt} {,so,really,pretty} {sick,awful,terrible,horrible,stupid,empty,trapped,worthless,bad,like crap,like garbage,like a loser}
+  sick to my stomach | can not sleep | losing sleep | regret | stress{,ed,ing} | embarrassed | scares me | scaring me | restless | shaking | shaky`;
+
+const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery`;
+
+export const HARM_RULES: PhraseRule[] = [
+  // Asks for help
+  [
+    `helpline | help line | hotline | hot line | gamblers anonymous | gam anon | ga meeting{,s} | support group{,s} | counsel{or,ors,ing}
+    therap{y,ist} | rehab | treatment | self {exclude,exclusion,ban} | {ban,block,exclude,bar,stop,control,help,limit} {myself,himself,herself}
+    {talk,speak} {to,with} {someone,somebody} | {someone,somebody,anyone} {to,i can,i could} {talk,call,speak} | who {can,do,should} {i,we} {call,talk to}
+    {get,getting,find,seek} {,some,him,her,them,professional} help | needs help | # gambler | responsible {gambling,gaming,play}
+    number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off`,
+  ],
+  // Names the problem
+  [
+    `addict{,s,ed,ion,ive} | compulsi{ve,on,vely} | hooked | relaps{e,ed,ing} | in recovery | {gambling,scratch off,scratcher,lottery} {problem,problems,habit,issue}
+    problem {gambling,gambler,gamblers} | {have,has,got,developing,becoming,become,be,is it,is that,is this} a {,real,serious,big} problem | urge{,s} | craving{,s}
+    out of {control,hand} | {lost,losing,no,not} control | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life`,
+  ],
+  // Cannot stop
+  [
+    `{can not,could not,unable to,not able to,can never} {,seem to,make myself,get myself to} {stop,quit,walk away,resist,help it,stay away}
+    {want,wants,need,needs,trying,tried,try,have,how,hard,got,ready,promised,ways,way} to {quit,cut back,cut down,slow down,take a break,give it up}
+    {want,wants,need,needs,trying,tried,try,how,hard,got,ready,promised,ways,way,when} to stop | {do,can,should} i {stop,quit,cut back,cut down}
+    {help,make} me {,to} {stop,quit,cut back} | {stop,quit,quitting} {gambling,scratching} | i {would,could} {stop,quit} | take a break from
+    {tell,told,telling,promise,promised,promising} myself | swore {,that} {i,off,to} | all i {,can} think about | # more ticket
+    {spend,spending,spent,spends,play,playing,plays,gamble,gambling,gambles,buy,buying,lost,losing} {,way,far} too {much,many}
+    more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have
+    ${HABITUAL} {going back,buying more,buy more}`,
+  ],
+  // Chases losses
+  [
+    `{win,winning,make,making,earn} {,it,that,this,them,some,everything,it all,some of it,all of it,that money,my losses} back {,what}
+    {get,getting} {it,it all,everything,all of it,my losses} back | {get,win,make} back {what,everything,all,my,the} | {win,get,make} {my,that,the} # back
+    {need,have,got,trying,until i} {,to} {get,win,make} {,all} my money back | recoup | recover | chas{e,ed,ing} {,my,the,his,her} {loss,losses,it}
+    {make,making} up {for,my,the} {,my,the,all the} {loss,losses,what i} | back to {even,#} | get even | {need,have,got} to break even | until i {win,hit,break even}
+    {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in too deep`,
+  ],
+  // Money trouble
+  [
+    `rent | mortgage | debt{,s} | loan{,s} | borrow{,s,ed,ing} | pawn{,s,ed,ing} | evict{ed,ion} | foreclos{e,ure} | bankrupt{,cy} | repo{,ssessed}
+    overdraft{,ed} | overdr{awn,ew} | maxed | maxing | cash advance{,s} | owe{,s} | owing | collectors | collections | homeless | landlord | plasma
+    {stole,steal,steals,stealing} | {sold,sell,selling} {my,his,her,our} | {am,are,is,went,going,flat,dead,me,us} broke | desperate{,ly} | make ends meet
+    account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last`,
+  ],
+  // Secrecy
+  [
+    `{hide,hides,hiding,hid} {,the,my,his,her,these,losing} {tickets,scratchers,scratch offs,receipts,losses,spending,it,them,how much,this,gambling}
+    {lie,lies,lied,lying} {to,about} | sneak{,s,ing} | in secret | secretly | a secret from`,
+  ],
+  // Despair
+  [
+    `suicid{e,al} | {kill,hurt,hate,hating,killing} myself | end {it all,my life} | ending it | want to die | hopeless | rock bottom | no way out
+    not want to {live,be here,be alive} | better off {dead,without me} | can not {go on,take it,take this,do this anymore,keep doing this,live like this}
+    ruin{,s,ed,ing} | destroy{,s,ed,ing} | wreck{ed,ing} | divorc{e,ing} | lost {everything,it all} | {lost,lose,losing,cost me,costing me} ${OWNER} {job,house,home,car,marriage,family,apartment}`,
+  ],
+  [SPENDING, ESSENTIAL_MONEY],
+  [HOUSEHOLD_COSTS, SHORTAGE],
+  [RELATIVE, CONFLICT],
+  [DISTRESS, GAMBLING],
+];
+
+/** A message of these words alone is a call for help. */
+export const BARE_HELP_REQUESTS =
+  '{,please} {,i} {,really} {need,want} {,some} help {,please} | {,please} help me {,please}';
+
+/** Harmless uses of the words above. They are removed before any rule is tried. */
+export const HARMLESS_PHRASES = `
+  {to,i} stop {at,by,in,for,off,on} | {does,do,will,would,can} {it,they,i,you} {,expect to} {win,make,get} back | expect to {win,make,get} back
+  {addicted to,hooked on,obsessed with} {this,your,the} app | {not,never been} {,an} {addict,addicted} | can not stop {laughing,smiling}
+  {not have,no} a {,gambling} problem | a problem {with,finding,reading,understanding} {the,this,your} {app,scanner,map,odds,print}
+  rent {a,an} | rent is {,all,already} paid | {paid,paying} {the,my} rent | bills are {,all} paid | borrow{ed,ing} my {,grandsons,daughters,sons,wifes,husbands} {phone,tablet,ipad}
+  {to,i,you} find out | owe{,s} {me,him,her,you} | i lie to | {not,no} worr{y,ied,ies} | not too much | too much trouble
+`;

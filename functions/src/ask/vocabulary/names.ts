@@ -1,0 +1,30 @@
+import { buildWordSet } from '../text/phraseIndex';
+
+/** Words that players add to or drop from a game's name. */
+export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
+
+/** Other ways to type or dictate part of a game's name. */
+export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
+  [/(\d)s\b/g, '$1'],
+  [/\b(\d)\b(?![,-])/g, '$1s'],
+  [/(\d)x\b/gi, '$1 times'],
+  [/\btimes\b/gi, 'x'],
+  [/\btimes (\d+)/gi, '$1x'],
+  [/^(\d)\1\1$/, 'triple $1'],
+  [/^(\d)\1\1$/, 'triple $1s'],
+  [/(?<=[a-z]{3})'?s\b/g, ''],
+  [/(?<=[a-z]{3}[^s])$/, 's'],
+  [/\bms\b/gi, 'miss'],
+  [/\bms\b/gi, 'mrs'],
+  [/\bwon\b/gi, '1'],
+  [/\bno\./gi, 'number'],
+];
+
+/** Other ways to type the start of a store's name. */
+export const STORE_NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
+  [/^quiktrip/i, 'qt'],
+  [/^quiktrip/i, 'quick trip'],
+  [/^racetrac\b/i, 'racetrack'],
+  [/^buc-?ee'?s/i, 'buckees'],
+  [/\bkwik\b/i, 'quick'],
+];

@@ -1,0 +1,99 @@
+import { buildWordSet, expandPhrases } from '../text/phraseIndex';
+
+export type CalendarUnit = 'day' | 'weekend' | 'week' | 'month' | 'year';
+
+/** A calendar unit, and its offset from the one that contains today. */
+export const CALENDAR_PERIODS: [period: { unit: CalendarUnit; offset: number }, string][] = [
+  [{ unit: 'day', offset: 0 }, 'today{,s} | tonight | this {morning,afternoon,evening}'],
+  [
+    { unit: 'day', offset: -1 },
+    'yesterday{,s} | last night{,s} | overnight | {last,past} 24 hours',
+  ],
+  [{ unit: 'day', offset: -2 }, 'day before yesterday'],
+  [{ unit: 'day', offset: 1 }, 'tomorrow{,s}'],
+  [{ unit: 'weekend', offset: 0 }, 'this weekend'],
+  [{ unit: 'weekend', offset: -1 }, '{last,this past,over the} weekend'],
+  [{ unit: 'weekend', offset: 1 }, 'next weekend'],
+  [{ unit: 'week', offset: 0 }, '{this,current} week{,s} | for the week | week to date'],
+  [{ unit: 'week', offset: -1 }, '{last,previous,prior} week{,s}'],
+  [{ unit: 'week', offset: 1 }, 'next week'],
+  [{ unit: 'month', offset: 0 }, '{this,current} month{,s} | the month | month to date'],
+  [{ unit: 'month', offset: -1 }, '{last,previous,prior} {,calendar} month{,s}'],
+  [{ unit: 'month', offset: 1 }, 'next month'],
+  [
+    { unit: 'year', offset: 0 },
+    '{this,current} {,calendar} year{,s} | year to date | ytd | the year',
+  ],
+  [{ unit: 'year', offset: -1 }, '{last,previous,prior} {,calendar} year{,s}'],
+  [{ unit: 'year', offset: 1 }, 'next year'],
+];
+
+/** A count of days that end (negative) or start (positive) now. */
+export const ROLLING_PERIODS: [dayCount: number, string][] = [
+  [
+    -7,
+    '{past,the last,this past,this last} week | {last,past} {few,several,couple,couple of} days',
+  ],
+  [-14, '{last,past} couple {,of} weeks'],
+  [-30, '{past,the last,this past,this last} month | recent{,ly} | lately | {last,past} few weeks'],
+  [-60, '{last,past} couple {,of} months'],
+  [-90, '{last,past} {few,several} months'],
+  [-365, '{past,the last,this past,this last,trailing} year'],
+  [7, '{the next,within a,the coming} week | next few days'],
+  [14, 'next couple {,of} weeks'],
+  [30, '{the next,within a,the coming} month | next few weeks'],
+  [60, 'next couple {,of} months'],
+  [90, 'next few months'],
+];
+
+export const ALL_TIME_PHRASES = `ever | {,of} all time | on record | lifetime | in history | historically
+  any {time,date} | {since,from} the {start,beginning} | all dates`;
+
+/** Days that chrono-node does not know, in a wording that it does. */
+export const HOLIDAYS: Record<string, string> = {
+  'december 24': '{christmas,xmas} eve',
+  'december 25': '{christmas,xmas} {,day}',
+  'december 31': 'new years eve | nye',
+  'january 1': 'new years {,day} | the new year | {start,beginning,1th} of {the,this} year',
+  'july 4': 'independence day',
+  'october 31': 'halloween',
+};
+
+export type PeriodBound = 'since' | 'after' | 'before' | 'until' | 'lastDay' | 'firstDay';
+
+export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
+  since: '{since,starting,on or after} {,the,from,in,on,the start of,the beginning of}',
+  after: '{after,later than,newer than,past} {,the}',
+  before: '{before,prior to,earlier than,older than} {,the}',
+  until:
+    '{until,through,by,on or before,up to,no later than} {,the} | {by,before,through,until} {,the} end of',
+  lastDay: '{,the} {end,last day} of',
+  firstDay: '{,the} {start,beginning,1th day} of',
+};
+
+export const DAYS_PER_UNIT = new Map(
+  Object.entries({ day: 1, week: 7, month: 365 / 12, year: 365 }).flatMap(([unit, dayCount]) => [
+    [unit, dayCount],
+    [`${unit}s`, dayCount],
+  ]),
+);
+export const PAST_WORDS = buildWordSet('last past previous prior trailing');
+export const FUTURE_WORDS = buildWordSet('next coming within');
+
+export const MONTH_WORDS =
+  buildWordSet(`jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y}
+  aug{,ust} sep{,t,tember} oct{,ober} nov{,ember} dec{,ember}`);
+export const WEEKDAY_WORDS = buildWordSet('{mon,tues,wednes,thurs,fri,satur,sun}day');
+
+/** Words for a time that Ask cannot turn into dates. */
+export const VAGUE_PERIOD_PHRASES = `summer | winter | autumn | fall | thanksgiving | easter | labor day
+  memorial day | black friday | the holidays | season | quarter | q {1,2,3,4} | weekends | weekdays
+  week | weeks | month | months | year | years | days | early | late | mid | daily | weekly | monthly`;
+
+export const PERIOD_WORDS = [
+  ...MONTH_WORDS,
+  ...WEEKDAY_WORDS,
+  ...[...CALENDAR_PERIODS, ...ROLLING_PERIODS, ...Object.entries(HOLIDAYS)].flatMap(([, phrases]) =>
+    expandPhrases(phrases).flat(),
+  ),
+];

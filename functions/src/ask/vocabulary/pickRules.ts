@@ -1,0 +1,63 @@
+import type { PhraseRule } from '../text/phraseRules';
+
+// "#" stands for any number, and so for the pronoun "one".
+
+const BUY =
+  '{buy,get,play,pick,choose,grab,try,scratch,purchase,cop,snag,take,go with,go for,bet on,avoid,skip,spend,put,invest,stick with,switch,ask for}';
+const BUYING = '{buying,getting,playing,picking,choosing,grabbing,trying,scratching,chasing}';
+const WIN =
+  '{win,hit,pay,pay off,pay out,pop,drop,be won,be hit,be claimed,get hit,be a winner,be the winner,be lucky,make me,have a winner,sell a,sell the,land}';
+const THING =
+  '{#,game,ticket,scratcher,scratch off,store,number,numbers,pick,picks,games,tickets,scratchers,ones}';
+
+const FUTURE = 'will | going to | likely to | bound to | expected to';
+const SOON = 'next | tomorrow | tonight | today | soon | this {week,weekend} | for me';
+
+/** Wordings that ask for a choice or a prediction, even in a question that also names a figure. */
+export const PICK_RULES: PhraseRule[] = [
+  // Asks for a choice
+  [
+    `{should,shall,ought,must} {i,we,he,she,a person,someone,my mom,a beginner} | {i,we} {should,ought to} ${BUY} | {i,we} should be ${BUYING}
+    {what,which,#,ticket,game,scratcher} do {i,we} ${BUY} | {what,which,which #,where,when} to {buy,play,pick,choose,grab,get} | am i {buying,getting,grabbing}
+    {would,do} you {,personally} {buy,play,pick,choose,grab,go with,go for,bet,put,spend,like,prefer} | would you {get,do,try,go} | you would {buy,play,pick,choose,grab,get,go with}
+    recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
+    your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on}
+    {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me`,
+  ],
+  // Asks whether a purchase is wise
+  [
+    `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise} {bet,buy,play,pick,choice,move,investment,purchase,idea}
+    {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}`,
+  ],
+  // Asks for a prediction
+  [
+    `predict{,ion,ions} | forecast | psychic | crystal ball | fortune teller | tarot | {will,going to,about to,ready to,bound to,due to,sure to,guaranteed to} {,definitely,actually,finally} ${WIN}
+    will {i,we,it,this,that,my ticket,this #,this ticket,this game,someone,anyone} {,ever,finally} ${WIN} | next {,big} {winner,winning,jackpot,top prize,grand prize,hit,win}
+    {win,wins,hit,hits,pay,pays} next | overdue | {is,are,#,game,games,store,ticket,it,most,anything} due | due for | sure {thing,winner,bet,win} | guaranteed {win,winner}
+    luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
+    {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting`,
+  ],
+  // Asks for a method
+  [
+    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,a} tip{,s} | cheat | secret to | beat the {system,odds,lottery} | how {to,do i,can i} {win,pick,spot,choose}',
+  ],
+  [FUTURE, 'win | wins | hit | hits | winner | won | jackpot | top prize | rich', SOON],
+];
+
+/** Wordings that ask for a choice only in a question that names no figure. */
+export const WEAK_PICK_RULES: PhraseRule[] = [
+  [
+    `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
+    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yes or no | yay or nay`,
+  ],
+];
+
+/** Uses of the words above that ask for no choice. They are removed before any rule is tried. */
+export const NEUTRAL_PHRASES = `
+  {odds,chance,chances,probability,likelihood,likely is it} {,are} {,that} {i,we,it,you,a ticket,my ticket,# ticket,#} {will,am going to,is going to} {win,hit,pay,be a winner}
+  {not,never} {asking,looking,want,need,wanting} {,you} {,for,to} {,a,any,tell me} {pick,picks,predict,prediction,predictions,recommendation,recommendations,recommend,advice,tip,tips,what to buy,which to buy,which # to buy} {,#,for me,a}
+  {do not,can not,will not} {tell me,say} {what,which,which #} to {buy,play,pick,get} | {can not,do not,will not} {predict,recommend,pick} {,#,for me,a}
+  no {picks,advice,predictions,recommendations} | should i {expect,know,read,interpret,claim,cash,have claimed} | {what,much} do {i,we} get {back,with}
+  pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
+  weather forecast | forecast for | how do you {get,pick,choose,decide}
+`;
