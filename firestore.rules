@@ -161,7 +161,7 @@ service cloud.firestore {
 
     function isValidPrize(ticket) {
       return ticket.result == 'win'
-        ? isDollarAmount(ticket.prizeAmount, 0, 100000000)
+        ? isDollarAmount(ticket.prizeAmount, 0.01, 100000000)
         : ticket.result in ['pending', 'loss'] && ticket.prizeAmount == 0;
     }
 
@@ -178,7 +178,8 @@ service cloud.firestore {
         && isDollarAmount(ticket.cost, 0.01, 100)
         && isValidPrize(ticket)
         && ticket.note is string
-        && ticket.note.size() <= 200
+        // The pattern counts code points, where size() would count an emoji twice.
+        && ticket.note.matches('(?s).{0,200}')
         && ticket.createdAt is int
         && ticket.createdAt >= 0;
     }

@@ -1,5 +1,6 @@
 import type { ReceiptVerifier } from '@prizetally/functions/src/accounts/receiptVerifier';
+import { parseFakeReceipt } from './fakeReceipt';
 
 export const fakeReceiptVerifier: ReceiptVerifier = {
-  verifyReceipt: () => Promise.resolve(null),
+  verifyReceipt: async (receipt) => parseFakeReceipt(receipt),
 };

@@ -45,6 +45,7 @@ test.each([
   { cost: NaN },
   { result: 'won' },
   { result: 'win', prizeAmount: null },
+  { result: 'win', prizeAmount: 0 },
   { result: 'win', prizeAmount: -1 },
   { result: 'win', prizeAmount: 5.005 },
   { result: 'win', prizeAmount: '5' },
@@ -73,7 +74,8 @@ test.each(Object.keys(buildTicket()))('denies a ticket without %s', async (field
 test.each([
   { character: 'a', count: 200, expected: true },
   { character: 'ñ', count: 200, expected: true },
-  { character: '🎉', count: 100, expected: true },
+  { character: '🎉', count: 200, expected: true },
+  { character: '\n', count: 200, expected: true },
   { character: 'a', count: 201, expected: false },
 ])(
   'a note of $count × $character is allowed: $expected',

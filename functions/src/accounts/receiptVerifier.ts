@@ -1,15 +1,15 @@
-import type { PaidTier } from '@prizetally/domain/access';
+import type { Entitlement } from '@prizetally/domain/entitlement';
 
-export interface VerifiedPurchase {
-  /** Stays the same across the renewals of one subscription. */
+export interface VerifiedPurchase extends Entitlement {
+  /** Stays the same across the renewals, upgrades and downgrades of one subscription. */
   subscriptionId: string;
-  tier: PaidTier;
-  /** Epoch milliseconds. */
-  expiresAt: number;
 }
 
 /** Checks a purchase with the billing vendor. */
 export interface ReceiptVerifier {
-  /** Returns null when the vendor does not accept `receipt`. */
+  /**
+   * Returns the current state of the subscription, however old `receipt` is.
+   * Returns null when the vendor does not accept `receipt`.
+   */
   verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
 }

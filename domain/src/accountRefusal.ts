@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+/** The `details` of an account function's error, when the user can act on its cause. */
+export const accountRefusalSchema = z.discriminatedUnion('reason', [
+  z.object({
+    reason: z.enum(['underage', 'mailFailed', 'codeVoid', 'invalidReceipt', 'receiptInUse']),
+  }),
+  z.object({ reason: z.literal('wrongCode'), remainingAttemptCount: z.number() }),
+  z.object({
+    reason: z.enum(['rateLimited', 'pricePointLocked']),
+    /** Epoch milliseconds. */
+    retryAt: z.number(),
+  }),
+]);
+export type AccountRefusal = z.infer<typeof accountRefusalSchema>;

@@ -1,0 +1,56 @@
+import { tierSchema } from '@prizetally/domain/access';
+import {
+  selectEntitlement,
+  type Entitlement,
+  type RedemptionResult,
+} from '@prizetally/domain/entitlement';
+import { instantSchema } from '@prizetally/domain/user';
+import { getFirestore, Timestamp, type Query } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { createRefusalError } from './refusalError';
+import { getUserReference, readUser, writePricePoint } from './userDocuments';
+
+const ENTITLEMENTS_PATH = 'entitlements';
+
+const storedEntitlementSchema = z.object({ tier: tierSchema, expiresAt: instantSchema });
+
+interface EntitlementWrite extends Entitlement {
+  /** Identifies the subscription or grant. The first user to write it owns it. */
+  entitlementId: string;
+  userId: string;
+  /** Applies to Silver alone. Null keeps the user's price point. */
+  pricePoint: number | null;
+}
+
+export function queryEntitlements(userId: string): Query {
+  return getFirestore().collection(ENTITLEMENTS_PATH).where('userId', '==', userId);
+}
+
+/** Stores one entitlement, and gives the user the best of all that they hold. */
+export function writeEntitlement(write: EntitlementWrite): Promise<RedemptionResult> {
+  const { entitlementId, userId, tier, expiresAt, pricePoint } = write;
+  const reference = getFirestore().collection(ENTITLEMENTS_PATH).doc(entitlementId);
+
+  return getFirestore().runTransaction(async (transaction) => {
+    const [user, stored, owned] = await Promise.all([
+      readUser(transaction, userId),
+      transaction.get(reference),
+      transaction.get(queryEntitlements(userId)),
+    ]);
+    if (stored.exists && stored.get('userId') !== userId) {
+      throw createRefusalError({ reason: 'receiptInUse' }, 'receipt belongs to another account');
+    }
+    const otherEntitlements = owned.docs
+      .filter((snapshot) => snapshot.id !== entitlementId)
+      .map((snapshot) => storedEntitlementSchema.parse(snapshot.data()));
+    const selected = selectEntitlement([write, ...otherEntitlements], Date.now());
+
+    transaction.set(reference, { userId, tier, expiresAt: Timestamp.fromMillis(expiresAt) });
+    transaction.update(getUserReference(userId), {
+      tier: selected.tier,
+      entitlementExpiresAt: Timestamp.fromMillis(selected.expiresAt),
+    });
+    if (tier !== 'silver' || pricePoint === null) return { pricePointLockedUntil: null };
+    return { pricePointLockedUntil: writePricePoint(transaction, user, pricePoint) };
+  });
+}
