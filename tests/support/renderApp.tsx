@@ -72,13 +72,22 @@ export async function renderApp({ account, services: overrides }: RenderOptions 
     return { ...deviceServices, firebase, push: createFakePush(firebase), ...overrides };
   }
 
-  async function launch() {
+  async function launch(services = createServices()) {
+    app.services = services;
     render(<App services={app.services} />);
     await act(async () => {});
   }
 
+  /** Kills the app. AsyncStorage and the device's services survive. */
+  async function stop() {
+    screen.unmount();
+    await deleteApp(app.services.firebase.auth.app);
+  }
+
   const app = {
     services: createServices(),
+    launch,
+    stop,
     returnToForeground,
     /** Changes the server's side alone: the device still reports a connection. */
     setServerState(state: ServerState) {
@@ -88,12 +97,9 @@ export async function renderApp({ account, services: overrides }: RenderOptions 
       app.setServerState(isEnabled ? 'down' : 'up');
       await act(async () => deviceServices.network.setConnected(!isEnabled));
     },
-    /** Kills and launches the app. AsyncStorage and the device's services survive. */
     async restart(whileStopped?: () => Promise<unknown>) {
-      screen.unmount();
-      await deleteApp(app.services.firebase.auth.app);
+      await stop();
       await whileStopped?.();
-      app.services = createServices();
       await launch();
     },
   };
@@ -102,8 +108,10 @@ export async function renderApp({ account, services: overrides }: RenderOptions 
     await deleteApp(app.services.firebase.auth.app);
     proxies.forEach((proxy) => proxy.close());
   };
+  // Real connections and timers update state at any time, so React must not expect act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   recordAppStateListeners();
   if (account) await signInWithCustomToken(app.services.firebase.auth, account.customToken);
-  await launch();
+  await launch(app.services);
   return app;
 }

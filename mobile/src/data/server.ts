@@ -24,7 +24,7 @@ export function getFirebaseErrorCode(error: unknown): string | null {
 }
 
 /** Concurrent callers share one reconnection, because a second would abort their reads. */
-function reconnectFirestore(firestore: Firestore): Promise<void> {
+export function reconnectFirestore(firestore: Firestore): Promise<void> {
   const reconnection =
     pendingReconnections.get(firestore) ??
     disableNetwork(firestore)

@@ -1,40 +1,30 @@
-import { hasFeature, REQUIRED_TIERS } from '@prizetally/domain/access';
+import { hasFeature } from '@prizetally/domain/access';
 import type { Game } from '@prizetally/domain/game';
 import { MAX_SCORE, MAX_SCORE_PARTS, MAX_SCORE_WITHOUT_TOP_PRIZES } from '@prizetally/domain/score';
 import type { ReactElement } from 'react';
 import { Box } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { FactRow } from '../../components/FactRow';
-import { IconTile } from '../../components/IconTile';
 import { ScoreBar } from '../../components/ScoreBar';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useGameData } from '../../hooks/useGameData';
-import { ListItem } from '../../listitems/ListItem';
-import { useStackNavigation } from '../../navigation/routes';
+import { LockedFeatureItem } from '../../listitems/LockedFeatureItem';
 import { translate } from '../../translations/translate';
 
 const PART_NAMES = ['topPrizes', 'value', 'freshness'] as const;
-
-function LockedScoreCard(): ReactElement {
-  const navigation = useStackNavigation();
-  return (
-    <Card paddingVertical="xs">
-      <ListItem
-        title={translate('gameDetail.score.title')}
-        subtitle={translate(`upgrade.titles.${REQUIRED_TIERS.score}`)}
-        leading={<IconTile icon="lock-outline" />}
-        onPress={() => navigation.navigate('TierPicker', { tier: REQUIRED_TIERS.score })}
-      />
-    </Card>
-  );
-}
 
 export function ScoreCard({ game }: { game: Game }): ReactElement {
   const { access } = useAccount();
   const score = useGameData().scoresByGameId[game.id];
 
-  if (!hasFeature(access, 'score')) return <LockedScoreCard />;
+  if (!hasFeature(access, 'score')) {
+    return (
+      <Card paddingVertical="xs">
+        <LockedFeatureItem title={translate('gameDetail.score.title')} feature="score" />
+      </Card>
+    );
+  }
   if (!score) {
     return (
       <Card title={translate('gameDetail.score.title')}>
