@@ -6,13 +6,12 @@ import { isGameOnSale } from '@prizetally/domain/game';
 import { buildSearchText } from '@prizetally/domain/text';
 import { loadSourceDirectory } from '@prizetally/functions/src/import/loadSourceDirectory';
 import { getEndOfTexasDay } from '@prizetally/functions/src/texasTime';
+import { describeWithLotteryData, getLotteryDataPath } from '../../tests/support/lotteryData';
 import { withTemporaryDirectory } from '../../tests/support/withTemporaryDirectory';
 import { generateSampleSite } from './generateSampleSite';
 
 const AS_OF_DATE = '2026-06-01';
 const PRICES = [1, 2, 3, 5, 10, 20, 30, 50, 100];
-const { LOTTERY_DATA_DIRECTORY } = process.env;
-const testWithRealData = LOTTERY_DATA_DIRECTORY ? test : test.skip;
 
 function loadSampleSite(asOfDate) {
   return withTemporaryDirectory(async (outputDirectory) => {
@@ -125,8 +124,19 @@ describe('games', () => {
     ]);
   });
 
-  testWithRealData('none has the name of a real game', async () => {
-    const realSite = await loadSourceDirectory(path.join(LOTTERY_DATA_DIRECTORY, 'site'), {
+  test('the seed gives game 3013 fixed figures', () => {
+    expect(sample.games.find((game) => game.id === '3013')).toMatchObject({
+      name: 'Bluebonnet Bucks',
+      overallOdds: 3.89,
+      topPrizesTotal: 7,
+      topPrizesRemaining: 4,
+    });
+  });
+});
+
+describeWithLotteryData("compared with the state's files", () => {
+  test('no sample game has the name of a real game', async () => {
+    const realSite = await loadSourceDirectory(getLotteryDataPath('site'), {
       now: getEndOfTexasDay('2027-01-01'),
     });
     const realNames = new Set(realSite.games.map((game) => buildSearchText(game.name)));
