@@ -1,8 +1,17 @@
+import { usePlayerData } from './usePlayerData';
+
 interface Favorites {
   favoriteGameIds: ReadonlySet<string>;
   toggleFavorite: (gameId: string) => void;
 }
 
 export function useFavorites(): Favorites {
-  return { favoriteGameIds: new Set(), toggleFavorite: () => undefined };
+  const { favoriteGameIds, store, showSaveFailure } = usePlayerData();
+
+  function toggleFavorite(gameId: string): void {
+    const type = favoriteGameIds.has(gameId) ? 'removeFavorite' : 'addFavorite';
+    store.saveChanges([{ type, gameId }]).catch(showSaveFailure);
+  }
+
+  return { favoriteGameIds, toggleFavorite };
 }

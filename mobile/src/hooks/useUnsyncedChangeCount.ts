@@ -1,4 +1,6 @@
+import { usePlayerData } from './usePlayerData';
+
 /** Returns the count of ticket and favorite changes that exist only on this device. */
 export function useUnsyncedChangeCount(): number {
-  return 0;
+  return usePlayerData().queueEntries.length;
 }
