@@ -1,0 +1,31 @@
+import type { CatalogGame } from '@prizetally/domain/game';
+import type { ReactElement } from 'react';
+import { Box } from '../../components/Box';
+import { Card } from '../../components/Card';
+import { FavoriteButton } from '../../components/FavoriteButton';
+import { useGameData } from '../../hooks/useGameData';
+import { GameLinkItem } from '../../listitems/GameLinkItem';
+import { GameListItem } from '../../listitems/GameListItem';
+import { translate } from '../../translations/translate';
+
+/** A locked favorite keeps its star, because no other screen lets the user remove it. */
+export function FavoriteItem({ catalogGame }: { catalogGame: CatalogGame }): ReactElement {
+  const { gamesById, scoresByGameId } = useGameData();
+  const game = gamesById.get(catalogGame.id);
+  if (game) return <GameListItem game={game} score={scoresByGameId[game.id]?.total} />;
+  return (
+    <Card
+      testID={`game-${catalogGame.id}`}
+      flexDirection="row"
+      alignItems="center"
+      gap="none"
+      padding="xxs"
+      paddingLeft="m"
+    >
+      <Box flex={1}>
+        <GameLinkItem game={catalogGame} detail={translate('games.locked')} isMuted />
+      </Box>
+      <FavoriteButton game={catalogGame} />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { QueueEntry } from '../../data/player/changeQueue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlayerData } from '../../hooks/usePlayerData';
+
+export type TicketSyncStatus = 'waiting' | 'refused' | null;
+
+interface SyncStatus {
+  isDisconnected: boolean;
+  /** Empty while connected, because a change then syncs before a label could be read. */
+  waitingEntries: QueueEntry[];
+  refusedEntries: QueueEntry[];
+  getTicketSyncStatus: (ticketId: string) => TicketSyncStatus;
+}
+
+function hasTicket(entries: readonly QueueEntry[], ticketId: string): boolean {
+  return entries.some(({ change }) => 'ticket' in change && change.ticket.id === ticketId);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { queueEntries, hasSyncFailed } = usePlayerData();
+  const isDisconnected = !useIsOnline() || hasSyncFailed;
+  const waitingEntries = queueEntries.filter(
+    (entry) => isDisconnected && entry.refusalCode === null,
+  );
+  const refusedEntries = queueEntries.filter((entry) => entry.refusalCode !== null);
+
+  function getTicketSyncStatus(ticketId: string): TicketSyncStatus {
+    if (hasTicket(refusedEntries, ticketId)) return 'refused';
+    return hasTicket(waitingEntries, ticketId) ? 'waiting' : null;
+  }
+
+  return { isDisconnected, waitingEntries, refusedEntries, getTicketSyncStatus };
+}

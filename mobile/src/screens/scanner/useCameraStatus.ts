@@ -1,0 +1,37 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import type { CameraPermission } from '../../services/camera';
+
+export type CameraStatus = CameraPermission | 'loading' | 'failed';
+
+interface CameraStatusState {
+  cameraStatus: CameraStatus;
+  /** Requests the permission where it is missing, and clears a failure. */
+  startCamera: () => void;
+  reportCameraError: () => void;
+}
+
+export function useCameraStatus(): CameraStatusState {
+  const { camera } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+  // Being stale, the permission is read again when the user returns from the system's settings.
+  const permission = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => camera.getPermission(),
+    staleTime: 0,
+  });
+  const request = useMutation({
+    mutationFn: () => camera.requestPermission(),
+    onSettled: (_permission, error) => {
+      setHasFailed(error !== null);
+      return permission.refetch();
+    },
+  });
+
+  return {
+    cameraStatus: hasFailed || permission.isError ? 'failed' : (permission.data ?? 'loading'),
+    startCamera: request.mutate,
+    reportCameraError: () => setHasFailed(true),
+  };
+}

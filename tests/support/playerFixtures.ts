@@ -1,0 +1,34 @@
+import type { LoggedTicket } from '@prizetally/domain/ticket';
+import { waitFor } from '@testing-library/react-native';
+import { buildLoggedTicket } from './buildLoggedTicket';
+import type { TestAccount } from './createTestAccount';
+import { adminFirestore } from './emulators';
+
+/** A ticket of buildGame's default game. */
+export const TICKET_NUMBER = '10010012345007';
+export const VALIDATION_DIGITS = '8675309421';
+export const TICKET_BARCODE = TICKET_NUMBER + VALIDATION_DIGITS;
+
+export async function seedTickets({ userId }: TestAccount, tickets: Partial<LoggedTicket>[]) {
+  const batch = adminFirestore.batch();
+  tickets.forEach((overrides, index) => {
+    const { id, ...fields } = buildLoggedTicket({ id: `ticket-${index}`, userId, ...overrides });
+    batch.set(adminFirestore.doc(`users/${userId}/tickets/${id}`), fields);
+  });
+  await batch.commit();
+}
+
+/** Waits until the collection holds one matching document for each of expectedDocuments, by id. */
+export function waitForServerDocuments(
+  { userId }: TestAccount,
+  collectionId: 'tickets' | 'favorites',
+  expectedDocuments: object[],
+) {
+  return waitFor(
+    async () => {
+      const { docs } = await adminFirestore.collection(`users/${userId}/${collectionId}`).get();
+      expect(docs.map((document) => document.data())).toMatchObject(expectedDocuments);
+    },
+    { interval: 200 },
+  );
+}
