@@ -20,6 +20,8 @@ const POLL_INTERVAL_MS = 200;
 
 const CLI_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
+  // Otherwise each start asks the npm registry for the latest firebase-functions.
+  npm_config_offline: 'true',
   // Otherwise the Admin SDK probes the cloud metadata address.
   METADATA_SERVER_DETECTION: 'none',
   // Otherwise function discovery listens on every interface.

@@ -1,4 +1,4 @@
-import { program } from 'commander';
+import { Option, program } from 'commander';
 import path from 'node:path';
 import type { ViewportSize } from 'playwright-core';
 import { startBackEnd } from '../backEnd/startBackEnd';
@@ -12,6 +12,7 @@ import { startSceneRunner, VIEWPORTS, type SceneRunner } from './sceneRunner';
 
 /** Playwright can finish CSS animations, but not those that React Native drives from JavaScript. */
 const ANIMATION_DURATION_MS = 600;
+const WIDTH_CHOICES = VIEWPORTS.map(({ width }) => String(width));
 
 interface Screenshot {
   scene: Scene;
@@ -36,14 +37,20 @@ async function captureScreenshot(
 }
 
 runCommand(async () => {
-  const { source, dark: isDark } = program
+  const {
+    source,
+    width,
+    dark: isDark,
+  } = program
     .name('npm run screenshots --')
     .argument('[pattern]', 'a regular expression for the names of scenes or of their files')
     .option('--source <directory>', "a directory of the state's files")
     .option('--dark', 'use the dark color scheme', false)
+    .addOption(new Option('--width <pixels>', 'capture one size only').choices(WIDTH_CHOICES))
     .parse()
-    .opts<{ source?: string; dark: boolean }>();
+    .opts<{ source?: string; width?: string; dark: boolean }>();
   const [pattern = ''] = program.args;
+  const viewports = VIEWPORTS.filter((viewport) => !width || viewport.width === Number(width));
   const scenes = loadScenes(pattern);
   if (scenes.length === 0) throw new CommandError(`No scene matches "${pattern}".`);
 
@@ -56,7 +63,7 @@ runCommand(async () => {
   const runner = await startSceneRunner(inbox);
   let errorCount = 0;
   for (const scene of scenes) {
-    for (const viewport of VIEWPORTS) {
+    for (const viewport of viewports) {
       errorCount += await captureScreenshot(runner, { scene, viewport, isDark });
     }
   }
