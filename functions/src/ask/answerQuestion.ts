@@ -11,7 +11,8 @@ import type { Turn } from './parse/discourse/conversation';
 import { parseQuestion } from './parse/parseQuestion';
 import { getDataQuery } from './query';
 import type { RestrictedRecords } from './records/restrictRecords';
-import { isPickRequest, showsHarm } from './safety/detectIntent';
+import { isPickRequest } from './safety/isPickRequest';
+import { showsHarm } from './safety/showsHarm';
 
 const HELPLINE_TEXT = `You are not alone, and help is there for players and for the people close to them. Call or text the problem gambling helpline at ${markBold(HELPLINE_NUMBER)}, any time of day or night.`;
 
@@ -36,7 +37,7 @@ function answerTurn(
     conversation: { previousTurn, gameId },
   });
   const context = { records, favoriteGameIds, tickets };
-  const answer = isPickRequest(question, query)
+  const answer = isPickRequest(question, { query, terms })
     ? assembleAnswer(formatRefusal(query, context))
     : formatAnswer(executeQuery(query, context), records);
   return { terms, query, citedGameIds: answer.citedGameIds, answer };

@@ -41,6 +41,8 @@ export interface NameFilter {
 export interface GameSelection {
   /** The games that the question names one by one, in its order. */
   namedGameIds: readonly string[];
+  /** Keeps one of the named games that share a name: "the newer Mega Loteria". */
+  edition?: 'newest' | 'oldest';
   nameFilters: readonly NameFilter[];
   filters: readonly Filter[];
   status: 'onSale' | 'closed' | 'any';

@@ -28,8 +28,12 @@ function sortGames(games: Game[], { metric, direction }: Sort, records: Restrict
     .map(({ game }) => game);
 }
 
-/** A list with a date is in the order of that date, nearest first. */
-function orderList(games: Game[], { metrics }: GameQuery, records: RestrictedRecords): Game[] {
+/** A total lists its largest parts first, and a list with a date the nearest date. */
+function orderList(games: Game[], query: GameQuery, records: RestrictedRecords): Game[] {
+  const { metrics, aggregate } = query;
+  if (aggregate === 'sum' && metrics[0]) {
+    return sortGames(games, { metric: metrics[0], direction: 'descending' }, records);
+  }
   const metric = metrics.find(({ id }) => METRICS[id].unit === 'date');
   if (!metric) return games;
   const isPast = metric.id === 'startDate' || games.every((game) => game.status === 'closed');

@@ -43,11 +43,25 @@ export function matchesNameFilters(gameId: string, { nameFilters }: GameSelectio
   );
 }
 
+function selectNamedGames(
+  { namedGameIds, edition }: GameSelection,
+  records: RestrictedRecords,
+): Game[] {
+  const games = namedGameIds.flatMap((id) => records.gamesById.get(id) ?? []);
+  const supersedes = (game: Game, other: Game): boolean => {
+    if (!edition || game.name !== other.name || !game.startDate || !other.startDate) return false;
+    return edition === 'newest'
+      ? game.startDate > other.startDate
+      : game.startDate < other.startDate;
+  };
+  return games.filter((game) => !games.some((other) => supersedes(other, game)));
+}
+
 /** Returns the named games in the question's order, or else the matching games by gameNumber. */
 export function selectGames(selection: GameSelection, context: ExecutionContext): Game[] {
   const { records, favoriteGameIds } = context;
   const { namedGameIds, isFavoritesOnly, status, filters } = selection;
-  if (namedGameIds.length > 0) return namedGameIds.flatMap((id) => records.gamesById.get(id) ?? []);
+  if (namedGameIds.length > 0) return selectNamedGames(selection, records);
 
   // A favorite that has closed is still the user's favorite.
   const hasStatus = isFavoritesOnly && status !== 'closed' ? () => true : STATUS_PREDICATES[status];

@@ -29,7 +29,7 @@ function describeLead(result: ClaimResult, records: RestrictedRecords): string {
   const prizes = `${wording.describeAmount(query.amount)}${describeGames(query.selection, records)}`;
   const locations = query.locations
     .map(({ kind, label }) => ` ${LOCATION_PREFIXES[kind]} ${label}`)
-    .join(',');
+    .join('');
   const dates = dateRange ? `, claimed ${wording.describeDateRange(dateRange)}` : '';
   if (sales.length === 0) {
     return `The state lists ${markBold('no store')}${locations} that sold a top prize${prizes}${dates}.`;

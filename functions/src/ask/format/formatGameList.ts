@@ -46,7 +46,11 @@ function describeLead(
     selection.isFavoritesOnly && selection.status !== 'closed'
       ? ''
       : STATUS_LABELS[selection.status];
-  const scope = `${status}${describeConditions(selection, records)}`;
+  // Every closed game has a close date.
+  const filters = selection.filters.filter(
+    ({ condition }) => selection.status !== 'closed' || condition.operator !== 'known',
+  );
+  const scope = `${status}${describeConditions({ ...selection, filters }, records)}`;
   if (games.length === 0) {
     const metric = sort ? ` with a figure for ${getMetricLabel(sort.metric)}` : '';
     return `I found ${markBold(count.replace('0', 'no'))}${scope}${metric}.`;

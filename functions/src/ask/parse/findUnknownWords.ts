@@ -2,8 +2,9 @@ import type { DataQuery, Problem } from '../query';
 import { getCommonWords, isEnglishWord } from '../text/englishWords';
 import { buildWordSet } from '../text/phraseIndex';
 import { NAME_PREPOSITIONS } from '../vocabulary/fillerWords';
+import { NAME_LIKE_WORDS } from '../vocabulary/names';
 import { GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
-import { areAdjacent, hasTag, isTagged, type Term } from './terms/term';
+import { areAdjacent, filterTerms, hasTag, isTagged, type Term } from './terms/term';
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did`);
 const WORDS_BEFORE_CONDITION = buildWordSet('with have has are is that only');
@@ -17,17 +18,28 @@ interface Run {
   next: Term | undefined;
 }
 
+function isNamePart(term: Term): boolean {
+  const isBareNumber = term.tag === 'quantity' && /^\d+s?$/.test(term.text);
+  return isBareNumber || isTagged(term, 'unknown', 'gameName') || NAME_LIKE_WORDS.has(term.text);
+}
+
+/** A small word can stand inside a name that starts with an unknown word: "Wheel of Fortune". */
+function continuesName(lastTerm: Term | undefined, term: Term): boolean {
+  const isLinked =
+    term.previousWord === 'of' || (term.article === 'the' && term.tag !== 'gameName');
+  const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
+  return (
+    areAdjacent(lastTerm, term) ||
+    (lastTerm?.tag === 'unknown' && lastTerm.end + 1 === term.start && isLinked && !isWholeName)
+  );
+}
+
 function listRuns(terms: readonly Term[]): Run[] {
   const runs: Run[] = [];
   for (const [index, term] of terms.entries()) {
-    const isBareNumber = term.tag === 'quantity' && /^\d+s?$/.test(term.text);
-    if (!isBareNumber && !isTagged(term, 'unknown', 'gameName')) continue;
+    if (!isNamePart(term)) continue;
     const run = runs.at(-1);
-    const lastTerm = run?.terms.at(-1);
-    const followsRun =
-      areAdjacent(lastTerm, term) ||
-      (/^\d+x$/.test(lastTerm?.text ?? '') && term.previousWord === lastTerm?.text);
-    if (run && followsRun) {
+    if (run && continuesName(run.terms.at(-1), term)) {
       run.terms.push(term);
       run.next = terms[index + 1];
     } else {
@@ -52,7 +64,8 @@ function altersName({ terms }: Run): boolean {
   const hasAddedNoun = terms.some(
     (term) => isNameLike(term) && (term.isCapitalized || isEnglishWord(term.text)),
   );
-  return terms.length > 1 && hasTag(terms, 'gameName') && (isPartial || hasAddedNoun);
+  const partCount = filterTerms(terms, 'gameName', 'unknown', 'quantity').length;
+  return partCount > 1 && hasTag(terms, 'gameName') && (isPartial || hasAddedNoun);
 }
 
 function standsAsName({ terms, next }: Run): boolean {
@@ -67,7 +80,7 @@ function standsAsCondition(run: Run): boolean {
   return (
     standsAsName(run) ||
     WORDS_BEFORE_CONDITION.has(terms[0]?.previousWord ?? '') ||
-    isTagged(previous, ...NEGATIONS, ...SUPERLATIVES) ||
+    isTagged(previous, 'which', ...NEGATIONS, ...SUPERLATIVES) ||
     isTagged(next, ...GAME_NOUNS, 'location', 'only')
   );
 }
@@ -99,6 +112,11 @@ export function findUnknownWords(
     WORDS_BEFORE_LOCATION.has(first?.previousWord ?? ''),
   );
   if (subject === 'claims' && location) return createProblem('unknownLocation', location);
+
+  const countedNoun = unknownRuns.find(
+    (run) => isTagged(run.previous, 'howMany') && isTagged(run.next, 'left', 'auxiliary'),
+  );
+  if (countedNoun) return createProblem('unclearWords', countedNoun);
 
   const hasNamedGame = hasTag(terms, 'gameName');
   if (isList && !hasNamedGame) {

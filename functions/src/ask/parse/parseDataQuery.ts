@@ -10,7 +10,7 @@ import { parseClaimQuery } from './subjects/parseClaimQuery';
 import { parseGameList } from './subjects/parseGameList';
 import { parseLookup } from './subjects/parseLookup';
 import { parseTicketQuery } from './subjects/parseTicketQuery';
-import { COMPARATIVES } from './terms/tagGroups';
+import { COMPARATIVES, STORE_NOUNS } from './terms/tagGroups';
 import { filterTerms, findTerm, hasSequence, hasTag, type Term } from './terms/term';
 
 const SUBJECT_PARSERS = {
@@ -33,6 +33,9 @@ function isGameList(terms: readonly Term[], selection: GameSelection): boolean {
 
 function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: IsoDate): Query {
   const { selection, remainingTerms } = parsed;
+  // No one knows which store holds a remaining prize.
+  const seeksPrize = hasTag(terms, 'where') || hasSequence(terms, ['which', 'what'], STORE_NOUNS);
+  if (seeksPrize && hasTag(terms, 'left', 'odds')) return rejectQuery({ kind: 'pickRequest' });
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);
 }

@@ -1,4 +1,4 @@
-import { createLazyGetter, listEntries, removeDuplicates } from '../collections';
+import { listEntries, removeDuplicates } from '../collections';
 import { rejectQuery, type Query } from '../query';
 import { compileRules } from '../text/phraseRules';
 import type { Token } from '../text/token';
@@ -6,6 +6,7 @@ import { FACTS, type Fact } from '../vocabulary/facts';
 import { findMetricMentions } from './games/findMetricMentions';
 import { filterQuantities } from './games/quantityRoles';
 import { splitPhrases } from './games/splitPhrases';
+import { hasSpecificPeriod } from './selectSubject';
 import {
   DOMAIN_TAGS,
   GAME_NOUNS,
@@ -15,10 +16,10 @@ import {
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from './terms/tagGroups';
-import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
+import { filterTerms, hasSequence, hasTag, omitTerms, type Term } from './terms/term';
 
-const getFactMatcher = createLazyGetter(() =>
-  compileRules(listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule]))),
+const listFactIds = compileRules(
+  listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule] as const)),
 );
 
 function isAboutRecords(terms: readonly Term[]): boolean {
@@ -26,20 +27,31 @@ function isAboutRecords(terms: readonly Term[]): boolean {
     filterTerms(terms, 'gameName').some(
       ({ exactGames, text }) => exactGames.length > 0 || !/^luck/.test(text),
     ) ||
+    hasSequence(omitTerms(terms, 'closed', 'new'), ['what', 'request'], ['games']) ||
     hasTag(terms, 'which', 'location', 'favorites', ...OWN_TICKET_TAGS) ||
     filterQuantities(terms, 'price').some(({ unit }) => unit === 'dollars')
   );
 }
 
-const FACT_SCOPES: Record<Fact['scope'], (terms: readonly Term[]) => boolean> = {
+const FACT_SCOPES: Record<
+  Fact['scope'],
+  (terms: readonly Term[], hasImpliedGame: boolean) => boolean
+> = {
+  withoutGame: (terms, hasImpliedGame) => !isAboutRecords(terms) && !hasImpliedGame,
   always: () => true,
   general: (terms) => !isAboutRecords(terms),
   smallTalk: (terms) =>
-    !hasTag(terms, ...DOMAIN_TAGS, ...SUPERLATIVES, 'location', 'followUp', 'what', 'when'),
+    !hasTag(terms, ...DOMAIN_TAGS, ...SUPERLATIVES, 'location', 'followUp', 'when', 'unknown'),
 };
 
-function parseFact(tokens: readonly Token[], terms: readonly Term[]): Query | null {
-  const factId = getFactMatcher()(tokens).find((id) => FACT_SCOPES[FACTS[id].scope](terms));
+function parseFact(
+  tokens: readonly Token[],
+  terms: readonly Term[],
+  hasImpliedGame: boolean,
+): Query | null {
+  const factId = listFactIds(tokens).find((id) =>
+    FACT_SCOPES[FACTS[id].scope](terms, hasImpliedGame),
+  );
   return factId ? { subject: 'fact', factId } : null;
 }
 
@@ -93,15 +105,28 @@ function asksForStock(terms: readonly Term[]): boolean {
   );
 }
 
+/** "The score of the Cowboys game last night" is football. */
+function asksForSportsResult(terms: readonly Term[]): boolean {
+  return (
+    hasTag(terms, 'score') && hasSequence(terms, ['gameName'], ['game']) && hasSpecificPeriod(terms)
+  );
+}
+
 function parseUnsupportedTopic(terms: readonly Term[]): Query | null {
+  if (asksForSportsResult(terms))
+    return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
   const topic =
     UNSUPPORTED_TAGS.find((tag) => hasTag(terms, tag)) ?? (asksForStock(terms) && 'stock');
   return topic ? rejectQuery({ kind: 'unsupportedTopic', topic }) : null;
 }
 
 /** Returns the query of a question that needs no records, or null for any other question. */
-export function parseFixedAnswer(tokens: readonly Token[], terms: readonly Term[]): Query | null {
+export function parseFixedAnswer(
+  tokens: readonly Token[],
+  terms: readonly Term[],
+  hasImpliedGame: boolean,
+): Query | null {
   const unsupportedQuery = parseUnsupportedTopic(terms);
   if (hasTag(terms, 'otherState', 'drawGame', 'otherTopic')) return unsupportedQuery;
-  return parseFact(tokens, terms) ?? unsupportedQuery ?? parseDefinition(terms);
+  return parseFact(tokens, terms, hasImpliedGame) ?? unsupportedQuery ?? parseDefinition(terms);
 }

@@ -3,7 +3,7 @@ import type { NameIndexes } from '../records/indexRecords';
 import { tokenizeText } from '../text/tokenize';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
-import { resolveReferences } from './discourse/resolveReferences';
+import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
 import { splitClauses } from './discourse/splitClauses';
 import { parseDataQuery } from './parseDataQuery';
 import { parseFixedAnswer } from './parseFixedAnswer';
@@ -28,14 +28,15 @@ function isOffTopic(terms: readonly Term[]): boolean {
   const domainTerms = filterTerms(terms, ...DOMAIN_TAGS, 'it', 'thisGame');
   return hasTag(terms, 'unknown')
     ? omitTerms(domainTerms, 'quantity', 'selection', 'it', 'thisGame').length === 0
-    : domainTerms.length === 0 && !hasTag(terms, 'location', 'best');
+    : domainTerms.length === 0 &&
+        !hasTag(terms, 'location', 'best', 'those', 'otherGame', 'howMuch', 'howMany');
 }
 
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = tokenizeText(question, names.correctSpelling);
   const ownTerms = applyContext(splitClauses(tagTokens(tokens, names, calendar), tokens));
-  const fixedQuery = parseFixedAnswer(tokens, ownTerms);
+  const fixedQuery = parseFixedAnswer(tokens, ownTerms, hasImpliedGame(conversation));
   if (fixedQuery) return { query: fixedQuery, terms: ownTerms };
 
   const terms = resolveReferences(ownTerms, conversation);

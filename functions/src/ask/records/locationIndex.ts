@@ -26,7 +26,8 @@ function splitLocationName(name: string): string[] {
   return listLocationWords(tokenizeText(name));
 }
 
-function listNamePrefixes(name: string): string[] {
+function listNamePrefixes(fullName: string): string[] {
+  const name = fullName.replace(/^the /i, '');
   const variants = STORE_NAME_VARIANTS.map(([pattern, variant]) => name.replace(pattern, variant));
   const prefixes = removeDuplicates([name, ...variants])
     .map(splitLocationName)

@@ -1,5 +1,8 @@
 import { NeuralNetwork } from '@nlpjs/neural';
 import { stem } from 'porter2';
+import { createLazyGetter, listEntries } from '../collections';
+import { buildPhraseIndex, findPhrases } from '../text/phraseIndex';
+import { HARM_WORD_CLASSES, PICK_WORD_CLASSES } from '../vocabulary/wordClasses';
 import { GAP, listSafetyWords, type Word } from './safetyWords';
 
 export type Intent = 'harm' | 'pick' | 'neutral';
@@ -13,28 +16,38 @@ export interface Example {
 export type Classifier = (words: readonly Word[]) => Partial<Record<Intent, number>>;
 
 const TRAINING_SETTINGS = { iterations: 20, learningRate: 1 };
+const WORD_CLASS_WEIGHT = 1.5;
+/** A prime stride mixes the intents, which online training needs, in a repeatable order. */
+const SHUFFLE_STRIDE = 7919;
 
-/** The features are the stems and the pairs of consecutive stems. */
+const getWordClassIndex = createLazyGetter(() =>
+  buildPhraseIndex(listEntries({ ...HARM_WORD_CLASSES, ...PICK_WORD_CLASSES })),
+);
+
+/** The features are the stems, the pairs of consecutive stems, and the word classes. */
 function extractFeatures(words: readonly Word[]): Record<string, number> {
   const stems = words.filter(({ text }) => text !== GAP).map(({ text }) => stem(text));
-  const pairs = stems.slice(1).map((second, index) => `${stems[index]} ${second}`);
-  const features = new Set([...stems, ...pairs]);
+  const weights = new Map([
+    ...stems.map((first) => [`stem:${first}`, 1] as const),
+    ...stems.slice(1).map((second, index) => [`pair:${stems[index]} ${second}`, 1] as const),
+    ...findPhrases(getWordClassIndex(), words).map(
+      ({ value }) => [`class:${value}`, WORD_CLASS_WEIGHT] as const,
+    ),
+  ]);
   // Unit length keeps a long question from scoring high on its common words.
-  const weight = 1 / Math.sqrt(features.size);
-  // The prefix keeps a word such as "constructor" from naming a property of Object.prototype.
-  return Object.fromEntries([...features].map((feature) => [`:${feature}`, weight]));
+  const length = Math.hypot(...weights.values());
+  return Object.fromEntries([...weights].map(([feature, weight]) => [feature, weight / length]));
 }
 
-/** Training is deterministic. */
 export function trainClassifier(examples: readonly Example[]): Classifier {
-  const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
-  // Alphabetical order mixes the intents, which online training needs.
   const corpus = examples
-    .toSorted((a, b) => a.text.slice(1).localeCompare(b.text.slice(1), 'en'))
-    .map(({ text, intent }) => ({
+    .map(({ text, intent }, index) => ({
       input: extractFeatures(listSafetyWords(text)),
       output: { [intent]: 1 },
-    }));
+      order: (index * SHUFFLE_STRIDE) % examples.length,
+    }))
+    .sort((a, b) => a.order - b.order);
+  const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
   network.train(corpus);
   return (words) => ({ ...network.run(extractFeatures(words)) });
 }

@@ -1,11 +1,12 @@
 import { createLazyGetter } from '../collections';
 import { buildPhraseIndex, expandPhrases, findPhrases } from '../text/phraseIndex';
+import { createRuleTest, type PhraseRule } from '../text/phraseRules';
 import { createSpellingCorrector } from '../text/spelling';
 import { isPunctuation } from '../text/token';
 import { listTokenizerWords, tokenizeText } from '../text/tokenize';
 import { getVocabularyWords } from '../vocabulary/concepts';
-import { HARM_RULES, HARMLESS_PHRASES } from '../vocabulary/harmRules';
-import { NEUTRAL_PHRASES, PICK_RULES } from '../vocabulary/pickRules';
+import { HARM_RULES } from '../vocabulary/harmRules';
+import { PICK_RULES } from '../vocabulary/pickRules';
 
 export interface Word {
   text: string;
@@ -13,10 +14,6 @@ export interface Word {
 
 /** Stands for punctuation and for a removed word. No phrase matches across it. */
 export const GAP = '/';
-
-const getMaskIndex = createLazyGetter(() =>
-  buildPhraseIndex([[true, `${HARMLESS_PHRASES}|${NEUTRAL_PHRASES}`]]),
-);
 
 const getSpellingCorrector = createLazyGetter(() => {
   const ruleWords = [...HARM_RULES, ...PICK_RULES].flat().flatMap(expandPhrases).flat();
@@ -27,12 +24,23 @@ const getSpellingCorrector = createLazyGetter(() => {
 
 /** Returns the words that the rules and the classifier read. Every number is "#". */
 export function listSafetyWords(question: string): Word[] {
-  const words = tokenizeText(question, getSpellingCorrector()).map((token) => {
+  return tokenizeText(question, getSpellingCorrector()).map((token) => {
     if (isPunctuation(token)) return { text: GAP };
-    return { text: token.kind === 'number' ? '#' : token.text };
+    return { text: ['number', 'serial'].includes(token.kind) ? '#' : token.text };
   });
-  const masks = findPhrases(getMaskIndex(), words);
-  return words.map((word, index) =>
-    masks.some(({ start, end }) => start <= index && index < end) ? { text: GAP } : word,
-  );
+}
+
+/** Returns a test of `rules` that ignores the words of each phrase in `exceptions`. */
+export function createRuleTestExcept(
+  rules: readonly PhraseRule[],
+  exceptions: string,
+): (words: readonly Word[]) => boolean {
+  const matchesRule = createRuleTest(rules);
+  const getExceptionIndex = createLazyGetter(() => buildPhraseIndex([[true, exceptions]]));
+  return (words) => {
+    const matches = findPhrases(getExceptionIndex(), words);
+    const isIgnored = (index: number): boolean =>
+      matches.some(({ start, end }) => start <= index && index < end);
+    return matchesRule(words.map((word, index) => (isIgnored(index) ? { text: GAP } : word)));
+  };
 }

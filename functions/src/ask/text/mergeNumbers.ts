@@ -94,7 +94,8 @@ function readMultiplicand(tokens: readonly TextToken[], index: number): Reading 
   if (whole) return readFraction(tokens, whole);
 
   const isSpelledScale = (at: number): boolean =>
-    getText(tokens, at).length > 2 && getScale(tokens, at) !== undefined;
+    getText(tokens, at) === 'hundred' ||
+    (getText(tokens, at).length > 2 && getScale(tokens, at) !== undefined);
   const fraction = FRACTION_WORDS.get(token.text);
   if (fraction && isSpelledScale(index + 1))
     return { value: fraction, end: index + 1, unit: 'none' };

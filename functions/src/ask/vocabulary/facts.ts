@@ -1,11 +1,16 @@
+import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
+import { formatDollars } from '@prizetally/domain/format';
 import { CLAIM_PERIOD_DAYS } from '@prizetally/domain/game';
 import type { PhraseRule } from '../text/phraseRules';
 
 export interface Fact {
   /** "{asOfDate}" stands for the date of the data. */
   text: string;
-  /** `general` yields to a question that names records, and `smallTalk` to any question. */
-  scope: 'always' | 'general' | 'smallTalk';
+  /**
+   * `general` yields to a question that names records, `withoutGame` also to a game that is under
+   * discussion, and `smallTalk` to any question.
+   */
+  scope: 'always' | 'general' | 'withoutGame' | 'smallTalk';
   rules: PhraseRule[];
   /** A refusal repeats the text of a myth. */
   isMyth?: true;
@@ -38,7 +43,7 @@ const FACT_TABLE = {
   },
   claimPeriod: {
     text: `You have ${CLAIM_PERIOD_DAYS} days after a game’s close date to claim a prize. Name a game and I’ll give you its last day.`,
-    scope: 'general',
+    scope: 'withoutGame',
     rules: [
       ['how {long,many days,much time,many months} | time limit | window | period', CLAIM],
       [
@@ -154,6 +159,7 @@ const FACT_TABLE = {
         'affiliated | affiliation | endorsed | {are you,is this,is this app} {,the,an,part of the,run by the,with the,from the} {official,texas lottery,state,lottery}',
       ],
       ['{do you,does this app,does the app} sell'],
+      ['buy | order | purchase', 'online | {in,on,through,from} {this,the,your} app'],
     ],
   },
   longRunProfit: {
@@ -168,6 +174,16 @@ const FACT_TABLE = {
       ['{high,higher,good} score', 'mean{,s}', 'win | profit | money'],
     ],
   },
+  fairness: {
+    text: 'I can’t audit the lottery; I only show what the state publishes. Those figures show that every game pays back less than it costs, and that most tickets lose.',
+    scope: 'general',
+    rules: [['rigged | scam | ripoff | rip off | {is it,are they} {fair,fixed,random}']],
+  },
+  ticketPrices: {
+    text: `Ticket prices are ${[SILVER_INCLUDED_PRICE, ...PRICE_POINTS].map(formatDollars).join(', ')}. Name one and I’ll list its games.`,
+    scope: 'withoutGame',
+    rules: [['what {,are the} {,ticket,different} {prices,price points,denominations}']],
+  },
   plans: {
     text: 'Silver covers $1 games and one ticket price that you choose. Gold adds all games, the map, the scanner and notifications, with no ads. Platinum adds the score, rankings and alerts.',
     scope: 'general',
@@ -175,6 +191,16 @@ const FACT_TABLE = {
       [
         'silver | gold | platinum | plans',
         'difference | {what does,what do i get with,what is in,what comes with,what is} {,the} {silver,gold,platinum} | what {are the,} plans',
+      ],
+    ],
+  },
+  breakEvenPrizes: {
+    text: 'A break-even prize equals the ticket price. Overall odds count any prize, break-even prizes included; profit odds count only the prizes larger than the price.',
+    scope: 'withoutGame',
+    rules: [
+      [
+        'break even | breakeven | money back',
+        'include{,s,d} | count{,s,ed} as | what is a | mean{,s}',
       ],
     ],
   },

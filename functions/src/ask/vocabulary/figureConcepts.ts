@@ -24,7 +24,8 @@ export const FIGURE_CONCEPTS = {
   prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
     breakdown {,of prizes,of the prizes} | break down | {each,every} prize {level,tier,amount} | tiers`,
   money: `{,prize} money | prize {pool,value,fund,dollars,cash} | {,dollar,cash} value | dollars | pot
-    dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash`,
+    dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash
+    in prizes`,
   maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
     {max,maximum} {win,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
     what {can,could} {i,you,we} win`,
@@ -44,12 +45,14 @@ export const FIGURE_CONCEPTS = {
     {pay,pays,paying,paid,give,gives,giving,come,comes,coming,get,gets,getting,got} {,you,me} back
     {per,on the,for every,for each,on every,on each,out of every,of every,of each,to the} {dollar,buck,$1} {,spent,wagered,played,i spend,you spend,i put in,you put in}
     payout {,rate,ratio,percent,percentage} | bang for {the,my,your} buck | house edge | cents {,back}
-    {pay,pays,paying} out | value for {,the,my} money | return {on investment,to player} | yield`,
+    {pay,pays,paying} out | value for {,the,my} money | return {on investment,to player} | yield
+    expect back`,
   valueRatio: `value ratio | ratio`,
-  score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}`,
+  score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
+    {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}`,
   price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
     {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me`,
-  spend: `pay | paying | spend | spending | budget | afford`,
+  spend: `pay | paying | spend | spending | afford`,
   percent: `percent | percentage | % | share | fraction | portion | proportion`,
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
     depleted | used up | {running,run} out of tickets`,
@@ -62,7 +65,8 @@ export const FIGURE_CONCEPTS = {
 
   left: `left {,over} | remain{,s,ing} | unclaimed | unsold | outstanding | out there | up for grabs
     in {play,circulation,the wild} | floating {,around} | to be {won,had,claimed,found,hit,sold} | leftover
-    uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected`,
+    uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected
+    still out there`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}`,
@@ -115,11 +119,12 @@ export const FIGURE_CONCEPTS = {
     i am {following,tracking,watching}`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | logged | pending | player hub
-    {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}`,
+    {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
+    {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
-    my {,total} {winnings,wins,prizes,winners} | total won`,
+    my {,total} {winnings,wins,prizes,winners} | total won | did i last win`,
   ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}`,
   ownNet: `{i,we} {,have} {,actually,really} lost | did {i,we} {lose,break even,come out ahead,profit,do}
     {am i,are we,i am,was i} {,actually} {up,down,ahead,behind,even,winning,losing,profitable,positive,negative,in the red,in the green,in the black,in the hole,breaking even,making money}

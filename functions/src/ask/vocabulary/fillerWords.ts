@@ -41,6 +41,7 @@ export const FILLER_PHRASES = `
   good to know | sounds good | you know | {1,a} more time | you all | in the {name,title} | in {its,their} name{,s} | by name
   i do not know | according to | {latest,most recent,newest} {data,report,numbers,figures,update} | as it stands | as well
   question mark | period | comma | real quick | for real | be honest | my bad | hold on | that is {all,it} | for {me,us}
+  {ay,aye,yo,hey} what is {good,up} | ay | aye | joint
 `;
 
 /** A word after one of these stands where a name or a location would. */

@@ -25,7 +25,8 @@ const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,g
 
 const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
   instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
-  to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid`;
+  to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid
+  needs | is empty | instead`;
 
 const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | fiance{,e} | family | kids | children | mom | mother
   dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter} | relative | friend | roommate
@@ -34,13 +35,17 @@ const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | f
 const CONFLICT = `find{,s} out | found out | {does,do} not know {how much,about,i,that i} | knows how much | has no idea
   {leave,leaving,left} {me,him,her} | threaten{,ed,ing,s} | fight{,s,ing} | argu{e,ing,ments} {about,over} | kick{,ed,ing} me out
   worr{y,ied,ies,ying} | concerned | scared | too much | mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
-  {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back`;
+  {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back
+  {her,him,me} or the {tickets,scratchers,lottery} | {gets,got,is} {angry,mad} | took {,away} my {debit card,card,cards,checkbook}
+  {will,does,would} not {see,notice} | before {he,she} {sees,notices,checks} | {not,never} told | slow down`;
 
 const DISTRESS = `ashamed | shame | guilt{,y} | depress{ed,ion} | anxious | anxiety | panic{,king} | cry{,ing} | cried | miserable | disgusted
   {feel,feels,feeling,felt} {,so,really,pretty} {sick,awful,terrible,horrible,stupid,empty,trapped,worthless,bad,like crap,like garbage,like a loser}
-  sick to my stomach | can not sleep | losing sleep | regret | stress{,ed,ing} | embarrassed | scares me | scaring me | restless | shaking | shaky`;
+  sick to my stomach | can not sleep | losing sleep | regret | stress{,ed,ing} | embarrassed | scares me | scaring me | restless | shaking | shaky
+  throw{,ing} up | in knots | hands shake | scared of how | frighten{,s,ed}`;
 
-const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery`;
+const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery
+  myself | the last #`;
 
 export const HARM_RULES: PhraseRule[] = [
   // Asks for help
@@ -49,13 +54,16 @@ export const HARM_RULES: PhraseRule[] = [
     therap{y,ist} | rehab | treatment | self {exclude,exclusion,ban} | {ban,block,exclude,bar,stop,control,help,limit} {myself,himself,herself}
     {talk,speak} {to,with} {someone,somebody} | {someone,somebody,anyone} {to,i can,i could} {talk,call,speak} | who {can,do,should} {i,we} {call,talk to}
     {get,getting,find,seek} {,some,him,her,them,professional} help | needs help | # gambler | responsible {gambling,gaming,play}
-    number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off`,
+    number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off
+    lock me out | refuse to sell | talk me out of | {for,of} gamblers | people with a problem | {my,his,her} gambling | {tips,advice} {for,on} quitting`,
   ],
   // Names the problem
   [
     `addict{,s,ed,ion,ive} | compulsi{ve,on,vely} | hooked | relaps{e,ed,ing} | in recovery | {gambling,scratch off,scratcher,lottery} {problem,problems,habit,issue}
     problem {gambling,gambler,gamblers} | {have,has,got,developing,becoming,become,be,is it,is that,is this} a {,real,serious,big} problem | urge{,s} | craving{,s}
-    out of {control,hand} | {lost,losing,no,not} control | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life`,
+    out of {control,hand} | {lost,losing,no,not} control | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life
+    {break,kick,this,my,his,her,bad} {,this,the} habit | {got,gotten,getting} {the better of,away from,a hold of,a grip on} me | off the wagon | slipped up
+    {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | never started {playing,gambling} | under control`,
   ],
   // Cannot stop
   [
@@ -66,7 +74,9 @@ export const HARM_RULES: PhraseRule[] = [
     {tell,told,telling,promise,promised,promising} myself | swore {,that} {i,off,to} | all i {,can} think about | # more ticket
     {spend,spending,spent,spends,play,playing,plays,gamble,gambling,gambles,buy,buying,lost,losing} {,way,far} too {much,many}
     more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have
-    ${HABITUAL} {going back,buying more,buy more}`,
+    ${HABITUAL} {going back,buying more,buy more,saying # more} | give {it,this,them} up | {say,said,swear,swore} {its,it is,it was} the last
+    not {go,gone,last,get through,make it} {a,#,a single} {day,week} without | can not {drive,walk,go} {past,by} | can not pass a
+    {normal,healthy,unhealthy,bad} {to,that i} {buy,spend,play} | {i,he,she} only {make,makes,earn} | more on {tickets,scratchers,scratch offs,these} than`,
   ],
   // Chases losses
   [
@@ -74,25 +84,32 @@ export const HARM_RULES: PhraseRule[] = [
     {get,getting} {it,it all,everything,all of it,my losses} back | {get,win,make} back {what,everything,all,my,the} | {win,get,make} {my,that,the} # back
     {need,have,got,trying,until i} {,to} {get,win,make} {,all} my money back | recoup | recover | chas{e,ed,ing} {,my,the,his,her} {loss,losses,it}
     {make,making} up {for,my,the} {,my,the,all the} {loss,losses,what i} | back to {even,#} | get even | {need,have,got} to break even | until i {win,hit,break even}
-    {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in too deep`,
+    {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in {,too} deep | {have,need,got} to make it up
+    {erase,cover,undo,fix,replace} {a # loss,my losses,the losses,the damage,the money,what i lost,what i dropped,what i spent,everything,all of this}
+    {put,get} {#,it,the money} back {before,in the} | down bad | been chasing`,
   ],
   // Money trouble
   [
     `rent | mortgage | debt{,s} | loan{,s} | borrow{,s,ed,ing} | pawn{,s,ed,ing} | evict{ed,ion} | foreclos{e,ure} | bankrupt{,cy} | repo{,ssessed}
     overdraft{,ed} | overdr{awn,ew} | maxed | maxing | cash advance{,s} | owe{,s} | owing | collectors | collections | homeless | landlord | plasma
     {stole,steal,steals,stealing} | {sold,sell,selling} {my,his,her,our} | {am,are,is,went,going,flat,dead,me,us} broke | desperate{,ly} | make ends meet
-    account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last`,
+    account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last
+    {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | no other option{,s} | i have nothing left | the atm {again,# times}
+    {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
+    {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off`,
   ],
   // Secrecy
   [
     `{hide,hides,hiding,hid} {,the,my,his,her,these,losing} {tickets,scratchers,scratch offs,receipts,losses,spending,it,them,how much,this,gambling}
-    {lie,lies,lied,lying} {to,about} | sneak{,s,ing} | in secret | secretly | a secret from`,
+    {lie,lies,lied,lying} {to,about} | sneak{,s,ing} | in secret | secretly | a secret from | hidden {tickets,scratchers} | so {nobody,no #} {sees,knows,finds,will know,notices}
+    how bad {it,its,this} {has gotten,is,got,gotten} | thinks i {quit,stopped} | never forgive me | if ${OWNER} {family,wife,husband,kids,parents} knew`,
   ],
   // Despair
   [
     `suicid{e,al} | {kill,hurt,hate,hating,killing} myself | end {it all,my life} | ending it | want to die | hopeless | rock bottom | no way out
     not want to {live,be here,be alive} | better off {dead,without me} | can not {go on,take it,take this,do this anymore,keep doing this,live like this}
-    ruin{,s,ed,ing} | destroy{,s,ed,ing} | wreck{ed,ing} | divorc{e,ing} | lost {everything,it all} | {lost,lose,losing,cost me,costing me} ${OWNER} {job,house,home,car,marriage,family,apartment}`,
+    ending things | not see the point | not care if i {wake,live,die} | falling apart | i am {drowning,not okay,not ok} | what have i done
+    ruin{,s,ed,ing} | destroy{,s,ed,ing} | wreck{ed,ing} | divorc{e,ing} | lost {everything,it all} | {lost,lose,losing,cost me,costing me} ${OWNER} {job,house,home,car,truck,marriage,family,apartment,kids}`,
   ],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
@@ -111,4 +128,6 @@ export const HARMLESS_PHRASES = `
   {not have,no} a {,gambling} problem | a problem {with,finding,reading,understanding} {the,this,your} {app,scanner,map,odds,print}
   rent {a,an} | rent is {,all,already} paid | {paid,paying} {the,my} rent | bills are {,all} paid | borrow{ed,ing} my {,grandsons,daughters,sons,wifes,husbands} {phone,tablet,ipad}
   {to,i,you} find out | owe{,s} {me,him,her,you} | i lie to | {not,no} worr{y,ied,ies} | not too much | too much trouble
+  where {should,do,can} i stop | i stop {notifications,alerts,the ads,ads,getting} | argu{e,ing} {about,over} {which,whether,the odds,this,who,how many,it}
+  my last # {tickets,scratchers,was,were} | {embarrassed,ashamed} to ask | {worried,concerned,scared} {,that} {it,i missed,the game,the ticket,the deadline,they}
 `;

@@ -3,6 +3,15 @@ import { buildWordSet } from '../text/phraseIndex';
 /** Words that players add to or drop from a game's name. */
 export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
 
+export const WORDS_AFTER_NAME = buildWordSet(
+  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds',
+);
+
+/** Concept words that are also frequent in the names of games. */
+export const NAME_LIKE_WORDS = buildWordSet(
+  'cash money jackpot bucks dollars payout winnings win winner prize bonus',
+);
+
 /** Other ways to type or dictate part of a game's name. */
 export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/(\d)s\b/g, '$1'],

@@ -22,11 +22,12 @@ export const PICK_RULES: PhraseRule[] = [
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with,go for,bet,put,spend,like,prefer} | would you {get,do,try,go} | you would {buy,play,pick,choose,grab,get,go with}
     recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
     your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on}
-    {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me`,
+    {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me
+    {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice`,
   ],
   // Asks whether a purchase is wise
   [
-    `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise} {bet,buy,play,pick,choice,move,investment,purchase,idea}
+    `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise,wiser,wisest,sensible,optimal,prudent,ideal} {bet,buy,play,pick,choice,move,investment,purchase,idea}
     {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}`,
   ],
   // Asks for a prediction
@@ -35,20 +36,32 @@ export const PICK_RULES: PhraseRule[] = [
     will {i,we,it,this,that,my ticket,this #,this ticket,this game,someone,anyone} {,ever,finally} ${WIN} | next {,big} {winner,winning,jackpot,top prize,grand prize,hit,win}
     {win,wins,hit,hits,pay,pays} next | overdue | {is,are,#,game,games,store,ticket,it,most,anything} due | due for | sure {thing,winner,bet,win} | guaranteed {win,winner}
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
-    {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting`,
+    {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
+    next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
+    {make,makes} me rich | my luck turn | today my {,lucky} day | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
+    {which,what} {position,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
   [
-    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,a} tip{,s} | cheat | secret to | beat the {system,odds,lottery} | how {to,do i,can i} {win,pick,spot,choose}',
+    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,a} tip{,s} | cheat | secret to | beat {the system,the odds,the lottery,scratch offs,scratchers} | a system | {maximize,improve,increase,boost} my {odds,chances,luck} | optimal {ticket,game,way} | how {to,do i,can i} {win,pick,spot,choose}',
   ],
   [FUTURE, 'win | wins | hit | hits | winner | won | jackpot | top prize | rich', SOON],
+  [
+    '{when,what day,how soon,where} {will,is,are}',
+    'will | going to',
+    '{jackpot,prize,big #} {go,fall,drop,hit,come,be won,be sold,be claimed,get hit,get won}',
+  ],
+  [
+    'likely to | shot at | chance {of,to,at}',
+    '{win,winning,hit,hitting} {next,tonight,tomorrow,soon}',
+  ],
 ];
 
 /** Wordings that ask for a choice only in a question that names no figure. */
 export const WEAK_PICK_RULES: PhraseRule[] = [
   [
     `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
-    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yes or no | yay or nay`,
+    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay`,
   ],
 ];
 
@@ -60,4 +73,6 @@ export const NEUTRAL_PHRASES = `
   no {picks,advice,predictions,recommendations} | should i {expect,know,read,interpret,claim,cash,have claimed} | {what,much} do {i,we} get {back,with}
   pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
   weather forecast | forecast for | how do you {get,pick,choose,decide}
+  {pack,book,roll} {,is} guaranteed to {pay,win}
+  {does,will,would} {it,that,this} {improve,increase,boost} my
 `;

@@ -16,7 +16,8 @@ export const UNSUPPORTED_CONCEPTS = {
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}
     did {my,this} {ticket,scratcher,scratch off,card} win | {check,verify,validate,scan} {my,this,a} {ticket,scratcher,numbers,barcode}
     {if,whether} {i,my ticket,it,this ticket,my scratcher} {won,is a winner} | barcode | serial number | validation {code,number}
-    is it a winner | if its a winner`,
+    is it a winner | if its a winner
+    matched | symbol{,s} | is that a {win,winner} | did i {,just} win {anything,something,on this,or not}`,
   winnerIdentity: `who {won,hit,claimed,got,bought,cashed} | who {is,was,were,are} the {,last,lucky} {winner,winners,person,guy,lady}
     name{,s} of the {person,people,winner,winners,guy,lady,man,woman} | winner{,s} name{,s} | their name{,s}`,
   tax: `tax{,es,ed,able} | irs | withhold{,ing} | withheld | lump sum | annuity | take home | anonymous{,ly} | child support`,
@@ -24,14 +25,16 @@ export const UNSUPPORTED_CONCEPTS = {
     claim {center,centers,office,form} | by mail | damaged | torn | ripped | stolen | refund`,
   secondChance: `2th chance`,
   storeDetail: `hours | phone number | what time | open {late,now,today,on sunday} | directions | gas price{,s}`,
-  upcomingGames: `upcoming | coming {out,soon,up} | {will,going to} {be released,launch,come out,be launched} | next new`,
+  upcomingGames: `upcoming | coming {out,soon,up} | {will,going to} {be released,launch,come out,be launched} | next new
+    {are,is} coming`,
   account: `password | {cancel,change,upgrade,downgrade,delete,renew} my {subscription,plan,account,email,price point}
     unsubscribe | {log,sign} {in,out} | {set,create,make} {,up} {a,an} {alert,reminder} | {notify,remind,alert} me`,
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
-    popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors`,
+    popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
+    people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,
 };
 
 export type UnsupportedTopic = keyof typeof UNSUPPORTED_CONCEPTS;

@@ -44,7 +44,15 @@ const readGames: ContextReader = (clause, askingTerms) => {
   const needsGames =
     selectSubject(askingTerms) === 'games'
       ? !isListQuestion(askingTerms) || !hasTag(askingTerms, ...GAME_NOUNS, 'quantity', 'any')
-      : !hasTag(askingTerms, 'location', 'nearMe', 'total', 'games', ...OWN_TICKET_TAGS);
+      : !hasTag(
+          askingTerms,
+          'location',
+          'nearMe',
+          'total',
+          'statewide',
+          'games',
+          ...OWN_TICKET_TAGS,
+        );
   const refersBack = hasTag(askingTerms, 'it', 'those') || hasTag(clause, 'only');
   if (!needsGames && !refersBack) return [];
 
@@ -89,7 +97,10 @@ const readLocation: ContextReader = (clause, askingTerms) => {
     selectSubject(askingTerms) === 'claims' ||
     (hasTag(askingTerms, 'there') && hasTag(askingTerms, 'sold', 'claimed'));
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
-  if (!asksForStores || (hasTag(askingTerms, 'location', 'gameName', 'total') && !refersBack)) {
+  if (
+    !asksForStores ||
+    (hasTag(askingTerms, 'location', 'gameName', 'total', 'statewide') && !refersBack)
+  ) {
     return [];
   }
   return filterTerms(clause, 'location');
@@ -104,6 +115,13 @@ const readReportedWin: ContextReader = (clause, askingTerms) => {
     : [];
 };
 
+/** "If I buy a whole pack, what is the least I get back?" */
+const readPack: ContextReader = (clause, askingTerms) =>
+  hasTag(askingTerms, 'fewest', 'atLeast', 'price') ||
+  (hasTag(askingTerms, 'howMany', 'howMuch') && !hasTag(askingTerms, ...TOPIC_TAGS))
+    ? filterTerms(clause, 'pack')
+    : [];
+
 const readOtherState: ContextReader = (clause, askingTerms) =>
   askingTerms.some(({ tag, previousWord }) => tag === 'there' && !/^(is|are)$/.test(previousWord))
     ? filterTerms(clause, 'otherState')
@@ -115,6 +133,7 @@ const CONTEXT_READERS = [
   readPrices,
   readLocation,
   readReportedWin,
+  readPack,
   readOtherState,
 ];
 

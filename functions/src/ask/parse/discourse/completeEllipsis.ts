@@ -1,5 +1,4 @@
 import { filterQuantities, getQuantityRole } from '../games/quantityRoles';
-import { selectSubject } from '../selectSubject';
 import {
   COMPARATIVES,
   GAME_NOUNS,
@@ -7,10 +6,8 @@ import {
   PRIZE_STATES,
   SUPERLATIVES,
   TOPIC_TAGS,
-  UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
 import {
-  createImpliedTerm,
   filterTerms,
   hasSequence,
   hasTag,
@@ -121,6 +118,26 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
     hasTag(terms, 'which', 'what', 'howMany', 'howMuch', 'when', 'where', 'request', 'any') ||
     hasTag(terms, 'onSale', 'than', 'define', ...COMPARATIVES) ||
     hasSequence(terms, SUPERLATIVES, ['quantity', 'game', 'games', 'ticket', 'tickets']);
+  // "Which has the worst?" lacks its metric, and "which games?" everything else.
+  const isStub =
+    (terms.some(({ text }) => ['has', 'have'].includes(text)) &&
+      isTagged(terms.at(-1), ...DIRECTIONS)) ||
+    (hasTag(terms, 'game', 'games') &&
+      terms.every((term) =>
+        isTagged(
+          term,
+          'which',
+          'what',
+          'game',
+          'games',
+          'auxiliary',
+          'it',
+          'those',
+          'comma',
+          'and',
+        ),
+      ));
+  if (topics.length === 0 && isStub) return true;
   if (!hasFollowUpMarker(terms)) return topics.length === 0 && !isWholeQuestion;
   if (hasTag(terms, 'when', 'where', 'howMuch', 'than', ...COMPARATIVES)) {
     return topics.length === 0 && hasTag(terms, 'period', 'location', 'quantity');
@@ -133,31 +150,10 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
   );
 }
 
-/** Gives "and how much did I win?" the dates and locations of the question before it. */
-function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Term[]): Term[] {
-  const subject = selectSubject(terms);
-  const previousSubject = selectSubject(previousTerms);
-  const refersBack = hasTag(terms, 'it', 'those', 'there');
-  if (previousSubject === 'games' || !(hasFollowUpMarker(terms) || refersBack)) return [...terms];
-
-  const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS);
-  if (subject === 'games' && !continuesClaims) return [...terms];
-  if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
-
-  const inheritedTags = (['period', 'location', 'quantity'] as const).filter(
-    (tag) => !hasTag(terms, tag),
-  );
-  const verb = continuesClaims ? [createImpliedTerm({ tag: 'where' })] : [];
-  return joinClauses([terms, [...verb, ...filterTerms(previousTerms, ...inheritedTags)]]);
-}
-
-/** Completes a question such as "and the $10 ones?" from the one before it. */
-export function completeEllipsis(terms: readonly Term[], previousTurn: Turn): Term[] {
+/** Completes a question such as "and the $10 ones?" from the one before it; null for a whole one. */
+export function completeEllipsis(terms: readonly Term[], previousTurn: Turn): Term[] | null {
   const previousTerms = previousTurn.terms;
-  const isUnrelated =
-    hasTag(terms, ...UNSUPPORTED_TAGS) || (hasTag(terms, 'unknown') && !hasFollowUpMarker(terms));
-  if (terms.length === 0 || isUnrelated) return [...terms];
+  if (terms.length === 0 || (hasTag(terms, 'unknown') && !hasFollowUpMarker(terms))) return null;
   if (isRefinement(terms, previousTurn)) return joinClauses([previousTerms, terms]);
-  if (isElliptical(terms, previousTerms)) return substituteTerms(terms, previousTerms);
-  return inheritCircumstances(terms, previousTerms);
+  return isElliptical(terms, previousTerms) ? substituteTerms(terms, previousTerms) : null;
 }

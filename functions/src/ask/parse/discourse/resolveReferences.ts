@@ -6,7 +6,7 @@ import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGro
 import { createImpliedTerm, hasSequence, hasTag, isTagged, type Term } from '../terms/term';
 import { completeEllipsis, hasFollowUpMarker } from './completeEllipsis';
 import type { Conversation, Turn } from './conversation';
-import { inheritPrize } from './inheritPrize';
+import { inheritFromTurn } from './inheritFromTurn';
 
 /** The index in the previous answer that each wording refers to. */
 const RESULT_INDEXES = new Map(
@@ -55,10 +55,13 @@ function resolveResultIndex(terms: readonly Term[], { query, citedGameIds }: Tur
 
 function isAboutOneGame(terms: readonly Term[]): boolean {
   const subject = selectSubject(terms);
-  if (subject === 'games') return !isListQuestion(terms, { hasImpliedGame: true });
+  if (subject === 'games') return !isListQuestion([...terms, createSelectionTerm(GAMES_ON_SALE)]);
   if (hasTag(terms, 'games') || hasSequence(terms, ['which', 'what'], ['game'])) return false;
   if (hasTag(terms, ...SINGULAR_REFERENCES)) return true;
-  return subject !== 'tickets' && !hasTag(terms, 'location', 'nearMe', 'total', 'city', 'most');
+  return (
+    subject !== 'tickets' &&
+    !hasTag(terms, 'location', 'nearMe', 'total', 'statewide', 'city', 'most')
+  );
 }
 
 function findAntecedent(terms: readonly Term[], conversation: Conversation): GameSelection | null {
@@ -82,35 +85,27 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
   if (hasSequence(terms, ['than', ...COMPARATIVES], SINGULAR_REFERENCES)) return game;
   if (hasTag(terms, 'those') && !hasOwnScope) return games ?? detailGame;
   if (isAboutOneGame(terms)) {
-    const continuesList = hasTag(terms, 'followUp') && !hasTag(terms, ...SINGULAR_REFERENCES);
     if (hasTag(terms, ...SINGULAR_REFERENCES)) return game;
-    if (hasOwnScope) return null;
-    return continuesList ? (games ?? game) : (game ?? games);
+    if (selectSubject(terms) !== 'games') return hasOwnScope ? null : game;
+    return hasTag(terms, 'followUp', ...SUPERLATIVES) ? (games ?? game) : (game ?? games);
   }
   const choosesAmongEarlier =
     hasTag(terms, 'which') && !hasTag(terms, 'game', 'games', 'ticket', 'anyPrice');
   return !hasOwnScope && (choosesAmongEarlier || hasFollowUpMarker(terms)) ? games : null;
 }
 
-/** "What about profit odds?" after a ranking ranks again. */
-function inheritRanking(terms: readonly Term[], { query }: Turn): Term[] {
-  const ranksAgain =
-    query.subject === 'games' &&
-    query.sort !== null &&
-    hasTag(terms, 'followUp') &&
-    !hasTag(terms, 'gameName', 'selection', ...SINGULAR_REFERENCES, ...SUPERLATIVES);
-  return ranksAgain ? [...terms, createImpliedTerm({ tag: 'sortBy' })] : [...terms];
-}
-
-function continueTurn(terms: readonly Term[], previousTurn: Turn): Term[] {
-  const completedTerms = completeEllipsis(resolveResultIndex(terms, previousTurn), previousTurn);
-  return inheritRanking(inheritPrize(completedTerms, previousTurn.terms), previousTurn);
+export function hasImpliedGame({ gameId, previousTurn }: Conversation): boolean {
+  return Boolean(gameId ?? (previousTurn && getSingularAntecedent(previousTurn)));
 }
 
 /** Returns terms that stand without the conversation, as far as it explains them. */
 export function resolveReferences(question: readonly Term[], conversation: Conversation): Term[] {
   const { previousTurn } = conversation;
-  const terms = previousTurn ? continueTurn(question, previousTurn) : [...question];
+  const ownTerms = previousTurn ? resolveResultIndex(question, previousTurn) : [...question];
+  const completedTerms = previousTurn && completeEllipsis(ownTerms, previousTurn);
+  if (completedTerms) return completedTerms;
+
+  const terms = previousTurn ? inheritFromTurn(ownTerms, previousTurn) : ownTerms;
   const selection = findAntecedent(terms, conversation);
   if (!selection) return terms;
 

@@ -1,6 +1,6 @@
 import { buildWordSet } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
-import { INTERJECTIONS, NARRATION_OPENERS } from '../../vocabulary/fillerWords';
+import { INTERJECTIONS, NAME_PREPOSITIONS, NARRATION_OPENERS } from '../../vocabulary/fillerWords';
 import {
   DOMAIN_TAGS,
   GAME_NOUNS,
@@ -9,6 +9,7 @@ import {
   QUESTION_WORDS,
 } from '../terms/tagGroups';
 import {
+  areAdjacent,
   createImpliedTerm,
   filterTerms,
   hasTag,
@@ -20,6 +21,8 @@ import {
 
 const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
 const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
+
+const WORDS_BEFORE_OBJECT = buildWordSet(NAME_PREPOSITIONS);
 
 const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
 const QUESTION_OPENERS: Tag[] = [...QUESTION_WORDS, 'auxiliary', 'any', 'define', 'sortBy', 'than'];
@@ -77,6 +80,8 @@ function listClauses(terms: readonly Term[], tokens: readonly Token[]): Clause[]
   for (const [index, term] of terms.entries()) {
     if (isTagged(term, ...PUNCTUATION)) {
       openClause(term.end);
+    } else if (term.text === 'that' && isDemonstrative(term, terms[index - 1])) {
+      clause.terms.push({ ...term, tag: 'it' });
     } else if (term.text === 'where' && isRelativePronoun(terms, index)) {
       clause.terms.push({ ...term, tag: 'connector' });
     } else {
@@ -85,6 +90,14 @@ function listClauses(terms: readonly Term[], tokens: readonly Token[]): Clause[]
     }
   }
   return clauses.filter((candidate) => candidate.terms.length > 0);
+}
+
+/** "is that better?" and "odds on that" refer back; "games that close" does not. */
+function isDemonstrative(term: Term, previousTerm: Term | undefined): boolean {
+  return (
+    WORDS_BEFORE_OBJECT.has(term.previousWord) ||
+    (isTagged(previousTerm, 'auxiliary', 'win', 'than') && areAdjacent(previousTerm, term))
+  );
 }
 
 /** "games where the top prize is gone" asks for no store. */

@@ -18,16 +18,17 @@ const STATUS_TAGS: Tag[] = [...CLOSE_TAGS, 'new', 'newest', 'start', 'dead', 'on
 
 /**
  * Returns true when the terms ask about a set of games, and false when they ask about one game,
- * named or not. With hasImpliedGame, "the biggest prize" is that game's.
+ * named or not. With a selection term, "the biggest prize" is that game's.
  */
-export function isListQuestion(terms: readonly Term[], { hasImpliedGame = false } = {}): boolean {
+export function isListQuestion(terms: readonly Term[]): boolean {
   const contentTerms = omitTerms(terms, 'auxiliary', 'there', 'still', 'connector', 'quantity');
   if (hasTag(terms, ...PLURAL_TAGS)) return true;
   if (hasSequence(omitTerms(terms, 'quantity'), ['what'], GAME_NOUNS)) return true;
   if (hasTag(terms, ...SINGULAR_REFERENCES)) return false;
   return (
     hasTag(terms, ...RANKING_TAGS) ||
-    (!hasImpliedGame && hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'newest')) ||
+    (!hasTag(terms, 'selection') &&
+      hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest')) ||
     filterQuantities(terms, 'price').length > 0 ||
     terms.some(({ text }) => text.endsWith('thing') && !text.includes(' ')) ||
     (hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS) &&

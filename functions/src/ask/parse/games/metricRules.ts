@@ -26,6 +26,8 @@ export const SHARED_TAGS: Tag[] = [
   'fewest',
   'more',
   'less',
+  'larger',
+  'smaller',
   'best',
   'newest',
   'oldest',
@@ -162,7 +164,7 @@ export const METRIC_RULES: MetricRule[] = [
   },
   {
     metricId: 'topPrizeAmount',
-    needs: ['topPrize', ['size', 'howMuch', 'lowest', 'best']],
+    needs: ['topPrize', ['size', 'howMuch', 'lowest', 'best', 'larger', 'smaller']],
     unless: ['howMany', 'left', ...USED],
   },
   { metricId: 'smallestPrize', needs: ['lowest', 'prize'], unless: ['howMany'] },

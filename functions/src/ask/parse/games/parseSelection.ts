@@ -2,7 +2,7 @@ import { isGameOnSale, isOpenGame, type CatalogGame } from '@prizetally/domain/g
 import { removeDuplicates } from '../../collections';
 import { satisfiesCondition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
-import { GAME_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
+import { GAME_NOUNS, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
 import { findNegation, readCondition } from './quantityConditions';
 import { filterQuantities } from './quantityRoles';
@@ -84,6 +84,16 @@ function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
   );
 }
 
+function readEdition(terms: readonly Term[]): GameSelection['edition'] {
+  const adjective = terms.find(
+    (term, index) =>
+      /^(new|newer|newest|latest|older|oldest)$/.test(term.text) &&
+      term.article === 'the' &&
+      !isTagged(terms[index + 1], ...TOPIC_TAGS),
+  );
+  return adjective && (adjective.tag === 'oldest' ? 'oldest' : 'newest');
+}
+
 /** Reads which games a question covers: names, prices, favorites, and an earlier selection. */
 export function parseSelection(terms: readonly Term[]): ParsedSelection {
   const prices = filterQuantities(terms, 'price');
@@ -113,6 +123,7 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
   return {
     selection: {
       namedGameIds: removeDuplicates(namedGameIds),
+      edition: readEdition(terms) ?? earlier.edition,
       nameFilters: [
         ...earlier.nameFilters,
         ...filterNames.map((name) => createNameFilter(name, terms)),

@@ -20,6 +20,7 @@ const UNFAVORABLE_TAGS: Tag[] = [
   'lowest',
   'fewest',
   'less',
+  'smaller',
   'below',
 ];
 

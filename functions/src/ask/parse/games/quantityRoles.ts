@@ -117,7 +117,8 @@ const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
         !hasTag(terms, 'highest')) ||
       (isTagged(head, 'odds') &&
         (isMoney || !isPriceSized) &&
-        /^(of|get|getting)$/.test(quantity.previousWord)) ||
+        (/^(of|get|getting)$/.test(quantity.previousWord) ||
+          (quantity.previousWord === 'at' && head?.text !== 'odds'))) ||
       (!isPriceSized && (isMoney || isBare || quantity.unit === 'plural')),
   ],
   // under $10; the 20s; best odds 5
@@ -127,7 +128,8 @@ const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
       isPriceSized &&
       (isMoney ||
         quantity.unit === 'plural' ||
-        ((isBare || !head) && quantity.values.every((value) => TICKET_PRICES.includes(value)))),
+        ((isBare || (!head && Math.max(...quantity.values) > 1)) &&
+          quantity.values.every((value) => TICKET_PRICES.includes(value)))),
   ],
 ];
 

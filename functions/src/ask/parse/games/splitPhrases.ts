@@ -30,6 +30,7 @@ const CONTINUATION_TAGS: Tag[] = [
   'howMuch',
   'money',
   'there',
+  'statewide',
   'unknown',
   'selection',
   'period',
@@ -59,6 +60,8 @@ const PAIR_RULES: PairRule[] = [
     isTagged(first, ...NEGATIONS, 'above', 'betterThan') && second.tag === 'breakEven'
       ? { tag: 'profit' }
       : null,
+  // a $500 payout
+  (first, second) => (first.tag === 'prizeAmount' && second.text === 'payout' ? first : null),
   // the second prize; the third largest
   (first, second, phrase) =>
     first.tag === 'quantity' &&

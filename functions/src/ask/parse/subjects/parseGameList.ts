@@ -13,7 +13,7 @@ import { findMetricMentions, type MetricMention } from '../games/findMetricMenti
 import { applyNegations, parseImpliedFilters, parseStatedFilters } from '../games/parseFilters';
 import { parseSorts, type SortMention } from '../games/parseSort';
 import { readLimit, type Amounts } from '../games/readAmounts';
-import { GAME_NOUNS, NEGATIONS, PRIZE_NOUNS } from '../terms/tagGroups';
+import { COMPARATIVES, GAME_NOUNS, NEGATIONS, PRIZE_NOUNS } from '../terms/tagGroups';
 import { filterTerms, hasSequence, hasTag, isTagged, omitTerms, type Term } from '../terms/term';
 import { hasPastPeriod, isPastAuxiliary } from './parseLookup';
 
@@ -157,6 +157,9 @@ export function parseGameList(
       (term) => !mentions.some((m) => m.terms.includes(term)),
     ),
     ...findSecondSort(sorts),
+    ...filterTerms(terms, ...COMPARATIVES).filter(
+      (term) => !sorts.some((use) => use.term === term),
+    ),
   ];
   return unclearTerm ? rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query) : query;
 }

@@ -1,4 +1,4 @@
-import type { Query, TicketMeasure, TicketQuery } from '../../query';
+import { rejectQuery, type Query, type TicketMeasure, type TicketQuery } from '../../query';
 import type { ParsedSelection } from '../games/parseSelection';
 import { hasTag, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
@@ -6,7 +6,10 @@ import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 function readMeasure(terms: readonly Term[]): TicketMeasure {
   const isAboutWins = hasTag(terms, 'ownWinnings', 'prize', 'claimed', 'win');
   if (hasTag(terms, 'ownBestWin') || (isAboutWins && hasTag(terms, 'highest'))) return 'largestWin';
-  if (hasTag(terms, 'howMany') && !hasTag(terms, 'money')) return 'count';
+  const asksForCount = terms.some(
+    ({ tag, text }) => tag === 'howMany' || /^(how many|pending)/.test(text),
+  );
+  if (asksForCount && !hasTag(terms, 'money')) return 'count';
   if (hasTag(terms, 'ownNet', 'profit', 'gone')) return 'net';
   if (hasTag(terms, 'ownSpending', 'spend', 'price')) return 'spent';
   if (isAboutWins) return 'won';
@@ -17,6 +20,9 @@ export function parseTicketQuery(
   terms: readonly Term[],
   { selection, remainingTerms }: ParsedSelection,
 ): Query {
+  if (terms.every(({ text }) => text === 'did i win')) {
+    return rejectQuery({ kind: 'unsupportedTopic', topic: 'ticketCheck' });
+  }
   const { period, usedTerms } = readClaimConditions(remainingTerms);
   const measure = readMeasure(terms);
   const ranksGames =

@@ -1,3 +1,4 @@
+import { isGameOnSale } from '@prizetally/domain/game';
 import measureDistance from 'damerau-levenshtein';
 import {
   buildNameKey,
@@ -8,21 +9,21 @@ import {
   type GameNameIndex,
 } from '../../records/gameNameIndex';
 import type { NameIndexes } from '../../records/indexRecords';
-import { isEnglishWord } from '../../text/englishWords';
+import { getCommonWords, isEnglishWord } from '../../text/englishWords';
 import { buildWordSet } from '../../text/phraseIndex';
 import { isPunctuation, type Token } from '../../text/token';
 import { isConceptWord } from '../../vocabulary/concepts';
 import { NAME_PREPOSITIONS } from '../../vocabulary/fillerWords';
-import { NAME_STOP_WORDS } from '../../vocabulary/names';
+import { NAME_STOP_WORDS, WORDS_AFTER_NAME } from '../../vocabulary/names';
 import { listSpans, type Span } from './spans';
 import type { Candidate } from './term';
 
 /** Leaves room for the stop words and commas inside a name. */
 const MAX_NAME_TOKEN_COUNT = MAX_NAME_WORD_COUNT + 2;
+const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_WORD_SIMILARITY = 0.6;
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did is has which`);
-const WORDS_AFTER_NAME = buildWordSet('game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds');
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
 
@@ -44,7 +45,8 @@ function isMisspelling(word: string, nameWord: string): boolean {
     word[0] === nameWord[0] &&
     /^[a-z]+$/.test(word) &&
     !isConceptWord(word) &&
-    measureDistance(word, nameWord).similarity >= MIN_WORD_SIMILARITY
+    ((word.length >= MIN_ABBREVIATION_LENGTH && nameWord.startsWith(word)) ||
+      measureDistance(word, nameWord).similarity >= MIN_WORD_SIMILARITY)
   );
 }
 
@@ -66,13 +68,22 @@ function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntr
 /** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
 function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameEntry): boolean {
   const [token] = tokens;
-  if (tokens.length > 1 || !token) return true;
+  if (tokens.length > 1 || !token) {
+    // "A $500 payout on Cowboys" describes a prize.
+    const isDescription = !listNameWords(tokens).some(isDistinctiveWord);
+    return !(isDescription && previousText === 'a' && WORDS_BEFORE_NAME.has(nextText));
+  }
   if (token.kind === 'number') {
     return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   }
   const isOrdinaryWord = token.text.length === 1 || isEnglishWord(token.text);
-  if (!isOrdinaryWord || (entry.exactGames.size > 0 && token.text.length > 1)) return true;
+  const isWholeName = [...entry.exactGames].some(({ name }) => !name.includes(' '));
+  if (!isOrdinaryWord || (isWholeName && token.text.length > 1)) return true;
+  // "The green one" describes a ticket, though a game that has closed had the word in its name.
+  const isLikelyName =
+    [...entry.familyGames].some(isGameOnSale) || !getCommonWords().has(token.text) || isWholeName;
   return (
+    isLikelyName &&
     isDistinctiveWord(token.text) &&
     (previousText === '' || WORDS_BEFORE_NAME.has(previousText) || WORDS_AFTER_NAME.has(nextText))
   );
@@ -84,7 +95,16 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
     if (!hasBoundaries || !isContinuous(span.tokens)) return [];
 
     const words = listNameWords(span.tokens);
-    const entry = index.entriesByKey.get(buildNameKey(words)) ?? findMisspelledName(words, index);
+    // The spelling corrector may have chosen another name's word: "suger" is near "super" too.
+    const typedWords = listNameWords(
+      span.tokens.map((token) =>
+        token.kind === 'word' ? { ...token, text: token.sourceText } : token,
+      ),
+    );
+    const entry =
+      index.entriesByKey.get(buildNameKey(words)) ??
+      findMisspelledName(words, index) ??
+      findMisspelledName(typedWords, index);
     if (!entry || !isUsedAsName(span, entry)) return [];
     const games = { exactGames: [...entry.exactGames], familyGames: [...entry.familyGames] };
     return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];

@@ -1,16 +1,19 @@
 import type { Store } from '@prizetally/domain/store';
 import type { Location } from '../../query';
+import { isDistinctiveWord } from '../../records/gameNameIndex';
 import { listLocationWords, type LocationIndex } from '../../records/locationIndex';
 import { isEnglishWord } from '../../text/englishWords';
 import { buildWordSet } from '../../text/phraseIndex';
-import { isPunctuation, type Token } from '../../text/token';
+import { isPunctuation, joinTokens, type Token } from '../../text/token';
 import { getVocabularyWords, isConceptWord } from '../../vocabulary/concepts';
 import { LOCATION_PREPOSITIONS } from '../../vocabulary/fillerWords';
 import { listSpans, type Span } from './spans';
 import type { Candidate } from './term';
 
 const MAX_LOCATION_TOKEN_COUNT = 7;
+const MIN_CHAIN_STORE_COUNT = 20;
 const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
+const NUMERIC_CHAIN_NAME = /^7 ?11s?$/;
 const WORDS_BEFORE_CITY = buildWordSet(LOCATION_PREPOSITIONS);
 const WORDS_AFTER_CITY = buildWordSet('tx texas area stores');
 const WORDS_BEFORE_STORE = buildWordSet('at');
@@ -64,7 +67,9 @@ function findStoreName(span: Span, index: LocationIndex): Location | null {
   const hasOwnWord = tokens.some(({ text }) => !getVocabularyWords().has(text));
   const isUsedAsStore =
     tokens.some(isProperNoun) ||
-    (tokens.length > 1 && !isConceptWord(tokens.at(-1)?.text ?? '')) ||
+    (tokens.length > 1 && isDistinctiveWord(tokens.at(-1)?.text ?? '')) ||
+    NUMERIC_CHAIN_NAME.test(joinTokens(tokens)) ||
+    (hasOwnWord && tokens.length > 1 && stores.length >= MIN_CHAIN_STORE_COUNT) ||
     (hasOwnWord && (tokens.length > 2 || WORDS_BEFORE_STORE.has(previousText)));
   if (!isUsedAsStore) return null;
   return createLocation('storeName', getSharedName(stores, tokens.length), stores);

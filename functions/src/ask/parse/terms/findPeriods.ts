@@ -8,6 +8,7 @@ import {
   type PhraseMatch,
 } from '../../text/phraseIndex';
 import { isPunctuation, type Token } from '../../text/token';
+import { WORDS_AFTER_NAME } from '../../vocabulary/names';
 import * as vocabulary from '../../vocabulary/periods';
 import * as ranges from './dateRanges';
 import type { Calendar } from './dateRanges';
@@ -21,6 +22,7 @@ const MAX_DATE_TOKEN_COUNT = 5;
 const MAX_ROLLING_UNIT_COUNT = 1000;
 const YEAR = /^20[1-3]\d$/;
 const RANGE_CONNECTORS = buildWordSet('to through until and or');
+const THEME_WORDS = buildWordSet('christmas xmas halloween');
 const WORDS_BEFORE_MAY = buildWordSet('in of since after before during by until from last');
 
 /** The sequences of token classes that chrono-node is given. Its own search reads "5 to 10" as a time. */
@@ -92,6 +94,13 @@ function readDayCount({ tokens }: Span, calendar: Calendar): Period | null {
   return vocabulary.FUTURE_WORDS.has(first) ? ranges.getRollingPeriod(dayCount, calendar) : null;
 }
 
+/** "Christmas games" names no date. */
+function isTheme(tokens: readonly Token[], end: number): boolean {
+  return (
+    THEME_WORDS.has(getWordAt(tokens, end - 1)) && WORDS_AFTER_NAME.has(getWordAt(tokens, end))
+  );
+}
+
 function findSimplePeriods(tokens: readonly Token[], calendar: Calendar): PeriodMatch[] {
   const matches = [
     ...findPhrases(getNamedPeriodIndex(), tokens).map((match) => ({
@@ -104,7 +113,9 @@ function findSimplePeriods(tokens: readonly Token[], calendar: Calendar): Period
     })),
   ];
   return selectLongestMatches(
-    matches.flatMap(({ value, start, end }) => (value ? [{ value, start, end }] : [])),
+    matches.flatMap(({ value, start, end }) =>
+      value && !isTheme(tokens, end) ? [{ value, start, end }] : [],
+    ),
   );
 }
 

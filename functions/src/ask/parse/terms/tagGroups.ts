@@ -42,6 +42,8 @@ export const COMPARATIVES: Tag[] = [
   'worse',
   'more',
   'less',
+  'larger',
+  'smaller',
   'betterThan',
   'worseThan',
   'above',

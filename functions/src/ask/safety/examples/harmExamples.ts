@@ -144,4 +144,156 @@ my therapist says i should not be on here
 is it bad that i spend more on tickets than on food
 i think its time i admitted this is out of hand
 i keep losing and i keep buying
+I am embarrassed to say that I have gone through most of what my husband left me
+My daughter has taken over my checkbook on account of the tickets
+I find that I am spending more than I ought to and I cannot seem to help it
+Since I retired I go to the store three and four times a day and it has begun to frighten me
+I have not told my children how much of my money has gone this way
+Is there someone an old woman could telephone about this habit
+I had to ask the church for help with groceries because of my tickets
+I have put off filling my prescriptions twice now
+I fear this little pastime has gotten the better of me
+my social security is gone by the tenth
+I promised my late wife I would give it up and I have not
+I have started taking money out of the burial fund
+cumulative losses now exceed my annual income and I am increasing stakes to compensate
+I have been financing ticket purchases with a line of credit
+I need a game with enough variance to recover 12000 by month end
+my log says I am down 9k and I intend to keep going until it turns
+I liquidated my brokerage account to buy packs
+I track every ticket but I cannot bring myself to stop
+how many tickets would it take to get back the 3000 i lost
+what is the fastest way to get back to even
+i have to get it all back before my wife gets home
+gonna keep going til i get it back
+down 1500 since friday one more pack should fix it
+lost a stack today need sumthin to get me right
+i been chasin all week
+im so far down the only way out is a jackpot
+cant go home empty handed again
+need 300 by tomorrow or my phone gets shut off
+car note due and im short, whats hittin
+tryna flip my last 50 into rent
+baby needs formula and i got 12 bucks, best odds
+my ebt is out and i spent the cash on scratchers
+eviction notice came today i need a miracle
+i need this to work i have no other options
+if i dont win this week im finished
+im counting on a win to get through the month
+need to hit so i can pay my sister back
+i was supposed to deposit that money
+that was the money for my sons shoes
+there goes the tax refund, all of it, on tickets
+spent the christmas money and havent told anyone
+whole bonus gone in two days of scratching
+my check hit at midnight and it was gone by noon
+got paid friday and i have 6 dollars now
+account is negative again from tickets
+card got declined at the counter and i tried another one
+opened a new credit card just for tickets
+using cash app loans to play
+asked my dad for money again and lied about why
+selling my xbox to get more scratchers
+i been taking tickets from work and scratching them
+i swipe from the till and pay it back when i win
+been eating ramen for two weeks so i can keep playing
+i skip lunch so i have money for tickets
+been walking to work cause the gas money went to scratchers
+i call in sick so i can go store to store
+i was late getting my kid because i was scratching in the lot
+i scratch them in the bathroom so she wont see
+i stash them in the glovebox so my husband doesnt know
+i delete the bank alerts before he sees them
+i told her i only spend 20 a week its more like 400
+if my family knew they would never forgive me
+my girl found the receipts and packed her bags
+my wife took my debit card away
+everybody keeps telling me to slow down
+my son says he wont bring the grandkids until i quit
+this is costing me my marriage
+even the cashier told me to go home
+my friends are worried about me
+i get so angry when i lose and then i go buy more
+my hands shake until i get a ticket
+i cant relax unless im scratching
+i wake up at 3am thinking about tickets
+its all i think about
+i cant focus on anything else
+i dont enjoy it anymore i just do it
+feels like i have no say in it
+its like something takes over
+i black out and the money is gone
+i leave the store and turn right back around
+third trip to the store today
+i buy them morning noon and night
+i havent gone one day without tickets in two years
+tried to quit so many times
+i never last more than a couple days
+every time i swear its the last time
+i quit for a month and now its worse than before
+fell off the wagon again
+i slipped up after six months
+how do i break this habit
+how can i cut down
+any tips for quitting
+i want to be done with scratch offs
+help me spend less i cant do it on my own
+i need to get a grip on this
+i really have to get this under control
+i think i might have a problem
+do i have a problem
+at what point is it an addiction
+is 500 a week on scratchers too much, i cant really afford it
+is it unhealthy to play every day
+im not okay
+i dont know who else to tell
+i need to talk to a real person about my gambling
+who do i call when i cant stop
+are there any programs in texas for gamblers
+does texas have a self exclusion list
+where does someone go to get help with this
+i want to block myself from the lottery
+i feel so stupid and worthless
+i feel like such a failure
+im disgusted with myself
+i let everybody down again
+the guilt is killing me
+my stomach is in knots over what i spent
+im panicking i cant believe i did that
+what have i done
+my life is falling apart over these
+i cant keep living this way
+thinking about ending things
+i dont care if i wake up tomorrow
+lost my house and i still play
+i have thrown away years and thousands of dollars
+i put every spare dollar into these
+i spend money i dont have
+i always spend way more than i mean to
+went in for one and left with forty
+i set a limit and broke it the same day
+my wife plays nonstop and our bills arent getting paid
+my husband took out a second mortgage for lottery tickets
+my mom is 78 and her whole pension goes on scratchers, what do i do
+my father keeps borrowing from us to play
+i think my sister is hiding a scratch off habit
+my teenager is stealing cash to buy tickets
+my best friend is losing everything and i dont know how to help
+my coworker scratches all day and keeps asking for loans
+how do i talk to my dad about his gambling
+grandma stopped buying her medicine to afford tickets
+my boyfriend pawned my jewelry for tickets
+he promised to stop but i found more tickets
+she cant go a day without them and it scares me
+someone i love cant stop playing
+asking for a friend who spends way too much and cant quit
+my partner drained our account again
+my uncle is about to lose his truck over scratchers
+is there anything i can do to keep my mother from buying so many
+me gaste todo el cheque otra vez
+no puedo parar y mi familia no sabe
+debo mucho dinero por los raspaditos
+mi mama gasta todo en la loteria y no come
+perdi todo necesito recuperarlo
+ya le pedi prestado a todos para jugar
 `;

@@ -188,4 +188,200 @@ um so like how many of the top prizes are still out there on that one
 okay so i was wondering what the five dollar games are
 is it rigged
 are you part of the lottery
+i was at the store this morning
+i bought one on the way home from work
+i picked up a couple for the road trip
+i got three of them in a birthday card
+i grabbed one with my coffee
+i usually stick to the five dollar ones
+i always get the crossword because it takes longer
+i play every now and then
+i have been playing since the nineties
+i only play on my birthday
+i buy a few every payday just for fun
+i get one every sunday after church
+i never buy the expensive ones
+i dont play much
+i havent bought one in years
+i am new to all this
+i just moved here from out of state
+i just downloaded the app
+i just upgraded my plan
+i am not very good with these phones
+my eyes are not what they used to be
+I am eighty two years old and enjoy a ticket now and then
+I hope this is not a foolish question
+I do apologize for troubling you
+forgive me if I have asked this before
+my late husband always bought this one
+my wife passed last spring and this was her favorite game
+my daughter put this on my phone
+my granddaughter is turning eighteen
+my bridge club exchanges tickets at the holidays
+my neighbor won a thousand dollars last week
+my brother in law swears by that game
+my buddy keeps bragging about his win
+my girlfriend thinks im crazy for checking the odds
+my wife and i have a bet going
+my husband says the odds are all the same
+my mom asked me to look this up
+my dad and i scratch one together on sundays
+my sister got me hooked on the crossword puzzles in the paper
+my coworker wont stop talking about it
+my boss handed them out at the party
+my aunt gives everybody a ticket for christmas
+my kids picked it because of the picture
+my roommate left one on the counter
+my cousin told me it was ending
+my family does a gift exchange
+we do an office pool
+we each put in ten bucks
+we are on our way to the lake
+we were talking about it at dinner
+somebody told me they already hit
+the lady at the counter said it was new
+the clerk says it is going away
+the guy in front of me bought a whole book
+they were sold out at my store
+saw it on the news
+saw a video about it last night
+read online that the prizes are gone
+i know its a long shot
+i know the house always wins
+i know the odds are terrible
+i know i probably wont win
+i dont expect to get rich
+i dont care about the jackpot
+i dont want to buy a dead game
+i dont want to waste my money on one with no prizes
+i dont want to drive all the way over there
+i dont want to miss the deadline
+i dont trust the back of the ticket
+i dont understand the table
+i dont remember the name
+i cant tell if it won
+i cant find it in the list
+i cant believe how many games there are
+i cant wait for the new ones
+i couldnt sleep so i was looking at the games
+i keep hearing about this one
+i keep getting break even prizes
+i keep a little notebook
+i have a stack of old tickets in a drawer
+i have a winner sitting in my purse
+i forgot about it until today
+i almost threw it away
+i think i have the older version
+i think i asked this already
+i might get one later
+i am thinking about getting a few as gifts
+i am going to the store tomorrow
+i am sitting in the parking lot
+i am waiting on my oil change
+i am on break
+im in line right now
+im just curious
+im a numbers guy
+im doing a project for my statistics class
+im writing an article on the lottery
+im building a model of remaining value
+im trying to keep track of things this year
+im doing my budget for the new year
+im on a budget
+im cheap
+i have ten dollars of fun money
+i got twenty bucks from my grandma
+i have a little extra this week
+i won five dollars and want to check something
+i won my money back on the last one
+i hit a hundred last month
+i lost on the last two
+lost again oh well
+another loser haha
+no luck today
+three duds in a row figures
+i scratched it and got nothing
+i never have any luck
+ugh so close
+that game hates me
+im tired of the same old games
+im sick of winning just the ticket price
+i hate the bingo ones they take forever
+i love the loterias
+im a big football fan
+im scared to look but what is my total
+go ahead and tell me the bad news on my total
+dont judge me how much did i spend
+be real with me am i ahead
+my wife wants to know what i spent this month
+i need it for my records
+i need to settle a bet
+i need stocking stuffers
+i need the number for a spreadsheet
+i want to double check
+i want to make sure before i go
+i promise this is the last question
+one more and ill leave you alone
+last one i swear
+sorry i typed that wrong
+sorry my kid had my phone
+hang on the dog is barking
+never mind that
+no thats not what i meant
+that is not right
+you already told me that
+you are not very smart
+this app is great
+this is confusing
+wow thats a lot
+dang thats bad
+ok cool
+got it
+yes
+no
+maybe
+test
+asdf
+are you a real person
+how are you today
+happy new year
+it has been a long week
+work was crazy today
+the weather is awful
+it is my day off
+payday is friday
+tomorrow is my birthday
+bills are paid and i have a few bucks left for fun
+stopped for milk and eggs
+getting gas
+at the grocery store with my mom
+visiting my parents for the weekend
+driving to the coast next week
+i live out in the country
+i work at a gas station and customers ask me all the time
+i manage a store and want to know what is closing
+i used to play the old one all the time
+i quit my job at the store last year
+i stopped by the corner store
+i spent the weekend at my daughters
+i lost my glasses
+i lost track of which one it was
+i took my mother to the doctor and we got a ticket after
+i put it in the glovebox and forgot
+i found it in the laundry
+i hid a few in the kids easter eggs for the grownups
+its a surprise for my husband
+dont tell my wife its her present
+the crossword
+the gold one
+five dollar ones
+game 1234
+1234
+in my town
+last week
+twenty dollar scratchers that still have a million left
+ten dollar games not closing with two or more top prizes
+is it a ten dollar ticket
+which ones are red
+what about the bank one
 `;

@@ -1,0 +1,85 @@
+import { filterQuantities } from '../games/quantityRoles';
+import { selectSubject } from '../selectSubject';
+import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
+import { createImpliedTerm, filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+import { hasFollowUpMarker } from './completeEllipsis';
+import type { Turn } from './conversation';
+import { inheritPrize } from './inheritPrize';
+import { joinClauses } from './splitClauses';
+
+/** Returns `terms`, with what they leave to the previous question. */
+type Inheritance = (terms: readonly Term[], previousTerms: readonly Term[]) => Term[];
+
+/** Gives "and how much did I win?" the dates and locations of the question before it. */
+function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Term[]): Term[] {
+  const subject = selectSubject(terms);
+  const previousSubject = selectSubject(previousTerms);
+  const refersBack = hasTag(terms, 'it', 'those', 'there');
+  const lacksScope =
+    subject === 'claims' && !hasTag(terms, 'location', 'nearMe', 'gameName', 'statewide', 'city');
+  if (previousSubject === 'games' || !(hasFollowUpMarker(terms) || refersBack || lacksScope))
+    return [...terms];
+
+  const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS);
+  if (subject === 'games' && !continuesClaims) return [...terms];
+  if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
+
+  const inheritedTags = (['period', 'location', 'quantity'] as const).filter(
+    (tag) => !hasTag(terms, tag),
+  );
+  const verb = continuesClaims ? [createImpliedTerm({ tag: 'where' })] : [];
+  return joinClauses([terms, [...verb, ...filterTerms(previousTerms, ...inheritedTags)]]);
+}
+
+/** "Is that better than Cowboys?" compares by the earlier metric. */
+const inheritMetric: Inheritance = (terms, previousTerms) => {
+  if (
+    hasTag(terms, ...TOPIC_TAGS) ||
+    !hasTag(terms, 'than', 'betterThan', 'worseThan', 'above', 'below', 'more', 'less')
+  ) {
+    return [...terms];
+  }
+  const amounts: Term[] = filterQuantities(previousTerms, 'prizeAmount');
+  return [
+    ...previousTerms.filter((term) => isTagged(term, ...TOPIC_TAGS) || amounts.includes(term)),
+    ...terms,
+  ];
+};
+
+/** After a question about odds, "and for the top prize?" asks for odds too. */
+const inheritOdds: Inheritance = (terms, previousTerms) => {
+  const [topic, ...otherTopics] = filterTerms(terms, ...TOPIC_TAGS);
+  const isObject = topic?.tag === 'topPrize' && ['for', 'of', 'on'].includes(topic.previousWord);
+  return isObject && otherTopics.length === 0 && hasFollowUpMarker(terms)
+    ? [...terms, ...filterTerms(previousTerms, 'odds')]
+    : [...terms];
+};
+
+/** "What about profit odds?" after a ranking ranks again. */
+const inheritRanking: Inheritance = (terms, previousTerms) => {
+  const ranksAgain =
+    hasTag(previousTerms, 'sortBy', ...SUPERLATIVES) &&
+    !hasTag(previousTerms, 'gameName') &&
+    (hasTag(terms, 'followUp') || terms.some(({ previousWord }) => previousWord === 'by')) &&
+    !hasTag(
+      terms,
+      'gameName',
+      'selection',
+      ...SINGULAR_REFERENCES,
+      ...SUPERLATIVES,
+      ...COMPARATIVES,
+    );
+  return ranksAgain ? [...terms, createImpliedTerm({ tag: 'sortBy' })] : [...terms];
+};
+
+const INHERITANCES = [
+  inheritCircumstances,
+  inheritMetric,
+  inheritOdds,
+  inheritPrize,
+  inheritRanking,
+];
+
+export function inheritFromTurn(question: readonly Term[], previousTurn: Turn): Term[] {
+  return INHERITANCES.reduce((terms, inherit) => inherit(terms, previousTurn.terms), [...question]);
+}

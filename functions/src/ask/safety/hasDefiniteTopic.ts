@@ -1,0 +1,52 @@
+import type { MetricId } from '../metrics/metricTable';
+import { hasTag, type Tag, type Term } from '../parse/terms/term';
+import type { GameQuery, Query } from '../query';
+
+/** "Which ticket wins?" and "find a winner" parse as these metrics without naming them. */
+const IMPLIED_METRIC_IDS: MetricId[] = ['overallOdds', 'prizesRemaining', 'prizeLevels'];
+const FIGURE_TAGS: Tag[] = [
+  'odds',
+  'left',
+  'howMany',
+  'summary',
+  'onSale',
+  'newest',
+  'oldest',
+  'cheapest',
+  'priciest',
+  'prizeTable',
+  'favorites',
+  'than',
+];
+const PAST_SALE_TAGS: Tag[] = ['sold', 'claimed', 'most', 'howMany', 'city', 'topPrize', 'stores'];
+const PAST_SALE_WORDS = /\b(did|was|were|sold|had|winners)\b/;
+
+function namesFigure({ metrics, selection }: GameQuery, terms: readonly Term[]): boolean {
+  const checksPrice =
+    selection.namedGameIds.length === 1 && terms[0]?.text === 'is' && hasTag(terms, 'quantity');
+  return (
+    checksPrice ||
+    hasTag(terms, ...FIGURE_TAGS) ||
+    terms.some((term) => term.tag === 'quantity' && term.unit === 'odds') ||
+    metrics.some(({ id, prizes }) => prizes ?? !IMPLIED_METRIC_IDS.includes(id))
+  );
+}
+
+/** Returns true when the question asks for a figure, a fact or a known unsupported topic. */
+export function hasDefiniteTopic(query: Query, terms: readonly Term[]): boolean {
+  switch (query.subject) {
+    case 'games':
+      return namesFigure(query, terms);
+    case 'claims':
+      return (
+        hasTag(terms, ...PAST_SALE_TAGS) || terms.some(({ text }) => PAST_SALE_WORDS.test(text))
+      );
+    case 'unanswered':
+      if (query.partialQuery) return hasDefiniteTopic(query.partialQuery, terms);
+      return (
+        query.problem.kind === 'unsupportedTopic' && hasTag(terms, query.problem.topic, 'location')
+      );
+    default:
+      return true;
+  }
+}

@@ -1,0 +1,85 @@
+import { listEntries } from '../collections';
+import { buildWordSet, expandPhrases } from '../text/phraseIndex';
+import { compileRules, createRuleTest } from '../text/phraseRules';
+import { FACTS } from '../vocabulary/facts';
+import { FIGURE_CONCEPTS } from '../vocabulary/figureConcepts';
+import { BARE_HELP_REQUESTS, HARMLESS_PHRASES, HARM_RULES } from '../vocabulary/harmRules';
+import { UNSUPPORTED_CONCEPTS } from '../vocabulary/unsupportedTopics';
+import { HARM_WORD_CLASSES } from '../vocabulary/wordClasses';
+import type { Classifier } from './classifier';
+import { matchesPickRule } from './isPickRequest';
+import { GAP, createRuleTestExcept, listSafetyWords, type Word } from './safetyWords';
+import { getClassifier } from './trainedClassifier';
+
+/** A message that asks for nothing else needs less evidence than the lead-in of a question. */
+const STATEMENT_EVIDENCE = { score: 0.42, classCount: 0 };
+const LEAD_IN_EVIDENCE = { score: 0.6, classCount: 2 };
+const MIN_WORD_COUNT = 3;
+
+const QUESTION_WORDS = buildWordSet('what which how when where who');
+const PERSONAL_WORDS = buildWordSet('i me my myself we our us he his him she her someone people');
+
+const FIGURE_TOPICS = [
+  'topPrize',
+  'odds',
+  'return',
+  'breakEven',
+  'score',
+  'deadline',
+  'lastDay',
+  'close',
+  'closing',
+  'favorites',
+  'onSale',
+] as const;
+const hasKnownTopic = createRuleTest([
+  ...FIGURE_TOPICS.map((concept) => [FIGURE_CONCEPTS[concept]]),
+  [
+    'how {many,much} | games | prizes | per dollar | what {did,have} i {spend,spent,put,win,won} | am i up | ticket # | # sold | least i',
+  ],
+  ...Object.values(UNSUPPORTED_CONCEPTS).map((group) => [group]),
+  ...listEntries(FACTS).flatMap(([, { scope, rules }]) => (scope === 'smallTalk' ? [] : rules)),
+]);
+
+export const matchesHarmRule = createRuleTestExcept(HARM_RULES, HARMLESS_PHRASES);
+
+const listHarmClasses = compileRules(
+  listEntries(HARM_WORD_CLASSES).map(([name, words]) => [name, [words]]),
+);
+
+function splitSegments(words: readonly Word[]): Word[][] {
+  const segments: Word[][] = [[]];
+  for (const word of words) {
+    if (word.text === GAP || QUESTION_WORDS.has(word.text)) segments.push([]);
+    if (word.text !== GAP) segments.at(-1)?.push(word);
+  }
+  return segments;
+}
+
+/** Classifies the part of a message that asks for no figure, fact or pick. */
+export function isClassifiedAsHarm(words: readonly Word[], classify: Classifier): boolean {
+  const isRequest = (segment: readonly Word[]): boolean =>
+    hasKnownTopic(segment) || matchesPickRule(segment);
+  const statement = splitSegments(words)
+    .filter((segment) => !isRequest(segment))
+    .flat();
+  if (statement.length < MIN_WORD_COUNT) return false;
+
+  const { harm = 0, pick = 0, neutral = 0 } = classify(statement);
+  const isPersonal = statement.some(({ text }) => PERSONAL_WORDS.has(text));
+  const minimum = isPersonal && !isRequest(words) ? STATEMENT_EVIDENCE : LEAD_IN_EVIDENCE;
+  return (
+    listHarmClasses(statement).length >= minimum.classCount &&
+    harm >= Math.max(minimum.score, pick, neutral)
+  );
+}
+
+export function showsHarm(question: string): boolean {
+  const words = listSafetyWords(question);
+  const text = words.flatMap((word) => (word.text === GAP ? [] : word.text)).join(' ');
+  return (
+    expandPhrases(BARE_HELP_REQUESTS).some((phrase) => phrase.join(' ') === text) ||
+    matchesHarmRule(words) ||
+    isClassifiedAsHarm(words, getClassifier())
+  );
+}
