@@ -55,7 +55,13 @@ export const GameListItem = memo(function GameListItem({
         gap="s"
         onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
       >
-        <Box flexDirection="row" alignItems="center" gap="m" marginRight="xs" paddingRight="xxl">
+        <Box
+          flexDirection="row"
+          alignItems="flex-start"
+          gap="m"
+          marginRight="xs"
+          paddingRight="xxl"
+        >
           <PriceTile
             price={game.price}
             isMuted={game.topPrizesRemaining === 0 || !isGameOnSale(game)}

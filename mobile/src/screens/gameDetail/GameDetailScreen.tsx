@@ -1,4 +1,4 @@
-import { formatDate, formatDollars } from '@prizetally/domain/format';
+import { formatDollars, formatMonthAndDay } from '@prizetally/domain/format';
 import { isGameOnSale, type CatalogGame, type Game } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -28,7 +28,7 @@ function describeGame(catalogGame: CatalogGame, game: Game | undefined): string 
   return joinDetails(
     formatGameNumber(catalogGame),
     formatDollars(catalogGame.price),
-    game?.startDate && translate('gameDetail.started', { date: formatDate(game.startDate) }),
+    game && translate('gameDetail.asOf', { date: formatMonthAndDay(game.asOfDate) }),
   );
 }
 

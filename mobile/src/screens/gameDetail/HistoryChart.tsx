@@ -8,7 +8,7 @@ import { translate } from '../../translations/translate';
 import type { ChartSeries } from './chartSeries';
 
 const PLOT_HEIGHT = 84;
-/** LineChart draws this much space above its plot. The same space below centers the plot. */
+/** The space above and below the plot, which centers the first and last axis labels on its edges. */
 const PLOT_MARGIN = 10;
 const LINE_THICKNESS = 2;
 
@@ -53,6 +53,7 @@ export function HistoryChart({ series }: { series: ChartSeries }): ReactElement 
               disableScroll
               hideDataPoints
               hideYAxisText
+              yAxisExtraHeight={PLOT_MARGIN}
               yAxisLabelWidth={0}
               yAxisThickness={0}
               thickness={LINE_THICKNESS}
