@@ -22,8 +22,7 @@ interface ExpoServerOptions {
   port: number;
   /** Listens on every interface instead of loopback. */
   isLan?: boolean;
-  /** "terminal" hands Expo the terminal, for its QR code and its keyboard commands. */
-  output: Writable | 'terminal';
+  outputStream: Writable;
 }
 
 export interface ExpoServer {
@@ -37,7 +36,7 @@ export async function startExpoServer({
   entryPoint,
   port,
   isLan,
-  output,
+  outputStream,
 }: ExpoServerOptions): Promise<ExpoServer> {
   // exec replaces the shell, so one synchronous signal stops Expo, even from an 'exit' listener.
   const command = `exec expo start --port ${port} --host ${isLan ? 'lan' : 'localhost'}`;
@@ -46,7 +45,7 @@ export async function startExpoServer({
     {
       cwd: path.join(__dirname, entryPoint),
       kill: (pid, signal) => process.kill(pid, signal),
-      ...(output === 'terminal' ? { raw: true } : { outputStream: output }),
+      outputStream,
     },
   );
   const exitController = new AbortController();

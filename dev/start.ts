@@ -1,44 +1,18 @@
 import { program } from 'commander';
-import { networkInterfaces } from 'node:os';
 import { seedTestLogins } from './backEnd/seedTestLogins';
 import { startBackEnd } from './backEnd/startBackEnd';
 import { DEFAULT_EMULATOR_PORTS } from './emulators/emulatorPorts';
 import { startExpoServer } from './expoServer';
 import { assertPortsFree, LOOPBACK_HOST } from './ports';
+import { printAddresses } from './printAddresses';
 import { CommandError, runCommand } from './runCommand';
 import type { InboxMessage } from './smtpInbox';
-import { TEST_ACCOUNTS } from './testAccounts';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 const EXPO_PORTS = { phone: 8081, preview: 8082 };
 
 function printSignInCode({ recipients, signInCode }: InboxMessage): void {
   console.log(`Sign-in code for ${recipients.join(', ')}: ${signInCode}`);
-}
-
-function listLanAddresses(): string[] {
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => address);
-}
-
-function printAddresses(previewUrl: string, isLan: boolean): void {
-  const { auth, firestore, functions } = DEFAULT_EMULATOR_PORTS;
-  const phoneHosts = isLan ? listLanAddresses() : [LOOPBACK_HOST];
-  const phoneUrls = phoneHosts.map((host) => `exp://${host}:${EXPO_PORTS.phone}`);
-  const phoneNote = isLan
-    ? 'anyone on this network can reach the emulators'
-    : 'a physical phone needs "npm run dev -- --lan"';
-  console.log(`
-PrizeTally is running. Ctrl-C stops everything.
-
-  Browser preview  ${previewUrl}
-  Expo Go          ${phoneUrls.join(' or ')} (${phoneNote})
-  Emulator ports   Auth ${auth}, Firestore ${firestore}, Functions ${functions}
-  Test logins      ${TEST_ACCOUNTS.map(({ label }) => label).join(', ')} (on the sign-in screen)
-  Email sign-in    Use any address. Its code is printed here.
-`);
 }
 
 runCommand(async () => {
@@ -59,17 +33,17 @@ runCommand(async () => {
     onMessage: printSignInCode,
   });
   await seedTestLogins();
+  const outputStream = process.stdout;
   const [phone, preview] = await Promise.all([
-    startExpoServer({ entryPoint: 'phone', port: EXPO_PORTS.phone, isLan, output: 'terminal' }),
-    startExpoServer({ entryPoint: 'preview', port: EXPO_PORTS.preview, output: process.stdout }),
+    startExpoServer({ entryPoint: 'phone', port: EXPO_PORTS.phone, isLan, outputStream }),
+    startExpoServer({ entryPoint: 'preview', port: EXPO_PORTS.preview, outputStream }),
   ]);
-  printAddresses(preview.url, isLan);
+  printAddresses({ previewUrl: preview.url, phonePort: EXPO_PORTS.phone, isLan });
 
-  const emulatorFailure = emulators.exited.then(() => {
-    throw new CommandError(`The emulators stopped: see ${emulators.logFile}`);
-  });
-  // In a terminal, Ctrl-C reaches only the phone's Expo server, which owns the keyboard.
-  await Promise.race([phone.exited, preview.exited, emulatorFailure]);
-  await Promise.all([phone.stop(), preview.stop(), emulators.stop()]);
-  return 0;
+  const failureMessage = await Promise.race([
+    emulators.exited.then(() => `The emulators stopped: see ${emulators.logFile}`),
+    phone.exited.then(() => 'Expo stopped for dev/phone.'),
+    preview.exited.then(() => 'Expo stopped for dev/preview.'),
+  ]);
+  throw new CommandError(failureMessage);
 });
