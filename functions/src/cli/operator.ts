@@ -1,12 +1,21 @@
+import { TIERS, type Tier } from '@prizetally/domain/access';
 import { STATE_SOURCE_NAME } from '@prizetally/domain/catalog';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { grantTier } from '../accounts/grantTier';
 import { runBackfill } from '../import/runBackfill';
 import { runImport } from '../import/runImport';
 import { STATE_BASE_URL } from '../import/sourceFiles';
 import type { RunResult } from '../import/storage/recordRun';
 import { printJson, runProgram } from './runProgram';
+
+const DEFAULT_GRANT_DAYS = 30;
+
+interface GrantOptions {
+  days: number;
+  pricePoint?: number;
+}
 
 interface SourceOptions {
   baseUrl: string;
@@ -29,10 +38,14 @@ function parsePositiveInteger(text: string): number {
 }
 
 /** Requires an explicit credentials file, because the SDK's last fallback is a metadata server. */
-function connectToProject(projectId: string): void {
-  if (!process.env.GOOGLE_APPLICATION_CREDENTIALS && !process.env.FIRESTORE_EMULATOR_HOST) {
+function connectToProject(projectId: string, commandName: string): void {
+  const emulatorVariables = ['FIRESTORE_EMULATOR_HOST'];
+  if (commandName === 'grant-tier') emulatorVariables.push('FIREBASE_AUTH_EMULATOR_HOST');
+  const needsCredentials = emulatorVariables.some((name) => !process.env[name]);
+  if (needsCredentials && !process.env.GOOGLE_APPLICATION_CREDENTIALS) {
     throw new Error(
-      'Set GOOGLE_APPLICATION_CREDENTIALS to a credentials file, or set FIRESTORE_EMULATOR_HOST',
+      'Set GOOGLE_APPLICATION_CREDENTIALS to a credentials file, ' +
+        `or set ${emulatorVariables.join(' and ')}`,
     );
   }
   // The SDK probes for that server even when it connects to an emulator.
@@ -55,7 +68,7 @@ function printRunResult(result: RunResult): void {
 const program = new Command('operator')
   .description('Commands for the data operator.')
   .addOption(projectOption)
-  .hook('preAction', (command) => connectToProject(command.opts().project));
+  .hook('preAction', (root, command) => connectToProject(root.opts().project, command.name()));
 
 program
   .command('import')
@@ -81,5 +94,17 @@ program
   .addOption(baseUrlOption)
   .addOption(sourceNameOption)
   .action((gameNumber: number, options: SourceOptions) => importNow(options, gameNumber));
+
+program
+  .command('grant-tier')
+  .description("Grant a tier to an account. The tier none ends the account's grant.")
+  .argument('<email>', "the account's e-mail address")
+  .addArgument(new Argument('<tier>').choices(TIERS))
+  .option('--days <count>', 'the length of the grant', parsePositiveInteger, DEFAULT_GRANT_DAYS)
+  .option('--price-point <dollars>', 'the ticket price for silver', parsePositiveInteger)
+  .action(async (email: string, tier: Tier, { days, pricePoint }: GrantOptions) => {
+    const { userId, expiresAt } = await grantTier({ email, tier, dayCount: days, pricePoint });
+    printJson({ userId, tier, expiresAt: new Date(expiresAt) });
+  });
 
 runProgram(program);

@@ -1,6 +1,7 @@
 import { writeSiteFiles } from '../../../dev/sample-site/writeSiteFiles';
 import { runImport } from '../../../functions/src/import/runImport';
 import { buildGameWithTopPrizes } from '../../support/applyReports';
+import { createTestAccount } from '../../support/createTestAccount';
 import { resetEmulators } from '../../support/emulators';
 import { runNpmScript } from '../../support/runNpmScript';
 import { withTemporaryDirectory } from '../../support/withTemporaryDirectory';
@@ -51,14 +52,21 @@ test('accept-rise names a game that is not in the report', async () => {
   });
 });
 
-test('a command refuses to start without a credentials file or an emulator', async () => {
-  const result = await runNpmScript('operator', ['backfill', 'saved-files'], {
-    FIRESTORE_EMULATOR_HOST: undefined,
-    GOOGLE_APPLICATION_CREDENTIALS: undefined,
-  });
+test('grant-tier gives an account a tier', async () => {
+  const { userId, email } = await createTestAccount({ tier: 'none' });
 
-  expect(result).toMatchObject({
-    exitCode: 1,
-    stderr: expect.stringContaining('Set GOOGLE_APPLICATION_CREDENTIALS'),
-  });
+  await runOperator('grant-tier', email, 'silver', '--days', '7', '--price-point', '10');
+
+  expect(await readDocument(`users/${userId}`)).toMatchObject({ tier: 'silver', pricePoint: 10 });
+});
+
+test.each([
+  [['backfill', 'saved-files'], 'FIRESTORE_EMULATOR_HOST'],
+  [['grant-tier', 'not-an-address', 'gold'], 'FIREBASE_AUTH_EMULATOR_HOST'],
+])('%j refuses to start without a credentials file or %s', async (commandArguments, variable) => {
+  const environment = { [variable]: undefined, GOOGLE_APPLICATION_CREDENTIALS: undefined };
+
+  const result = await runNpmScript('operator', commandArguments, environment);
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(variable) });
 });

@@ -3,7 +3,6 @@ function parseWordSet(words: string): Set<string> {
 }
 
 const BRAND_SPELLINGS = new Map([
-  ['HEB', 'H-E-B'],
   ['QUIKTRIP', 'QuikTrip'],
   ['RACETRAC', 'RaceTrac'],
   ['DESOTO', 'DeSoto'],
@@ -11,7 +10,7 @@ const BRAND_SPELLINGS = new Map([
   ['MACGREGOR', 'MacGregor'],
 ]);
 /** Initialisms that isInitialism cannot recognize by their shape. */
-const INITIALISMS = parseWordSet('USA III VII ABC ATX DBA OST CEFCO AAFES IGA ESE');
+const INITIALISMS = parseWordSet('HEB USA III VII ABC ATX DBA OST CEFCO AAFES IGA ESE');
 /** Words and abbreviations that have the shape of an initialism. */
 const SHORT_WORDS = parseWordSet(
   'RD ST DR LN CT PL TR MT FT PT MR MS JR SR MC WM BLVD BLDG TRL CTR CNTR MRS LTD MKT STR SVC ' +
@@ -40,7 +39,7 @@ function convertWord(word: string, prefix: string): string {
   return BRAND_SPELLINGS.get(word) ?? capitalizeWord(word);
 }
 
-/** "1601 W STATE HWY 114" → "1601 W State Hwy 114". The letter case of `text` has no effect. */
+/** "1601 W STATE HWY 114" → "1601 W State Hwy 114". Changes nothing but letter case. */
 export function toReadableCase(text: string): string {
   const upperCaseText = text.toUpperCase();
   return upperCaseText
