@@ -13,3 +13,10 @@ export const accountRefusalSchema = z.discriminatedUnion('reason', [
   }),
 ]);
 export type AccountRefusal = z.infer<typeof accountRefusalSchema>;
+
+const refusalErrorSchema = z.object({ details: accountRefusalSchema });
+
+/** Returns null for any other error, such as a timeout. */
+export function getAccountRefusal(error: unknown): AccountRefusal | null {
+  return refusalErrorSchema.safeParse(error).data?.details ?? null;
+}

@@ -1,3 +1,9 @@
 import type { Billing } from '../services/billing';
 
-export const unavailableBilling: Billing = {};
+/** No billing vendor is configured, so tiers come from the operator's grant command. */
+export const unavailableBilling: Billing = {
+  getOffers: async () => [],
+  purchase: () => Promise.reject(new Error('No billing vendor is configured')),
+  restore: async () => null,
+  currentEntitlement: async () => null,
+};

@@ -1,5 +1,0 @@
-import type { PlatformSignIn } from '@prizetally/mobile/src/services/platformSignIn';
-
-export function createFakePlatformSignIn(): PlatformSignIn {
-  return {};
-}

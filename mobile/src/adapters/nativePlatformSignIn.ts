@@ -1,3 +1,0 @@
-import type { PlatformSignIn } from '../services/platformSignIn';
-
-export const nativePlatformSignIn: PlatformSignIn = {};

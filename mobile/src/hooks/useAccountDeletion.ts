@@ -1,0 +1,27 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createContext, useEffect } from 'react';
+import { deleteAccount } from '../data/signOut';
+import { useRequiredContext } from './useRequiredContext';
+import { useServices } from './useServices';
+import { useUnregisterPush } from './useUnregisterPush';
+
+type StartDeletion = (userId: string) => void;
+
+export const StartDeletionContext = createContext<StartDeletion | null>(null);
+
+/** The returned function replaces the signed-in screens, which cannot outlive their account. */
+export function useStartDeletion(): StartDeletion {
+  return useRequiredContext(StartDeletionContext, 'RootNavigator');
+}
+
+/** Deletes the account on mount. `mutate` retries. */
+export function useAccountDeletion(userId: string): UseMutationResult<void, Error, void> {
+  const { firebase } = useServices();
+  const unregisterPush = useUnregisterPush();
+  const deletion = useMutation({
+    mutationFn: () => unregisterPush().then(() => deleteAccount(firebase, userId)),
+  });
+  const { mutate } = deletion;
+  useEffect(() => mutate(), [mutate]);
+  return deletion;
+}
