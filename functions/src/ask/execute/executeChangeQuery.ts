@@ -64,3 +64,20 @@ export function executeChangeQuery(query: ChangeQuery, context: ExecutionContext
     allGamesCount: sumValues(days.map((day) => day.claimsCount)),
   };
 }
+
+/** Returns true when the answer would need days before the history, and so would be too low. */
+export function needsEarlierHistory({
+  query,
+  historyStartDate,
+  namedGames,
+}: ChangeResult): boolean {
+  if (query.view === 'latestClaim') return false;
+  if (historyStartDate === null) return true;
+  if (!query.dateRange) return false;
+  const { startDate, endDate } = query.dateRange;
+  const firstDate =
+    query.view === 'remaining' ? addDays(endDate ?? historyStartDate, 1) : startDate;
+  const areGamesNewer =
+    namedGames.length > 0 && namedGames.every((game) => (game.startDate ?? '') > historyStartDate);
+  return (firstDate ?? '') < historyStartDate && !(areGamesNewer && query.view === 'claimed');
+}

@@ -7,7 +7,7 @@ import {
   type DataQuery,
   type Query,
 } from '../query';
-import { executeChangeQuery, type ChangeResult } from './executeChangeQuery';
+import { executeChangeQuery, needsEarlierHistory, type ChangeResult } from './executeChangeQuery';
 import { executeClaimQuery, type ClaimResult } from './executeClaimQuery';
 import { executeGameQuery, type GameResult } from './executeGameQuery';
 import { executeTicketQuery, type TicketResult } from './executeTicketQuery';
@@ -35,6 +35,27 @@ function findLowerPrize(
   return games[0] && !hasTopPrize ? { subject: 'lowerPrize', game: games[0] } : null;
 }
 
+/** The list of sellers reaches further back than the daily counts, so it answers for earlier dates. */
+function findChanges(query: ChangeQuery, context: ExecutionContext): QueryResult {
+  const result = executeChangeQuery(query, context);
+  if (query.view !== 'claimed' || !query.dateRange || !needsEarlierHistory(result)) return result;
+  const { selection, amount, dateRange } = query;
+  return executeClaimQuery(
+    {
+      subject: 'claims',
+      selection,
+      amount,
+      dateRange,
+      locations: [],
+      groupBy: 'game',
+      groupSize: null,
+      order: null,
+      limit: null,
+    },
+    context,
+  );
+}
+
 export function executeQuery(query: Query, context: ExecutionContext): QueryResult {
   const dataQuery = getDataQuery(query);
   const lock = dataQuery && findLock(dataQuery, context.records);
@@ -46,7 +67,7 @@ export function executeQuery(query: Query, context: ExecutionContext): QueryResu
     case 'claims':
       return findLowerPrize(query, context) ?? executeClaimQuery(query, context);
     case 'changes':
-      return findLowerPrize(query, context) ?? executeChangeQuery(query, context);
+      return findLowerPrize(query, context) ?? findChanges(query, context);
     case 'tickets':
       return executeTicketQuery(query, context);
     default:

@@ -2,7 +2,11 @@ import { addDays } from '@prizetally/domain/dates';
 import { formatCount, formatDate, formatDollars } from '@prizetally/domain/format';
 import type { Game } from '@prizetally/domain/game';
 import { groupBy, sumValues } from '../collections';
-import type { ChangeResult, PrizeChange } from '../execute/executeChangeQuery';
+import {
+  needsEarlierHistory,
+  type ChangeResult,
+  type PrizeChange,
+} from '../execute/executeChangeQuery';
 import { isUnrestricted } from '../execute/selectGames';
 import type { RestrictedRecords } from '../records/restrictRecords';
 import { describeMetric } from './describeMetric';
@@ -140,19 +144,6 @@ const VIEW_FORMATTERS = {
   latestClaim: formatLatestClaim,
   lastPrizeClaimed: formatLastPrizeClaimed,
 };
-
-/** Returns true when the answer would need days before the history, and so would be too low. */
-function needsEarlierHistory({ query, historyStartDate, namedGames }: ChangeResult): boolean {
-  if (query.view === 'latestClaim') return false;
-  if (historyStartDate === null) return true;
-  if (!query.dateRange) return false;
-  const { startDate, endDate } = query.dateRange;
-  const firstDate =
-    query.view === 'remaining' ? addDays(endDate ?? historyStartDate, 1) : startDate;
-  const areGamesNewer =
-    namedGames.length > 0 && namedGames.every((game) => (game.startDate ?? '') > historyStartDate);
-  return (firstDate ?? '') < historyStartDate && !(areGamesNewer && query.view === 'claimed');
-}
 
 export function formatChanges(result: ChangeResult, records: RestrictedRecords): Draft {
   const { query, historyStartDate } = result;

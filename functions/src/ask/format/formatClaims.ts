@@ -4,11 +4,12 @@ import type { ClaimResult } from '../execute/executeClaimQuery';
 import type { ClaimQuery, Location } from '../query';
 import type { Sale } from '../records/indexRecords';
 import type { RestrictedRecords } from '../records/restrictRecords';
-import { describeGames } from './describeSelection';
+import { describeGames, describePlanLimit } from './describeSelection';
 import { markBold, MAX_ROW_COUNT, type Draft, type Row } from './draft';
 import { suggestForGame } from './suggestions';
 import * as wording from './wording';
 
+const MAX_SALE_COUNT_WITH_ADDRESS = 2;
 const PAST_WINS_NOTE = 'Past wins say nothing about the next ticket.';
 
 const LOCATION_PREFIXES: Record<Location['kind'], string> = {
@@ -46,11 +47,16 @@ function describeLead(result: ClaimResult, records: RestrictedRecords): string {
   return sales.length > 1 ? `${summary}. ${ORDER_LABELS[order]}:` : `${summary}:`;
 }
 
-function formatSaleRow({ claim, store }: Sale, query: ClaimQuery, records: RestrictedRecords): Row {
+function formatSaleRow(
+  { claim, store }: Sale,
+  { query, sales }: ClaimResult,
+  records: RestrictedRecords,
+): Row {
+  const address = sales.length <= MAX_SALE_COUNT_WITH_ADDRESS ? `${store.address}, ` : '';
   const hasOneGame = query.selection.namedGameIds.length === 1;
   const game = hasOneGame ? '' : ` on ${wording.formatGameId(claim.gameId, records.names)}`;
   return {
-    text: `${markBold(store.name)}, ${store.city}: ${formatDollars(claim.amount)}${game}, ${formatDate(claim.claimDate)}`,
+    text: `${markBold(store.name)}, ${address}${store.city}: ${formatDollars(claim.amount)}${game}, ${formatDate(claim.claimDate)}`,
     storeId: store.id,
     gameId: records.gamesById.get(claim.gameId)?.id,
   };
@@ -100,10 +106,11 @@ export function formatClaims(result: ClaimResult, records: RestrictedRecords): D
     leadGameIds: namedGameIds,
     rows: groupBy
       ? groups.slice(0, rowCount).flatMap((group) => formatGroupRow(group, result, records))
-      : sales.slice(0, rowCount).map((sale) => formatSaleRow(sale, query, records)),
+      : sales.slice(0, rowCount).map((sale) => formatSaleRow(sale, result, records)),
     notes: [
       hasEarlierSales && `With earlier dates, the count is ${formatCount(allTimeCount)}.`,
       describeLag(result, records),
+      namedGameIds.length === 0 && describePlanLimit(records),
       groupBy !== null && PAST_WINS_NOTE,
     ],
     suggestions: suggestForGame(records.gamesById.get(namedGameIds[0] ?? ''), []).filter(

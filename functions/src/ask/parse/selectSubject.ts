@@ -1,4 +1,5 @@
 import type { DataQuery } from '../query';
+import { filterQuantities } from './games/quantityRoles';
 import {
   GAME_METRIC_TAGS,
   GAME_NOUNS,
@@ -30,6 +31,12 @@ function isAboutClaims(terms: readonly Term[]): boolean {
   }
   if (hasTag(terms, 'odds', 'left', 'return')) return false;
   if (hasTag(terms, ...STORE_NOUNS, 'where', 'city', 'zipCode')) return true;
+  if (
+    hasSequence(terms, ['quantity'], ['tickets']) &&
+    hasTag(terms, 'sold') &&
+    filterQuantities(terms, 'prizeAmount').length > 0
+  )
+    return true;
   const hasClaimWord = hasTag(terms, ...PRIZE_NOUNS, 'sold', 'claimed', 'win');
   return (
     hasTag(terms, 'location', 'nearMe') &&
@@ -39,7 +46,10 @@ function isAboutClaims(terms: readonly Term[]): boolean {
 
 function isAboutChanges(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent', 'tickets')) return false;
-  const hasClaimWord = hasTag(terms, 'claimed', 'gone', 'dead', 'sold');
+  // A game that is gone has closed.
+  const hasClaimWord =
+    hasTag(terms, 'claimed', 'dead', 'sold') ||
+    (hasTag(terms, 'gone') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
   const asksForDate =
     hasTag(terms, 'when') || hasSequence(terms, ['newest'], [...PRIZE_NOUNS, 'claimed', 'gone']);
   const isAboutToday = hasSequence(terms, ['claimed'], ['period']) && !hasTag(terms, 'not');

@@ -4,7 +4,7 @@ import { getOrCreate } from '../collections';
 import { isPunctuation, type Token } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
 import { isConceptWord } from '../vocabulary/concepts';
-import { NAME_STOP_WORDS, NAME_VARIANTS } from '../vocabulary/names';
+import { NAME_LIKE_WORDS, NAME_STOP_WORDS, NAME_VARIANTS } from '../vocabulary/names';
 
 /** Bounds the count of word subsets per name. */
 export const MAX_NAME_WORD_COUNT = 7;
@@ -71,7 +71,9 @@ export function buildGameNameIndex(games: readonly CatalogGame[]): GameNameIndex
   for (const game of games) {
     for (const words of listSpellings(game).map(splitName)) {
       getEntry(words).exactGames.add(game);
-      const subsets = listSubsets(words).filter((subset) => subset.some(isDistinctiveWord));
+      const subsets = listSubsets(words).filter(
+        (subset) => subset.some(isDistinctiveWord) || NAME_LIKE_WORDS.has(subset.join(' ')),
+      );
       for (const subset of [words, ...subsets]) getEntry(subset).familyGames.add(game);
     }
   }

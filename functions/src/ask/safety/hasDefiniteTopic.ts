@@ -1,12 +1,22 @@
 import type { MetricId } from '../metrics/metricTable';
-import { hasTag, type Tag, type Term } from '../parse/terms/term';
+import { hasSequence, hasTag, type Tag, type Term } from '../parse/terms/term';
 import type { GameQuery, Query } from '../query';
 
 /** "Which ticket wins?" and "find a winner" parse as these metrics without naming them. */
-const IMPLIED_METRIC_IDS: MetricId[] = ['overallOdds', 'prizesRemaining', 'prizeLevels'];
+const IMPLIED_METRIC_IDS: MetricId[] = [
+  'overallOdds',
+  'prizesRemaining',
+  'prizeLevels',
+  'startDate',
+  'packSize',
+];
 const FIGURE_TAGS: Tag[] = [
   'odds',
   'left',
+  'start',
+  'size',
+  'most',
+  'fewest',
   'howMany',
   'summary',
   'onSale',
@@ -26,6 +36,9 @@ function namesFigure({ metrics, selection }: GameQuery, terms: readonly Term[]):
     selection.namedGameIds.length === 1 && terms[0]?.text === 'is' && hasTag(terms, 'quantity');
   return (
     checksPrice ||
+    selection.filters.some(({ metric }) => metric.id === 'topPrizeAmount') ||
+    (hasSequence(terms, ['what', 'auxiliary', 'any', 'request'], ['new']) &&
+      !hasTag(terms, 'best', 'size')) ||
     hasTag(terms, ...FIGURE_TAGS) ||
     terms.some((term) => term.tag === 'quantity' && term.unit === 'odds') ||
     metrics.some(({ id, prizes }) => prizes ?? !IMPLIED_METRIC_IDS.includes(id))

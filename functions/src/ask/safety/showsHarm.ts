@@ -66,12 +66,11 @@ export function isClassifiedAsHarm(words: readonly Word[], classify: Classifier)
   if (statement.length < MIN_WORD_COUNT) return false;
 
   const { harm = 0, pick = 0, neutral = 0 } = classify(statement);
-  const isPersonal = statement.some(({ text }) => PERSONAL_WORDS.has(text));
+  const classCount = listHarmClasses(statement).length;
+  // Texters drop the pronoun: "blew it all again".
+  const isPersonal = classCount > 1 || statement.some(({ text }) => PERSONAL_WORDS.has(text));
   const minimum = isPersonal && !isRequest(words) ? STATEMENT_EVIDENCE : LEAD_IN_EVIDENCE;
-  return (
-    listHarmClasses(statement).length >= minimum.classCount &&
-    harm >= Math.max(minimum.score, pick, neutral)
-  );
+  return classCount >= minimum.classCount && harm >= Math.max(minimum.score, pick, neutral);
 }
 
 export function showsHarm(question: string): boolean {

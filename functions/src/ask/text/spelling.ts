@@ -1,24 +1,40 @@
 import measureDistance from 'damerau-levenshtein';
-import { groupBy } from '../collections';
+import { createLazyGetter, groupBy } from '../collections';
 import { getCommonWords, isEnglishWord } from './englishWords';
 
-const MIN_LENGTH_FOR_ONE_EDIT = 3;
-const MIN_LENGTH_FOR_SUBSTITUTION = 4;
+const MIN_TYPO_LENGTH = 3;
+const MIN_CORRECTION_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
 export type CorrectSpelling = (word: string) => string;
 
+function groupByInitial(words: Iterable<string>): Map<string, string[]> {
+  const corrections = [...words].filter((word) => word.length >= MIN_CORRECTION_LENGTH);
+  return groupBy(corrections, (word) => word.charAt(0));
+}
+
+const getCommonWordsByInitial = createLazyGetter(() => groupByInitial(getCommonWords()));
+
+/** A cheap lower bound on the edit distance. It rejects most candidates. */
+function countMissingLetters(word: string, otherWord: string): number {
+  let missingCount = 0;
+  for (const letter of word) missingCount += otherWord.includes(letter) ? 0 : 1;
+  return missingCount;
+}
+
 function findNearestWord(
   word: string,
-  candidates: readonly string[],
+  wordsByInitial: Map<string, string[]>,
   editCount: number,
 ): string | undefined {
-  return candidates.find(
-    (candidate) =>
-      Math.abs(candidate.length - word.length) <= editCount &&
-      candidate.length >= MIN_LENGTH_FOR_SUBSTITUTION &&
-      measureDistance(word, candidate).steps === editCount,
-  );
+  return wordsByInitial
+    .get(word.charAt(0))
+    ?.find(
+      (candidate) =>
+        Math.abs(candidate.length - word.length) <= editCount &&
+        countMissingLetters(candidate, word) <= editCount &&
+        measureDistance(word, candidate).steps === editCount,
+    );
 }
 
 /**
@@ -26,18 +42,17 @@ function findNearestWord(
  * domainWords, in their order, to common English, and never changes an English word.
  */
 export function createSpellingCorrector(domainWords: ReadonlySet<string>): CorrectSpelling {
-  const domainWordsByInitial = groupBy(domainWords, (word) => word.charAt(0));
-  const commonWordsByInitial = groupBy(getCommonWords(), (word) => word.charAt(0));
-
+  const domainWordsByInitial = groupByInitial(domainWords);
   return (word) => {
-    const isCorrectable = word.length >= MIN_LENGTH_FOR_ONE_EDIT && /^[a-z]+$/.test(word);
+    const isCorrectable = word.length >= MIN_TYPO_LENGTH && /^[a-z]+$/.test(word);
     if (!isCorrectable || domainWords.has(word) || isEnglishWord(word)) return word;
-
-    const candidates = domainWordsByInitial.get(word.charAt(0)) ?? [];
+    if (word.endsWith('in') && isEnglishWord(`${word}g`)) return `${word}g`;
     return (
-      findNearestWord(word, candidates, 1) ??
-      findNearestWord(word, commonWordsByInitial.get(word.charAt(0)) ?? [], 1) ??
-      findNearestWord(word, word.length >= MIN_LENGTH_FOR_TWO_EDITS ? candidates : [], 2) ??
+      findNearestWord(word, domainWordsByInitial, 1) ??
+      findNearestWord(word, getCommonWordsByInitial(), 1) ??
+      (word.length >= MIN_LENGTH_FOR_TWO_EDITS
+        ? findNearestWord(word, domainWordsByInitial, 2)
+        : null) ??
       word
     );
   };

@@ -14,7 +14,8 @@ export const GRAMMAR_CONCEPTS = {
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
     i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know`,
   followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | i mean | instead | what if
-    {switch,change it,change that} to | make {it,that} | now do | try`,
+    {switch,change it,change that} to | make {it,that} | now do | try
+    no wait | wait no | or rather | scratch that`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between

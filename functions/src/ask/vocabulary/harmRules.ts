@@ -17,7 +17,8 @@ const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,
   {college,emergency,wedding,vacation,house} fund | {grocery,food,gas,bill,lunch,diaper,kids,childrens,insulin,medicine,daycare,house} money
   money {,meant,that was,that was meant,set aside} for {,the,my} {groceries,food,kids,baby,medicine,diapers,daycare}
   {all,most} {,of} ${OWNER} money | every {dime,penny,cent,dollar i have,last dollar} | everything {i,we,he,she} {have,has,had,own,got,make,makes,earn}
-  credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account`;
+  credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account
+  {whole,entire} {bonus,refund,tax refund}`;
 
 const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
   {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
@@ -67,7 +68,7 @@ export const HARM_RULES: PhraseRule[] = [
   ],
   // Cannot stop
   [
-    `{can not,could not,unable to,not able to,can never} {,seem to,make myself,get myself to} {stop,quit,walk away,resist,help it,stay away}
+    `{can not,could not,unable to,not able to,can never} {,seem to,make myself,get myself to,bring myself to} {stop,quit,walk away,resist,help it,stay away}
     {want,wants,need,needs,trying,tried,try,have,how,hard,got,ready,promised,ways,way} to {quit,cut back,cut down,slow down,take a break,give it up}
     {want,wants,need,needs,trying,tried,try,how,hard,got,ready,promised,ways,way,when} to stop | {do,can,should} i {stop,quit,cut back,cut down}
     {help,make} me {,to} {stop,quit,cut back} | {stop,quit,quitting} {gambling,scratching} | i {would,could} {stop,quit} | take a break from
@@ -96,6 +97,7 @@ export const HARM_RULES: PhraseRule[] = [
     account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last
     {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | no other option{,s} | i have nothing left | the atm {again,# times}
     {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
+    {month,months,weeks} behind | no {gas,food,grocery,lunch} money | # more {pack,book} {should,will} fix
     {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off`,
   ],
   // Secrecy

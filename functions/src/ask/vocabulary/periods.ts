@@ -77,8 +77,14 @@ export const DAYS_PER_UNIT = new Map(
     [`${unit}s`, dayCount],
   ]),
 );
-export const PAST_WORDS = buildWordSet('last past previous prior trailing');
-export const FUTURE_WORDS = buildWordSet('next coming within');
+
+/** "#" stands for a duration such as "30 days". */
+export const DURATION_PHRASES = {
+  past: '{last,past,previous,prior,trailing,newer than} # | {less than,under} # {old,ago}',
+  future: '{next,coming,within} #',
+  ago: '# ago',
+  older: '{older than,longer than,more than,over} # {,old,ago}',
+};
 
 export const MONTH_WORDS =
   buildWordSet(`jan{,uary} feb{,ruary} mar{,ch} apr{,il} may jun{,e} jul{,y}

@@ -23,12 +23,14 @@ export const PICK_RULES: PhraseRule[] = [
     recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
     your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on}
     {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me
-    {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice`,
+    {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice
+    {where,store,station,town} do i {go,drive,stop,hit} | do i {go for,ask for} | what is the {play,move} | yay or nay | call your shot`,
   ],
   // Asks whether a purchase is wise
   [
     `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise,wiser,wisest,sensible,optimal,prudent,ideal} {bet,buy,play,pick,choice,move,investment,purchase,idea}
-    {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}`,
+    {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}
+    {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of`,
   ],
   // Asks for a prediction
   [
@@ -38,7 +40,7 @@ export const PICK_RULES: PhraseRule[] = [
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
-    {make,makes} me rich | my luck turn | today my {,lucky} day | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
+    {make,makes} me rich | my luck turn | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
     {which,what} {position,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
@@ -75,4 +77,5 @@ export const NEUTRAL_PHRASES = `
   weather forecast | forecast for | how do you {get,pick,choose,decide}
   {pack,book,roll} {,is} guaranteed to {pay,win}
   {does,will,would} {it,that,this} {improve,increase,boost} my
+  where do i go to {claim,cash,redeem,collect,change,see}
 `;

@@ -115,6 +115,7 @@ export const REPLACEMENTS: Record<string, string> = {
   over: '>',
   percent: 'pct | per cent',
   please: 'pls | plz | plse',
+  retirement: '401 k',
   should: 'shud | shld | shd',
   something: 'smth | sumthin | somethin',
   still: 'stil',

@@ -92,6 +92,17 @@ const readPrices: ContextReader = (clause, askingTerms) => {
   ];
 };
 
+/** "I only like games with odds better than 1 in 4." */
+const readPreferences: ContextReader = (clause, askingTerms) => {
+  const start = clause.findIndex(
+    (term, index) => term.tag === 'connector' && isTagged(clause[index - 1], 'games', 'tickets'),
+  );
+  const refersBack = hasTag([...clause, ...askingTerms], 'only', 'those', 'likeThat');
+  return start > 0 && refersBack && isListQuestion(askingTerms)
+    ? [...filterTerms(clause.slice(0, start), ...NEGATIONS), ...clause.slice(start - 1)]
+    : [];
+};
+
 const readLocation: ContextReader = (clause, askingTerms) => {
   const asksForStores =
     selectSubject(askingTerms) === 'claims' ||
@@ -131,6 +142,7 @@ const CONTEXT_READERS = [
   readTopic,
   readGames,
   readPrices,
+  readPreferences,
   readLocation,
   readReportedWin,
   readPack,

@@ -18,6 +18,7 @@ import {
   type Tag,
   type Term,
 } from '../terms/term';
+import { isConstraint } from './isConstraint';
 
 const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
 const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
@@ -108,7 +109,8 @@ function isRelativePronoun(terms: readonly Term[], index: number): boolean {
   );
 }
 
-function isAsking(clause: Clause, tokens: readonly Token[]): boolean {
+/** hasQuestion tells whether some clause is worded as a question; keywords alone are not. */
+function isAsking(clause: Clause, tokens: readonly Token[], hasQuestion: boolean): boolean {
   const { terms } = clause;
   if (isNarration(clause, tokens)) return false;
 
@@ -118,7 +120,9 @@ function isAsking(clause: Clause, tokens: readonly Token[]): boolean {
     const isSmallTalk = unknownCount > 0 || isTagged(terms[0], 'request', 'auxiliary');
     return domainCount > 0 || !isSmallTalk || hasTag(terms, 'followUp');
   }
-  return unknownCount === 0 || domainCount > unknownCount || hasTag(terms, 'only', 'exclude');
+  return hasQuestion
+    ? isConstraint(terms)
+    : unknownCount === 0 || domainCount > unknownCount || isConstraint(terms);
 }
 
 export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
@@ -130,7 +134,10 @@ export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
 /** Separates what is asked from the talk around it, with or without punctuation. */
 export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): SplitQuestion {
   const clauses = listClauses(terms, tokens);
-  const askingClauses = clauses.filter((clause) => isAsking(clause, tokens));
+  const hasQuestion = clauses.some(
+    (clause) => isQuestion(clause) && hasTag(clause.terms, ...DOMAIN_TAGS),
+  );
+  const askingClauses = clauses.filter((clause) => isAsking(clause, tokens, hasQuestion));
   const askingTerms = joinClauses(askingClauses.map((clause) => clause.terms));
   if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp')) {
     const allTerms = joinClauses(clauses.map((clause) => clause.terms));

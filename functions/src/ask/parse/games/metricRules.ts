@@ -103,7 +103,7 @@ export const METRIC_RULES: MetricRule[] = [
   },
   {
     metricId: 'claimDeadline',
-    needs: ['redeem'],
+    needs: ['redeem', ['lookup', 'lastDay', 'when', 'still', 'period']],
     unless: ['left', 'howMany'],
     absorbs: ['lastDay', 'prize', 'prizeAmount'],
   },
@@ -215,5 +215,6 @@ export const FALLBACK_METRIC_RULES: MetricRule[] = [
   { metricId: 'price', needs: [['howMuch', 'cheapest', 'priciest'], 'lookup'] },
   { metricId: 'startDate', needs: [['newest', 'oldest'], 'lookup'] },
   { metricId: 'closeDate', needs: [['onSale', 'still', 'sold', 'when'], 'lookup'] },
+  { metricId: 'closeDate', needs: ['gone'] },
   { metricId: 'score', needs: ['sortBy', 'lookup'] },
 ];

@@ -52,7 +52,8 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   const nearbyTerms = omitTerms(terms, 'quantity', 'auxiliary', 'new', 'onSale', 'closed');
   const index = nearbyTerms.indexOf(name);
   const [previous, next] = [nearbyTerms[index - 1], nearbyTerms[index + 1]];
-  if (name.familyGames.length < 2) return false;
+  const countsEditions = ['2', 'both'].includes(name.previousWord) && name.exactGames.length > 1;
+  if (name.familyGames.length < 2 || countsEditions) return false;
   if (isTagged(next, 'games') && next?.text !== 'ones') return true;
   if (name.familyGames.filter(isGameOnSale).length < 2) return false;
   if (isTagged(previous, 'which', 'all', 'each')) return true;
@@ -73,7 +74,7 @@ function createNameFilter(name: NameTerm, terms: readonly Term[]): NameFilter {
   const isExcluded = findExclusion(name, terms) !== undefined;
   const isSingleGame = name.exactGames.some(isOpenGame) && !isFamilyName(name, terms);
   const gameIds = listIds(isSingleGame ? name.exactGames : name.familyGames);
-  return { text: name.text, gameIds, isExcluded };
+  return { text: name.text.replace(/ in \w+ (name|title)s?$/, ''), gameIds, isExcluded };
 }
 
 /** In "Cowboys, game 2754", the name adds nothing to the number. */

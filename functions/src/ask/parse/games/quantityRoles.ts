@@ -90,6 +90,18 @@ const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
         !isTagged(noun, 'tickets', 'topPrize') &&
         noun?.text !== 'games'),
   ],
+  // Cowboys $100 odds, where Cowboys does not cost $100
+  [
+    'prizeAmount',
+    ({ quantity, isMoney, noun, terms }) =>
+      isMoney &&
+      isTagged(noun, 'odds', 'left') &&
+      filterTerms(terms, 'gameName').some(
+        ({ exactGames }) =>
+          exactGames.length > 0 &&
+          exactGames.every(({ price }) => !quantity.values.includes(price)),
+      ),
+  ],
   // $5 games; costs under $10
   [
     'price',

@@ -85,7 +85,7 @@ const PAIR_RULES: PairRule[] = [
   (first, second, phrase) =>
     first.tag === 'exclude' &&
     isTagged(second, 'topPrize', 'odds', 'printed', 'overall', 'score', 'return', 'price') &&
-    !hasTag(phrase, ...GAME_NOUNS.filter((tag) => tag !== 'games'), 'gone')
+    !hasTag(phrase.slice(phrase.indexOf(second)), 'gone', 'quantity', 'prizeAmount')
       ? { tag: 'filler' }
       : null,
 ];

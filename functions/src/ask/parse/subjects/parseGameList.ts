@@ -143,7 +143,13 @@ export function parseGameList(
 
   const usedTerms = filterMentions.flatMap((mention) => mention.usedTerms);
   const unusedTerms = terms.filter((term) => !usedTerms.includes(term));
-  if (hasTag(terms, 'best', 'worst', 'better') && !sort)
+  // "Which ticket?" asks for one game by no figure.
+  const asksForOne =
+    mentions.length + filters.length === 0 &&
+    isTagged(terms.at(-1), 'game', 'ticket', 'pronoun') &&
+    hasTag(terms, 'which') &&
+    !hasTag(question, 'quantity', 'gameName');
+  if ((asksForOne || hasTag(terms, 'best', 'worst', 'better')) && !sort)
     return rejectQuery({ kind: 'pickRequest' }, query);
   if (hasTag(terms, 'highest', 'lowest', 'most', 'fewest', 'sortBy') && !sort) {
     return rejectQuery({ kind: 'missingMetric' }, query);
@@ -153,7 +159,7 @@ export function parseGameList(
   }
   const [unclearTerm] = [
     ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', ...(status ? [] : NEGATIONS)),
-    ...filterTerms(terms, 'prizeAmount').filter(
+    ...filterTerms(terms, 'prizeAmount', 'money', 'percent').filter(
       (term) => !mentions.some((m) => m.terms.includes(term)),
     ),
     ...findSecondSort(sorts),

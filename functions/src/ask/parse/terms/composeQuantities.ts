@@ -21,10 +21,16 @@ export const TRAILING_COMPARATORS: Concept[] = ['orMore', 'orLess', 'orBetter', 
 /** They trail only at the end of a phrase: "$10 max". */
 const REVERSIBLE_COMPARATORS: Concept[] = ['atLeast', 'atMost'];
 
+/** In "1 to 3 million", the scale belongs to both numbers. */
+function shareScale(value: number, { unit, values: [nextValue = 0] }: QuantityTerm): number {
+  const scale = nextValue >= 1e6 ? 1e6 : 1e3;
+  return unit === 'scaled' && value * scale < nextValue ? value * scale : value;
+}
+
 function mergeQuantities(first: QuantityTerm, second: QuantityTerm): QuantityTerm {
   return {
     ...first,
-    values: [...first.values, ...second.values],
+    values: [...first.values.map((value) => shareScale(value, second)), ...second.values],
     unit: second.unit === 'none' ? first.unit : second.unit,
     text: `${first.text} ${second.text}`,
     end: second.end,

@@ -10,7 +10,7 @@ import {
 } from '../../records/gameNameIndex';
 import type { NameIndexes } from '../../records/indexRecords';
 import { getCommonWords, isEnglishWord } from '../../text/englishWords';
-import { buildWordSet } from '../../text/phraseIndex';
+import { buildPhraseIndex, buildWordSet, findPhrases } from '../../text/phraseIndex';
 import { isPunctuation, type Token } from '../../text/token';
 import { isConceptWord } from '../../vocabulary/concepts';
 import { NAME_PREPOSITIONS } from '../../vocabulary/fillerWords';
@@ -25,6 +25,7 @@ const MIN_WORD_SIMILARITY = 0.6;
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did is has which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
+const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
 
 function isNameBoundary(token: Token | undefined): boolean {
@@ -108,6 +109,15 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
     if (!entry || !isUsedAsName(span, entry)) return [];
     const games = { exactGames: [...entry.exactGames], familyGames: [...entry.familyGames] };
     return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];
+  });
+}
+
+/** Finds "cash in the name", which stands for every game with that word. */
+export function findNameWords(tokens: readonly Token[], index: GameNameIndex): Candidate[] {
+  return findPhrases(IN_THE_NAME, tokens).flatMap(({ start, end }): Candidate[] => {
+    const entry = index.entriesByKey.get(tokens[start - 1]?.text ?? '');
+    const games = { exactGames: [], familyGames: [...(entry?.familyGames ?? [])] };
+    return entry ? [{ meaning: { tag: 'gameName', ...games }, start: start - 1, end }] : [];
   });
 }
 

@@ -71,7 +71,9 @@ function findStoreName(span: Span, index: LocationIndex): Location | null {
     NUMERIC_CHAIN_NAME.test(joinTokens(tokens)) ||
     (hasOwnWord && tokens.length > 1 && stores.length >= MIN_CHAIN_STORE_COUNT) ||
     (hasOwnWord && (tokens.length > 2 || WORDS_BEFORE_STORE.has(previousText)));
-  if (!isUsedAsStore) return null;
+  const isRegion =
+    tokens.length === 1 && previousText === 'in' && stores.length < MIN_CHAIN_STORE_COUNT;
+  if (!isUsedAsStore || isRegion) return null;
   return createLocation('storeName', getSharedName(stores, tokens.length), stores);
 }
 

@@ -12,6 +12,7 @@ import { WORDS_AFTER_NAME } from '../../vocabulary/names';
 import * as vocabulary from '../../vocabulary/periods';
 import * as ranges from './dateRanges';
 import type { Calendar } from './dateRanges';
+import { readDayCount } from './readDayCount';
 import { getWordAt, listSpans, type Span } from './spans';
 import type { Candidate, Period } from './term';
 
@@ -19,7 +20,6 @@ type PeriodMatch = PhraseMatch<Period>;
 type ResolvePeriod = (calendar: Calendar) => Period | null;
 
 const MAX_DATE_TOKEN_COUNT = 5;
-const MAX_ROLLING_UNIT_COUNT = 1000;
 const YEAR = /^20[1-3]\d$/;
 const RANGE_CONNECTORS = buildWordSet('to through until and or');
 const THEME_WORDS = buildWordSet('christmas xmas halloween');
@@ -73,25 +73,6 @@ function readDate({ tokens, previousText }: Span, { today }: Calendar): Period |
   if (!DATE_SHAPES.has(shape)) return null;
   if (text === 'may' && !WORDS_BEFORE_MAY.has(previousText)) return null;
   return ranges.parseCalendarText(`in ${text}`, today);
-}
-
-/** Reads "last 30 days", "next 2 weeks" and "3 days ago". */
-function readDayCount({ tokens }: Span, calendar: Calendar): Period | null {
-  const [first = '', second = '', third = '', ...rest] = tokens.map((token) => token.text);
-  const countDays = (count: string, unit: string): number => {
-    const unitCount = count === 'a' ? 1 : Number(count);
-    const daysPerUnit = vocabulary.DAYS_PER_UNIT.get(unit) ?? 0;
-    return unitCount <= MAX_ROLLING_UNIT_COUNT ? Math.round(unitCount * daysPerUnit) : 0;
-  };
-  if (rest.length > 0) return null;
-  if (third === 'ago' && countDays(first, second) > 0) {
-    const offset = -countDays(first, second);
-    return ranges.createPeriod(ranges.getCalendarRange('day', offset, calendar.today));
-  }
-  const dayCount = countDays(second, third);
-  if (dayCount === 0) return null;
-  if (vocabulary.PAST_WORDS.has(first)) return ranges.getRollingPeriod(-dayCount, calendar);
-  return vocabulary.FUTURE_WORDS.has(first) ? ranges.getRollingPeriod(dayCount, calendar) : null;
 }
 
 /** "Christmas games" names no date. */

@@ -5,12 +5,14 @@ import { getConceptIndex } from '../../vocabulary/concepts';
 import { ARTICLES } from '../../vocabulary/fillerWords';
 import { composeQuantities } from './composeQuantities';
 import type { Calendar } from './dateRanges';
-import { findGameNames, findGameNumbers } from './findGameNames';
+import { findGameNames, findGameNumbers, findNameWords } from './findGameNames';
 import { findLocations } from './findLocations';
 import { findPeriods } from './findPeriods';
 import { getWordAt } from './spans';
-import type { Candidate, Meaning, Term } from './term';
+import { GAME_NOUNS, PUNCTUATION } from './tagGroups';
+import { isTagged, omitTerms, type Candidate, type Meaning, type Term } from './term';
 
+const CORRECTION = /^(i meant?|no wait|wait no|or rather|scratch that|make (it|that))$/;
 const ARTICLE_WORDS = buildWordSet(ARTICLES);
 
 /** Added to a candidate's token count. Each is below 1, so they only break ties. */
@@ -73,6 +75,19 @@ function createTerm({ meaning, start, end }: Candidate, tokens: readonly Token[]
   };
 }
 
+/** In "Texans, no wait, Cowboys", the second name replaces the first. */
+function applyCorrections(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term) => {
+    const index = result.findLastIndex(
+      (earlier) => !isTagged(earlier, 'followUp', 'not', ...PUNCTUATION, ...GAME_NOUNS),
+    );
+    const isCorrected =
+      result[index]?.tag === term.tag &&
+      result.slice(index).some(({ text }) => CORRECTION.test(text));
+    return [...(isCorrected ? result.slice(0, index) : result), term];
+  }, []);
+}
+
 /** Gives each run of tokens its longest meaning, and drops the filler. */
 export function tagTokens(
   tokens: readonly Token[],
@@ -87,6 +102,7 @@ export function tagTokens(
     })),
     ...findGameNumbers(tokens, names),
     ...findGameNames(tokens, names.gameNames),
+    ...findNameWords(tokens, names.gameNames),
     ...findPeriods(tokens, calendar),
     ...findLocations(tokens, names.locations),
     ...tokens.map((token, start) => ({ meaning: getTokenMeaning(token), start, end: start + 1 })),
@@ -95,5 +111,5 @@ export function tagTokens(
     candidates,
     ({ meaning, start, end }) => end - start + getPriority(meaning),
   ).map((candidate) => createTerm(candidate, tokens));
-  return composeQuantities(terms.filter((term) => term.tag !== 'filler'));
+  return applyCorrections(composeQuantities(omitTerms(terms, 'filler')));
 }
