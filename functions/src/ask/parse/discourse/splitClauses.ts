@@ -86,7 +86,11 @@ function listClauses(terms: readonly Term[], tokens: readonly Token[]): Clause[]
     } else if (term.text === 'where' && isRelativePronoun(terms, index)) {
       clause.terms.push({ ...term, tag: 'connector' });
     } else {
-      if (opensClause(term, terms[index + 1], isNarration(clause, tokens))) openClause(term.start);
+      const hasContent = omitTerms(clause.terms, 'and', 'but').length > 0;
+      const isAfterConjunction =
+        !hasContent && clause.terms.length > 0 && !isNarration(clause, tokens);
+      if (!isAfterConjunction && opensClause(term, terms[index + 1], isNarration(clause, tokens)))
+        openClause(term.start);
       clause.terms.push(term);
     }
   }

@@ -1,4 +1,5 @@
 import type { Metric } from '../../query';
+import { CLOSE_TAGS } from '../terms/tagGroups';
 import {
   createImpliedTerm,
   filterTerms,
@@ -27,6 +28,11 @@ const UNIT_MEANINGS: Partial<Record<Quantity['unit'], Meaning>> = {
   scaled: { tag: 'count' },
 };
 
+/** "Games from December" and "under a month old" are about the start date. */
+function statesAge({ tag, text, previousWord }: Term): boolean {
+  return tag === 'period' && (previousWord === 'from' || /\b(old|older|newer)\b/.test(text));
+}
+
 function matchRule({ needs, unless = [], absorbs = [] }: MetricRule, terms: Term[]): Term[] | null {
   const neededTerms = needs.flatMap((tags) => findTerm(terms, ...[tags].flat()) ?? []);
   if (neededTerms.length < needs.length || hasTag(terms, ...unless)) return null;
@@ -43,6 +49,9 @@ function applyRules(
 ): MetricMention[] {
   const impliedMeanings: Meaning[] = [
     ...filterTerms(phrase, 'quantity').flatMap(({ unit }) => UNIT_MEANINGS[unit] ?? []),
+    ...(phrase.some(statesAge) && !hasTag(phrase, ...CLOSE_TAGS)
+      ? [{ tag: 'start' } as const]
+      : []),
     ...(isLookup ? [{ tag: 'lookup' } as const] : []),
   ];
   let unusedTerms = [...phrase, ...impliedMeanings.map(createImpliedTerm)];

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '@prizetally/domain/dates';
+import { addDays, countDaysBetween, type IsoDate } from '@prizetally/domain/dates';
 import { toDateCondition } from '../../metrics/condition';
 import { METRICS } from '../../metrics/metricTable';
 import {
@@ -18,6 +18,8 @@ import { filterTerms, hasSequence, hasTag, isTagged, omitTerms, type Term } from
 import { hasPastPeriod, isPastAuxiliary } from './parseLookup';
 
 const NEW_GAME_DAY_COUNT = 30;
+/** "The best odds this week" asks for the current figures. */
+const MAX_CURRENT_PERIOD_AGE_DAYS = 6;
 const NEWEST_FIRST: Sort = { metric: { id: 'startDate' }, direction: 'descending' };
 
 /** Returns true for "how many top prizes", which asks for the figure and states no condition. */
@@ -163,6 +165,10 @@ export function parseGameList(
       (term) => !mentions.some((m) => m.terms.includes(term)),
     ),
     ...findSecondSort(sorts),
+    ...filterTerms(unusedTerms, 'period').filter(
+      ({ futureRange }) =>
+        countDaysBetween(futureRange.startDate ?? today, today) > MAX_CURRENT_PERIOD_AGE_DAYS,
+    ),
     ...filterTerms(terms, ...COMPARATIVES).filter(
       (term) => !sorts.some((use) => use.term === term),
     ),
