@@ -1,12 +1,9 @@
 import concurrently from 'concurrently';
 import path from 'node:path';
 import type { Writable } from 'node:stream';
-import pRetry from 'p-retry';
 import { LOOPBACK_HOST } from './ports';
 import { CommandError } from './runCommand';
-
-const START_TIMEOUT_MS = 300_000;
-const POLL_INTERVAL_MS = 250;
+import { waitUntil } from './waitUntil';
 
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
@@ -31,6 +28,13 @@ export interface ExpoServer {
   stop(): Promise<void>;
 }
 
+function isServing(url: string): Promise<boolean> {
+  return fetch(`${url}/status`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
 /** Resolves when the server answers. It stops on `stop`, or else when this process exits. */
 export async function startExpoServer({
   entryPoint,
@@ -48,8 +52,8 @@ export async function startExpoServer({
       outputStream,
     },
   );
-  const exitController = new AbortController();
-  const exited = Promise.allSettled([result]).then(() => exitController.abort());
+  let hasExited = false;
+  const exited = Promise.allSettled([result]).then(() => (hasExited = true));
   async function stop(): Promise<void> {
     commands.forEach((runningCommand) => runningCommand.kill());
     await exited;
@@ -57,13 +61,14 @@ export async function startExpoServer({
   process.once('exit', stop);
 
   const url = `http://${LOOPBACK_HOST}:${port}`;
-  await pRetry(async () => (await fetch(`${url}/status`)).text(), {
-    retries: START_TIMEOUT_MS / POLL_INTERVAL_MS,
-    minTimeout: POLL_INTERVAL_MS,
-    factor: 1,
-    signal: exitController.signal,
-  }).catch(() => {
+  if (
+    !(await waitUntil(
+      () => isServing(url),
+      () => hasExited,
+    ))
+  ) {
+    await stop();
     throw new CommandError(`Expo failed to start for dev/${entryPoint} on port ${port}.`);
-  });
+  }
   return { url, exited, stop };
 }

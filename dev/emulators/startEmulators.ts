@@ -1,22 +1,19 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { openSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { BUILD_DIRECTORY } from '../paths';
 import { LOOPBACK_HOST } from '../ports';
 import { requireExecutable } from '../prerequisites';
 import { CommandError } from '../runCommand';
 import { createTemporaryDirectory } from '../temporaryDirectory';
+import { waitUntil } from '../waitUntil';
 import type { EmulatorPorts } from './emulatorPorts';
 import { writeEmulatorProject, type EmulatorSettings } from './emulatorProject';
 import { EMULATOR_PROJECT_ID } from './projectId';
 
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
-const START_TIMEOUT_MS = 300_000;
-const POLL_INTERVAL_MS = 200;
 
 const CLI_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
@@ -69,14 +66,13 @@ function spawnFirebaseCli(projectDirectory: string, logFile: string): ChildProce
 }
 
 async function waitUntilReady(cli: ChildProcess, logFile: string): Promise<void> {
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (cli.exitCode === null && Date.now() < deadline) {
-    const log = await readFile(logFile, 'utf8');
-    if (log.includes(LOAD_FAILURE_MESSAGE)) break;
-    if (log.includes(READY_MESSAGE)) return;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  const [cause = 'no error logged'] = /\w*Error:.*/.exec(await readFile(logFile, 'utf8')) ?? [];
+  const readLog = (): string => readFileSync(logFile, 'utf8');
+  const isReady = await waitUntil(
+    () => readLog().includes(READY_MESSAGE),
+    () => cli.exitCode !== null || readLog().includes(LOAD_FAILURE_MESSAGE),
+  );
+  if (isReady) return;
+  const [cause = 'no error logged'] = /\w*Error:.*/.exec(readLog()) ?? [];
   throw new CommandError(`The emulators failed to start (${cause}): see ${logFile}`);
 }
 

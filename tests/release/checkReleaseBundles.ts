@@ -19,10 +19,10 @@ async function exportApp(): Promise<void> {
     [
       require.resolve('expo/bin/cli'),
       'export',
-      APP_DIRECTORY,
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
       ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
       '--source-maps',
+      APP_DIRECTORY,
     ],
     {
       ...EXPO_ENVIRONMENT,
