@@ -44,14 +44,13 @@ export async function startExpoServer({
 }: ExpoServerOptions): Promise<ExpoServer> {
   // exec replaces the shell, so one synchronous signal stops Expo, even from an 'exit' listener.
   const command = `exec expo start --port ${port} --host ${isLan ? 'lan' : 'localhost'}`;
-  const { commands, result } = concurrently(
-    [{ name: entryPoint, command, env: EXPO_ENVIRONMENT }],
-    {
-      cwd: path.join(__dirname, entryPoint),
-      kill: (pid, signal) => process.kill(pid, signal),
-      outputStream,
-    },
-  );
+  // Under Jest, NODE_ENV is "test", which Expo would keep.
+  const env = { ...EXPO_ENVIRONMENT, NODE_ENV: 'development' };
+  const { commands, result } = concurrently([{ name: entryPoint, command, env }], {
+    cwd: path.join(__dirname, entryPoint),
+    kill: (pid, signal) => process.kill(pid, signal),
+    outputStream,
+  });
   let hasExited = false;
   const exited = Promise.allSettled([result]).then(() => (hasExited = true));
   async function stop(): Promise<void> {

@@ -65,7 +65,7 @@ export async function startSceneRunner(inbox: SmtpInbox): Promise<SceneRunner> {
   const preview = await startExpoServer({
     entryPoint: 'preview',
     port: await findFreePort(),
-    output: createWriteStream(path.join(BUILD_DIRECTORY, 'preview.log')),
+    outputStream: createWriteStream(path.join(BUILD_DIRECTORY, 'preview.log')),
   });
 
   return {
