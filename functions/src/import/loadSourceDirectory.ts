@@ -35,7 +35,7 @@ interface ReportSeries extends GameState {
   warnings: string[];
 }
 
-export interface SourceData extends ReportSeries, ClaimState {
+interface SourceData extends ReportSeries, ClaimState {
   /** The scores of asOfDate. */
   scoresByGameId: DailyScores['scoresByGameId'];
   snapshots: Snapshot[];

@@ -10,7 +10,7 @@ import { toReadableCase } from './toReadableCase';
 /** 48 bits: short in the claim pages, and a collision among 30,000 stores is 1 in 600,000. */
 const STORE_ID_LENGTH = 12;
 
-export type IdentifiedClaim = ClaimSummary & Pick<Claim, 'id'>;
+type IdentifiedClaim = ClaimSummary & Pick<Claim, 'id'>;
 
 /** Both arrays only grow, and keep their order. */
 export interface ClaimState {

@@ -15,7 +15,7 @@ export const previousDaySchema = z.object({
     }),
   ),
 });
-export type PreviousDay = z.infer<typeof previousDaySchema>;
+type PreviousDay = z.infer<typeof previousDaySchema>;
 export type PreviousGame = PreviousDay['games'][number];
 
 /** Everything that one report passes on to the next. */
