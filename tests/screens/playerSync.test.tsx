@@ -31,16 +31,17 @@ async function launchWithGames() {
   return { app, account };
 }
 
+async function launchWithQueueValue(account, text: string) {
+  await AsyncStorage.setItem(`users/${account.userId}/queue/tickets/ticket`, text);
+  return launchHub(account);
+}
+
 /** The form accepts no value that the rules refuse, so the change is placed in storage. */
 async function launchWithRefusedTicket() {
   const account = await createTestAccount({ tier: 'gold' });
   const ticket = buildLoggedTicket({ userId: account.userId, cost: 101 });
   const value = { sequenceNumber: 1, change: { type: 'saveTicket', ticket }, refusalCode: null };
-  await AsyncStorage.setItem(
-    `users/${account.userId}/queue/tickets/${ticket.id}`,
-    JSON.stringify({ formatVersion: 1, value }),
-  );
-  const app = await launchHub(account);
+  const app = await launchWithQueueValue(account, JSON.stringify({ formatVersion: 1, value }));
   await screen.findByText('Not saved to your account');
   return app;
 }
@@ -140,9 +141,8 @@ test('a refused ticket can be discarded', async () => {
 
 test('reports a corrupt queued change', async () => {
   const account = await createTestAccount({ tier: 'gold' });
-  await AsyncStorage.setItem(`users/${account.userId}/queue/tickets/corrupt`, '{"formatVer');
 
-  await launchHub(account);
+  await launchWithQueueValue(account, '{"formatVer');
 
   expect(screen.getByText(/1 change on this phone is damaged/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { addDays } from '@prizetally/domain/dates';
 import { formatDate } from '@prizetally/domain/format';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { buildGame } from '../support/buildGame';
 import { createTestAccount } from '../support/createTestAccount';
 import { adminFirestore, resetEmulators } from '../support/emulators';
@@ -16,7 +17,10 @@ import {
 import { getDefaultAsOfDate, seedGameData } from '../support/seedGameData';
 import { enterText, pressButton, selectOption } from '../support/userActions';
 
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
 
 const closeDate = addDays(getDefaultAsOfDate(), 30);
 const pastCloseDate = addDays(getDefaultAsOfDate(), -10);

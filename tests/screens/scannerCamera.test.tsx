@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
 import { buildGame } from '../support/buildGame';
 import { resetEmulators } from '../support/emulators';
 import { launchScanner, scanBarcode, waitForCamera } from '../support/playerActions';
@@ -6,7 +7,7 @@ import { TICKET_BARCODE } from '../support/playerFixtures';
 import { seedGameData } from '../support/seedGameData';
 import { pressButton } from '../support/userActions';
 
-jest.mock('expo-linking');
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 beforeAll(async () => {
   await resetEmulators();

@@ -25,6 +25,8 @@ export function GameField({
   const { catalog, catalogGamesById, status, refreshGames } = useGameData();
   const { field, fieldState } = useController({ control: form.control, name: 'gameId' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Read before any early return, because reading it is what subscribes to it.
+  const error = fieldState.error?.message;
   const game = catalogGamesById.get(field.value);
 
   function selectGame({ id, price }: CatalogGame): void {
@@ -36,11 +38,11 @@ export function GameField({
   if (!catalog && status === 'loading') return <LoadingCards cardCount={1} />;
   if (!catalog) return <ErrorCard title={translate('errors.games')} onRetry={refreshGames} />;
   return (
-    <Field label={translate('ticketForm.game')} error={fieldState.error?.message}>
+    <Field label={translate('ticketForm.game')} error={error}>
       <Card
         paddingHorizontal="m"
         paddingVertical="xxs"
-        borderColor={fieldState.error ? 'destructive' : 'border'}
+        borderColor={error ? 'destructive' : 'border'}
       >
         <ListItem
           title={game?.name ?? translate(field.value ? 'ticket.unknownGame' : 'gamePicker.title')}
