@@ -9,10 +9,16 @@ import {
   type AlertRule,
 } from '@prizetally/domain/alertRule';
 import { gameSchema } from '@prizetally/domain/game';
-import { getFirestore, Timestamp, type CollectionReference } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  getFirestore,
+  Timestamp,
+  type CollectionReference,
+} from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import { loadCaller, parseRequestData, requireUserId, type Caller } from '../callableRequest';
+import { retryOnConflict } from './retryOnConflict';
 
 const ruleRequestSchema = z.object({
   ruleId: z.string().regex(/^[a-z\d-]{1,64}$/i, 'ruleId must be the id of an alert rule'),
@@ -43,38 +49,37 @@ async function assertGameEligible({ type, gameId }: AlertCondition): Promise<voi
   );
 }
 
-/** The count and the write share a transaction, so concurrent requests cannot exceed the limit. */
-function upsertRule(userId: string, condition: AlertCondition): Promise<AlertRule> {
+async function upsertRule(userId: string, condition: AlertCondition): Promise<AlertRule> {
   const firestore = getFirestore();
-  const ruleCollection = getRuleCollection(userId);
+  const user = await firestore.doc(`users/${userId}`).get();
+  if (!user.exists) throw new HttpsError('failed-precondition', `${user.ref.path} was deleted`);
+
   const id = getAlertRuleId(condition);
+  const storedRules = await getRuleCollection(userId).get();
+  const existingRule = storedRules.docs.find((rule) => rule.id === id);
+  if (existingRule) {
+    await existingRule.ref.update({ active: true });
+    return alertRuleSchema.parse({ ...existingRule.data(), active: true });
+  }
+  if (storedRules.size >= MAX_ALERT_RULE_COUNT) {
+    throw new HttpsError(
+      'resource-exhausted',
+      `The caller already has the maximum of ${MAX_ALERT_RULE_COUNT} alert rules`,
+    );
+  }
 
-  return firestore.runTransaction(async (transaction) => {
-    const user = await transaction.get(firestore.doc(`users/${userId}`));
-    if (!user.exists) throw new HttpsError('failed-precondition', `${user.ref.path} was deleted`);
-
-    const storedRules = await transaction.get(ruleCollection);
-    const existingRule = storedRules.docs.find((rule) => rule.id === id);
-    if (existingRule) {
-      transaction.update(existingRule.ref, { active: true });
-      return alertRuleSchema.parse({ ...existingRule.data(), active: true });
-    }
-    if (storedRules.size >= MAX_ALERT_RULE_COUNT) {
-      throw new HttpsError(
-        'resource-exhausted',
-        `The caller already has the maximum of ${MAX_ALERT_RULE_COUNT} alert rules`,
-      );
-    }
-    const rule = {
-      ...condition,
-      id,
-      active: true,
-      createdAt: Timestamp.now(),
-      lastFiredDate: null,
-    };
-    transaction.create(ruleCollection.doc(id), rule);
-    return alertRuleSchema.parse(rule);
-  });
+  const rule = { ...condition, id, active: true, createdAt: Timestamp.now(), lastFiredDate: null };
+  await firestore
+    .batch()
+    .create(getRuleCollection(userId).doc(id), rule)
+    // Every creation changes the user document, so the batch commits only if the count is current.
+    .update(
+      user.ref,
+      { alertRulesVersion: FieldValue.increment(1) },
+      { lastUpdateTime: user.updateTime },
+    )
+    .commit();
+  return alertRuleSchema.parse(rule);
 }
 
 /** Activates and returns the existing rule when the caller has one with the same condition. */
@@ -83,7 +88,7 @@ export async function createAlertRule(request: CallableRequest): Promise<AlertRu
   assertAlertsUnlocked(caller);
   const condition = parseRequestData(request, alertConditionSchema);
   await assertGameEligible(condition);
-  return upsertRule(caller.userId, condition);
+  return retryOnConflict(() => upsertRule(caller.userId, condition));
 }
 
 export async function setAlertRuleActive(request: CallableRequest): Promise<void> {

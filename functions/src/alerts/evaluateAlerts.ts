@@ -4,10 +4,11 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { ImportEvents } from '../import/importEvents';
 import type { PushMessage, PushSender } from './pushSender';
+import { retryOnConflict } from './retryOnConflict';
 import { storeNotification } from './storeNotification';
 import { readSubscriberPages } from './subscriberPages';
 
-const MAX_CONCURRENT_SUBSCRIBERS = 20;
+export const MAX_CONCURRENT_SUBSCRIBERS = 20;
 
 /** The document alertRuns/{importId}. */
 const checkpointSchema = z.object({
@@ -37,11 +38,11 @@ async function sendPushOnce(pushSender: PushSender, message: PushMessage): Promi
 /** Returns false when the subscriber must be evaluated again. */
 async function evaluateSubscriber(
   userReference: DocumentReference,
-  { firestore, pushSender, importEvents, now }: Evaluation,
+  { pushSender, importEvents, now }: Evaluation,
 ): Promise<boolean> {
   try {
-    const message = await firestore.runTransaction((transaction) =>
-      storeNotification({ transaction, userReference }, importEvents, now),
+    const message = await retryOnConflict(() =>
+      storeNotification(userReference, importEvents, now),
     );
     if (message) await sendPushOnce(pushSender, message);
     return true;

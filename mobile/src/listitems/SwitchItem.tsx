@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-import { Box } from '../components/Box';
+import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { useThemeColors } from '../hooks/useThemeColors';
 import { ListItem, type ListItemProps } from './ListItem';
 
 interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'leading'> {
@@ -12,20 +10,16 @@ interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'le
 
 /** A row that is one switch: a tap anywhere on it toggles. */
 export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): ReactElement {
-  const colors = useThemeColors();
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <ListItem
         {...itemProps}
         trailing={
-          <Box aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch
-              value={isOn}
-              trackColor={{ false: colors.mutedFill, true: colors.accentFill }}
-              ios_backgroundColor={colors.mutedFill}
-              thumbColor={colors.textOnFill}
-            />
-          </Box>
+          <Icon
+            name={isOn ? 'toggle-switch' : 'toggle-switch-off-outline'}
+            color={isOn ? 'accent' : 'textMuted'}
+            size={48}
+          />
         }
       />
     </Touchable>

@@ -9,26 +9,30 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useThemeColors } from '../hooks/useThemeColors';
+import { useToday } from '../hooks/useToday';
 import { SheetModal, type SheetModalProps } from './SheetModal';
 
 /** At a larger scale, two digits do not fit a seventh of the narrowest screen. */
 const MAX_FONT_SCALE = 1.5;
+/** Keeps the month arrows in place between months with different week counts. */
+const SIX_WEEK_HEIGHT = 350;
 
 interface CalendarDayProps {
   date?: DateData;
   state?: string;
-  marking?: { selected?: boolean };
+  marking?: { selected?: boolean; disabled?: boolean };
   onPress?: (date?: DateData) => void;
 }
 
 /** Replaces the library's day, which is smaller than the minimum touch size. */
 function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactElement {
   const isSelected = marking?.selected === true;
+  const isDisabled = state === 'disabled' || marking?.disabled === true;
   return (
     <Touchable
       aria-label={date && formatDate(date.dateString)}
       aria-selected={isSelected}
-      disabled={state === 'disabled'}
+      disabled={isDisabled}
       onPress={() => onPress?.(date)}
       alignSelf="stretch"
       alignItems="center"
@@ -37,7 +41,7 @@ function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): React
       borderRadius="m"
     >
       <Text
-        variant={state === 'disabled' ? 'bodyLarge' : 'heading'}
+        variant={isDisabled ? 'bodyLarge' : 'heading'}
         color={isSelected ? 'textOnPrimary' : 'text'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
@@ -64,6 +68,9 @@ export function DatePickerModal({
   onClose,
 }: DatePickerModalProps): ReactElement {
   const colors = useThemeColors();
+  const today = useToday();
+  // The library gives today the state "today" even when it is out of range.
+  const isTodayDisabled = today < (minDate ?? today) || today > (maxDate ?? today);
   const [visibleDate, setVisibleDate] = useState(selectedDate);
   const isInVisibleMonth = (date?: IsoDate): boolean =>
     date !== undefined && isSameMonth(parseISO(date), parseISO(visibleDate));
@@ -78,8 +85,9 @@ export function DatePickerModal({
         initialDate={selectedDate}
         minDate={minDate}
         maxDate={maxDate}
-        markedDates={{ [selectedDate]: { selected: true } }}
-        showSixWeeks
+        style={{ minHeight: SIX_WEEK_HEIGHT }}
+        markedDates={{ [today]: { disabled: isTodayDisabled }, [selectedDate]: { selected: true } }}
+        hideExtraDays
         dayComponent={CalendarDay}
         onDayPress={({ dateString }) => {
           onSelect(dateString);

@@ -50,6 +50,18 @@ export function AlertRuleModal({
       onClose={onClose}
       footer={
         <>
+          {/* In the footer, the field and its error stay above the keyboard. */}
+          {type === 'scoreAbove' && (
+            <FormTextField
+              control={control}
+              name="threshold"
+              label={translate('alertForm.threshold')}
+              hint={translate('alertForm.thresholdHint')}
+              inputMode="numeric"
+              autoFocus
+              onSubmitEditing={saveRule}
+            />
+          )}
           {creation.isError && (
             <Notice tone="error" message={describeSaveError(creation.errorCode)} />
           )}
@@ -91,17 +103,6 @@ export function AlertRuleModal({
           </Field>
         )}
       />
-      {type === 'scoreAbove' && (
-        <FormTextField
-          control={control}
-          name="threshold"
-          label={translate('alertForm.threshold')}
-          hint={translate('alertForm.thresholdHint')}
-          inputMode="numeric"
-          autoFocus
-          onSubmitEditing={saveRule}
-        />
-      )}
     </SheetModal>
   );
 }

@@ -1,35 +1,14 @@
 import { hasFeature } from '@prizetally/domain/access';
-import { formatDate } from '@prizetally/domain/format';
-import type { Notification } from '@prizetally/domain/notification';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { MessageCard } from '../../components/MessageCard';
 import { PagedList } from '../../components/PagedList';
 import { PushToggle } from '../../components/PushToggle';
-import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useNotifications } from '../../hooks/useNotifications';
-import { GameLinkItem } from '../../listitems/GameLinkItem';
 import { useStackNavigation } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
-
-function NotificationCard({ notification }: { notification: Notification }): ReactElement {
-  return (
-    <Card testID="notification" padding="m" paddingBottom="xs" gap="none">
-      <Text role="heading" variant="captionStrong">
-        {formatDate(notification.asOfDate)}
-      </Text>
-      {notification.entries.map(({ type, game, description }) => (
-        <GameLinkItem
-          key={`${type}/${game.id}`}
-          game={game}
-          detail={description}
-          isMuted={type === 'lastTopPrize'}
-        />
-      ))}
-    </Card>
-  );
-}
+import { NotificationCard } from './NotificationCard';
 
 export function NotificationList(): ReactElement {
   const navigation = useStackNavigation();

@@ -19,10 +19,14 @@ interface ComparisonRowProps {
 /** The figure's label spans the row, which leaves the whole width to the games' values. */
 export function ComparisonRow({ figure, games, isStacked }: ComparisonRowProps): ReactElement {
   const { scoresByGameId } = useGameData();
-  const cells = games.map((game) => ({
-    label: joinDetails(game.name, formatGameNumber(game), formatDollars(game.price)),
-    value: figure.describeValue(game, scoresByGameId[game.id]?.total ?? null),
-  }));
+  const cells = games.map((game) => {
+    const score = scoresByGameId[game.id]?.total ?? null;
+    return {
+      label: joinDetails(game.name, formatGameNumber(game), formatDollars(game.price)),
+      value: figure.describeValue(game, score),
+      bar: figure.renderBar?.(game, score),
+    };
+  });
 
   return (
     <Box testID="comparison-row">
@@ -33,29 +37,25 @@ export function ComparisonRow({ figure, games, isStacked }: ComparisonRowProps):
       </Box>
       {isStacked ? (
         <Box paddingHorizontal="m">
-          {cells.map((cell) => (
-            <FactRow key={cell.label} {...cell} />
+          {cells.map(({ label, value }) => (
+            <FactRow key={label} label={label} value={value} />
           ))}
         </Box>
       ) : (
         <Box
           flexDirection="row"
-          alignItems="center"
+          alignItems="flex-end"
           gap="xs"
           paddingHorizontal="xs"
           paddingVertical="s"
         >
-          {cells.map(({ label, value }) => (
-            <Text
-              key={label}
-              aria-label={`${label}: ${value}`}
-              variant="label"
-              textAlign="center"
-              flex={1}
-              style={TABULAR_FIGURES}
-            >
-              {value}
-            </Text>
+          {cells.map(({ label, value, bar }) => (
+            <Box key={label} accessible aria-label={`${label}: ${value}`} flex={1}>
+              <Text variant="label" textAlign="center" style={TABULAR_FIGURES}>
+                {value}
+              </Text>
+              {bar && <Box padding="xs">{bar}</Box>}
+            </Box>
           ))}
         </Box>
       )}

@@ -1,24 +1,20 @@
 import { addDays } from '@prizetally/domain/dates';
-import { formatDate, formatMonthAndDay } from '@prizetally/domain/format';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatMonthAndDay } from '@prizetally/domain/format';
 import { memo, type ReactElement } from 'react';
 import type { Tone } from '../../../theme';
 import { Badge } from '../../components/Badge';
 import { Box } from '../../components/Box';
-import { Card } from '../../components/Card';
-import { DividedList } from '../../components/Divider';
-import { Text } from '../../components/Text';
+import { DayCard } from '../../components/DayCard';
 import type { SnapshotDay } from '../../data/snapshotCache';
 import { translate } from '../../translations/translate';
 import { ClaimedPrizes } from './ClaimedPrizes';
 import { SnapshotGameItem } from './SnapshotGameItem';
 import { TopGames } from './TopGames';
 
-/** Returns the weekday, or the covered days when the snapshot follows a missing report. */
-function describeCoverage({ date, previousDate }: SnapshotDay): string {
+/** Returns undefined unless the snapshot follows a missing report. */
+function describeCoverage({ date, previousDate }: SnapshotDay): string | undefined {
   const startDate = previousDate === null ? date : addDays(previousDate, 1);
-  if (startDate === date) return format(parseISO(date), 'EEEE');
+  if (startDate === date) return undefined;
   return translate('snapshots.coverage', {
     startDate: formatMonthAndDay(startDate),
     endDate: formatMonthAndDay(date),
@@ -56,40 +52,23 @@ export const SnapshotCard = memo(function SnapshotCard({
 }): ReactElement {
   const { date, launchedGameIds, closedGameIds, topGameIds } = day;
   return (
-    <Card testID={`snapshot-${date}`} padding="none" overflow="hidden">
-      <DividedList>
-        <Box
-          flexDirection="row"
-          flexWrap="wrap"
-          alignItems="baseline"
-          justifyContent="space-between"
-          columnGap="m"
-          paddingHorizontal="m"
-          paddingVertical="s"
-          backgroundColor="subtleBackground"
-        >
-          <Text role="heading" variant="heading">
-            {formatDate(date)}
-          </Text>
-          <Text variant="captionStrong">{describeCoverage(day)}</Text>
-        </Box>
-        <ClaimedPrizes day={day} />
-        {launchedGameIds.length > 0 && (
-          <GameSection
-            label={translate('snapshots.launched')}
-            tone="info"
-            gameIds={launchedGameIds}
-          />
-        )}
-        {closedGameIds.length > 0 && (
-          <GameSection
-            label={translate('game.badges.closed')}
-            tone="neutral"
-            gameIds={closedGameIds}
-          />
-        )}
-        {topGameIds.length > 0 && <TopGames day={day} isInitiallyExpanded={isFirst} />}
-      </DividedList>
-    </Card>
+    <DayCard testID={`snapshot-${date}`} date={date} caption={describeCoverage(day)}>
+      <ClaimedPrizes day={day} />
+      {launchedGameIds.length > 0 && (
+        <GameSection
+          label={translate('snapshots.launched')}
+          tone="info"
+          gameIds={launchedGameIds}
+        />
+      )}
+      {closedGameIds.length > 0 && (
+        <GameSection
+          label={translate('game.badges.closed')}
+          tone="neutral"
+          gameIds={closedGameIds}
+        />
+      )}
+      {topGameIds.length > 0 && <TopGames day={day} isInitiallyExpanded={isFirst} />}
+    </DayCard>
   );
 });

@@ -17,16 +17,25 @@ import {
   formatRoundedDollars,
 } from '@prizetally/domain/format';
 import type { Game } from '@prizetally/domain/game';
+import { MAX_SCORE } from '@prizetally/domain/score';
+import type { ReactElement } from 'react';
+import { ScoreBar } from '../../components/ScoreBar';
+import { TopPrizeBar } from '../../components/TopPrizeBar';
 import { describeCurrentOdds, describeFigure } from '../../translations/describeData';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 export interface ComparedFigure {
   labelKey: TranslationKey;
   describeValue: (game: Game, score: number | null) => string;
+  renderBar?: (game: Game, score: number | null) => ReactElement;
 }
 
 export const COMPARED_FIGURES: readonly ComparedFigure[] = [
-  { labelKey: 'game.score', describeValue: (_game, score) => describeFigure(score, formatCount) },
+  {
+    labelKey: 'game.score',
+    describeValue: (_game, score) => describeFigure(score, formatCount),
+    renderBar: (_game, score) => <ScoreBar points={score ?? 0} maxPoints={MAX_SCORE} />,
+  },
   {
     labelKey: 'compare.topPrizeAmount',
     describeValue: (game) => formatCompactDollars(game.topPrizeAmount),
@@ -38,6 +47,7 @@ export const COMPARED_FIGURES: readonly ComparedFigure[] = [
         part: formatCount(game.topPrizesRemaining),
         total: formatCount(game.topPrizesTotal),
       }),
+    renderBar: (game) => <TopPrizeBar game={game} />,
   },
   {
     labelKey: 'compare.topPrizeShare',
