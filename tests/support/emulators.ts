@@ -8,7 +8,10 @@ export const adminAuth = getAuth(getEmulatorAdminApp());
 export const adminFirestore = getFirestore(getEmulatorAdminApp());
 
 async function sendDelete(url: string): Promise<void> {
-  const response = await fetch(url, { method: 'DELETE' });
+  // fetch rejects with an error from outside Jest's sandbox, which p-retry would not retry.
+  const response = await fetch(url, { method: 'DELETE' }).catch((cause) => {
+    throw new Error(`DELETE ${url} failed`, { cause });
+  });
   const body = await response.text();
   if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}: ${body}`);
 }
@@ -17,15 +20,13 @@ async function sendDelete(url: string): Promise<void> {
 export async function resetEmulators(): Promise<void> {
   const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
   const projectPath = `emulator/v1/projects/${EMULATOR_PROJECT_ID}`;
-  await Promise.all([
-    // The emulator answers 499 when it notifies a listener whose connection was just closed.
-    pRetry(
-      () =>
-        sendDelete(
-          `http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
-        ),
-      { retries: 50, minTimeout: 20, factor: 1 },
-    ),
-    sendDelete(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`),
-  ]);
+  const urls = [
+    `http://${FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
+    `http://${FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`,
+  ];
+  // Firestore answers 499 when it notifies a listener whose connection was just closed, and Auth
+  // closes a pooled connection that was idle while the test file loaded.
+  await Promise.all(
+    urls.map((url) => pRetry(() => sendDelete(url), { retries: 50, minTimeout: 20, factor: 1 })),
+  );
 }
