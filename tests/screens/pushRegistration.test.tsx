@@ -1,4 +1,3 @@
-import { unregisterPushToken } from '@prizetally/mobile/src/data/pushTokens';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { importTopPrizeCounts, pressText, waitForTokenCount } from '../support/alertActions';
@@ -6,10 +5,17 @@ import { listUserDocuments } from '../support/alertData';
 import { createTestAccount } from '../support/createTestAccount';
 import { adminFirestore, resetEmulators } from '../support/emulators';
 import { renderApp } from '../support/renderApp';
+import { openTab, pressButton } from '../support/userActions';
 
 let app;
 let userId;
 let token;
+
+async function signOut() {
+  await pressText('Sign out');
+  await pressButton('Yes, sign out');
+  await waitFor(() => expect(app.services.firebase.auth.currentUser).toBeNull());
+}
 
 beforeAll(async () => {
   await resetEmulators();
@@ -20,17 +26,20 @@ beforeEach(async () => {
   const account = await createTestAccount({ tier: 'gold' });
   userId = account.userId;
   app = await renderApp({ account });
-  await pressText('Alerts');
+  await openTab('Settings');
   await pressText('Push notifications');
   await waitForTokenCount(userId, 1);
   token = await app.services.push.getToken();
 });
 
-test('turning the switch off saves pushEnabled', async () => {
-  await pressText('Push notifications');
+test.each([
+  ['Push notifications', 'pushEnabled'],
+  ['Favorite games', 'favoriteNotificationsEnabled'],
+])('turning "%s" off saves %s', async (label, fieldName) => {
+  await pressText(label);
 
   const user = adminFirestore.doc(`users/${userId}`);
-  await waitFor(async () => expect((await user.get()).get('pushEnabled')).toBe(false));
+  await waitFor(async () => expect((await user.get()).get(fieldName)).toBe(false));
 });
 
 test('a revoked permission removes the token and links to the system settings', async () => {
@@ -53,16 +62,16 @@ test('a rotated token replaces the stored one', async () => {
   );
 });
 
-test('unregistering deletes the token from the server', async () => {
-  await unregisterPushToken(app.services);
+test('sign-out deletes the token from the server', async () => {
+  await signOut();
 
   await waitForTokenCount(userId, 0);
 });
 
-test('unregistering offline resolves and invalidates the token', async () => {
+test('sign-out offline completes and invalidates the token', async () => {
   await app.setAirplaneMode(true);
 
-  await unregisterPushToken(app.services);
+  await signOut();
 
   expect(await app.services.push.getToken()).not.toBe(token);
 });

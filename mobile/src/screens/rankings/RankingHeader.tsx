@@ -22,6 +22,7 @@ export function RankingHeader({ sortColumn, onSort }: RankingHeaderProps): React
       backgroundColor="subtleBackground"
       borderColor="border"
       borderWidth={1}
+      borderBottomWidth={0}
       borderTopLeftRadius="m"
       borderTopRightRadius="m"
     >

@@ -1,8 +1,9 @@
 import { formatDollars, formatRoundedDollars } from '@prizetally/domain/format';
 import { MAX_SCORE } from '@prizetally/domain/score';
 import { memo, type ReactElement } from 'react';
-import { MIN_TOUCH_SIZE } from '../../../theme';
+import { lightTheme, MIN_TOUCH_SIZE } from '../../../theme';
 import { Box } from '../../components/Box';
+import { CardRow } from '../../components/CardRow';
 import { Icon } from '../../components/Icon';
 import { ScoreBar } from '../../components/ScoreBar';
 import { TABULAR_FIGURES, Text } from '../../components/Text';
@@ -15,6 +16,8 @@ import type { RankedGame } from './rankGames';
 /** With fixed minimum widths, every row's score bar has the same length. */
 const MIN_SCORE_WIDTH = 20;
 const MIN_VALUE_WIDTH = 60;
+/** The checkbox's touch area extends into the card's padding. */
+const CHECKBOX_OFFSET = { marginLeft: -lightTheme.spacing.m };
 
 interface RankingRowProps extends RankedGame {
   isLast: boolean;
@@ -53,63 +56,54 @@ export const RankingRow = memo(function RankingRow({
   onToggle,
 }: RankingRowProps): ReactElement {
   const navigation = useStackNavigation();
-  const bottomRadius = isLast ? 'm' : 'none';
   return (
-    <Box
-      testID={`ranking-${game.id}`}
-      flexDirection="row"
-      backgroundColor="cardBackground"
-      borderColor="border"
-      borderWidth={1}
-      borderTopWidth={0}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
-    >
-      <Touchable
-        role="checkbox"
-        aria-label={translate('rankings.select', {
-          name: game.name,
-          number: formatGameNumber(game),
-        })}
-        aria-checked={isSelected}
-        disabled={!isSelected && !isSelectable}
-        onPress={() => onToggle(game.id)}
-        width={MIN_TOUCH_SIZE}
-        alignItems="center"
-        justifyContent="center"
-      >
-        <Icon
-          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isSelected ? 'accent' : 'textMuted'}
-        />
-      </Touchable>
-      <Touchable
-        onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
-        flex={1}
-        flexDirection="row"
-        alignItems="center"
-        gap="s"
-        paddingTop="m"
-        paddingBottom="s"
-        paddingRight="m"
-      >
-        <Box flex={1}>
-          <Text variant="label">{game.name}</Text>
-          <Text variant="caption">
-            {joinDetails(
-              formatGameNumber(game),
-              formatDollars(game.price),
-              game.topPrizesRemaining === 0 && translate('game.badges.noTopPrizes'),
-            )}
-          </Text>
-          <ScoreLine score={score} />
-        </Box>
-        <Box minWidth={MIN_VALUE_WIDTH}>
-          <Text variant="label" textAlign="right" style={TABULAR_FIGURES}>
-            {formatRoundedDollars(remainingValue)}
-          </Text>
-        </Box>
-      </Touchable>
-    </Box>
+    <CardRow isFirst={false} isLast={isLast}>
+      <Box testID={`ranking-${game.id}`} flexDirection="row" style={CHECKBOX_OFFSET}>
+        <Touchable
+          role="checkbox"
+          aria-label={translate('rankings.select', {
+            name: game.name,
+            number: formatGameNumber(game),
+          })}
+          aria-checked={isSelected}
+          disabled={!isSelected && !isSelectable}
+          onPress={() => onToggle(game.id)}
+          width={MIN_TOUCH_SIZE}
+          alignItems="center"
+          justifyContent="center"
+        >
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isSelected ? 'accent' : 'textMuted'}
+          />
+        </Touchable>
+        <Touchable
+          onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap="s"
+          paddingTop="m"
+          paddingBottom="s"
+        >
+          <Box flex={1}>
+            <Text variant="label">{game.name}</Text>
+            <Text variant="caption">
+              {joinDetails(
+                formatGameNumber(game),
+                formatDollars(game.price),
+                game.topPrizesRemaining === 0 && translate('game.badges.noTopPrizes'),
+              )}
+            </Text>
+            <ScoreLine score={score} />
+          </Box>
+          <Box minWidth={MIN_VALUE_WIDTH}>
+            <Text variant="label" textAlign="right" style={TABULAR_FIGURES}>
+              {formatRoundedDollars(remainingValue)}
+            </Text>
+          </Box>
+        </Touchable>
+      </Box>
+    </CardRow>
   );
 });
