@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressText } from '../support/alertActions';
 import { buildGame } from '../support/buildGame';
 import { buildTopPrizeGame } from '../support/buildTopPrizeGame';
@@ -34,6 +35,12 @@ function readComparison() {
       .map(({ props }) => props.children),
   );
 }
+
+function setFontScale(fontScale) {
+  act(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } }));
+}
+
+beforeEach(() => setFontScale(1));
 
 beforeAll(async () => {
   await resetEmulators();
@@ -116,6 +123,22 @@ test('compares three games on every headline figure', async () => {
     ['Start date', 'Jun 1, 2025', 'Jun 1, 2025', 'Jun 1, 2025'],
     ['Close date', 'Not announced', 'Not announced', 'Not announced'],
     ['Counts as of', 'Jun 1, 2026', 'Jun 1, 2026', 'Jun 1, 2026'],
+  ]);
+});
+
+test('gives each game a labeled line at a font scale of 2', async () => {
+  setFontScale(2);
+  await renderRankings();
+  selectGames('1001', '1002');
+
+  await pressButton('Compare 2 games');
+
+  expect(readComparison()[0]).toEqual([
+    'Score',
+    'Bluebonnet Bucks · #1001 · $5',
+    '90',
+    'Cactus Cash · #1002 · $5',
+    '20',
   ]);
 });
 

@@ -108,7 +108,7 @@ test("a downgrade to Silver does not reuse Gold's cached figures", async () => {
   expect(screen.queryByText(/\$1M/)).toBeNull();
 });
 
-test('shows the cached page after an offline restart, and retries the next page', async () => {
+test('shows the cached page after an offline restart, and the next after reconnecting', async () => {
   const { app } = await renderSnapshots();
   await app.setAirplaneMode(true);
   await app.restart();
@@ -119,7 +119,7 @@ test('shows the cached page after an offline restart, and retries the next page'
   fireEvent(screen.getByTestId('snapshots-list'), 'endReached');
   await screen.findByText('Could not load the snapshots.');
   await app.setAirplaneMode(false);
-  await pressButton('Try again');
+  await pressButton('Show more');
 
   expect(await screen.findByTestId('snapshot-2026-06-01')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { getAlertRuleId, type AlertCondition } from '@prizetally/domain/alertRule';
 import { evaluateAlerts } from '@prizetally/functions/src/alerts/evaluateAlerts';
 import type { ImportEvents } from '@prizetally/functions/src/import/importEvents';
-import type { Page } from 'playwright-core';
 import { fakePushSender } from '../../fakes/fakePushSender';
 import type { Scene, SceneContext } from '../scene';
 import { pressText, waitForText } from '../sceneActions';
@@ -27,14 +26,10 @@ async function seedAlerts({ firestore }: SceneContext): Promise<void> {
   await evaluateAlerts({ firestore, pushSender: fakePushSender, importEvents, now: Date.now() });
 }
 
-async function pressInOrder(page: Page, ...texts: string[]): Promise<void> {
-  for (const text of texts) await pressText(page, text);
-}
-
 /** Returns steps that open Alerts, press each of `texts` and wait for expectedText. */
 function buildSteps(texts: string[], expectedText: string): Scene['run'] {
   return async ({ page }) => {
-    await pressInOrder(page, 'Alerts', ...texts);
+    for (const text of ['Alerts', ...texts]) await pressText(page, text);
     await waitForText(page, expectedText);
   };
 }

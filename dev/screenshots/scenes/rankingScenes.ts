@@ -7,6 +7,12 @@ async function selectRankedGames(page: Page, rowIndexes: number[]): Promise<void
   for (const rowIndex of rowIndexes) await page.getByRole('checkbox').nth(rowIndex).click();
 }
 
+async function showComparedFigure(page: Page, name: string): Promise<void> {
+  await selectRankedGames(page, [0, 1, 2]);
+  await pressText(page, 'Compare 3 games');
+  await page.getByRole('heading', { name, exact: true }).scrollIntoViewIfNeeded();
+}
+
 export const scenes: Scene[] = [
   { name: 'rankings', login: 'platinum', run: ({ page }) => selectRankedGames(page, [0, 3]) },
   {
@@ -27,13 +33,10 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Included in Platinum');
     },
   },
+  { name: 'compare', login: 'platinum', run: ({ page }) => showComparedFigure(page, 'Top prize') },
   {
-    name: 'compare',
+    name: 'compare-odds',
     login: 'platinum',
-    async run({ page }) {
-      await selectRankedGames(page, [0, 1, 2]);
-      await pressText(page, 'Compare 3 games');
-      await waitForText(page, 'Odds of any prize');
-    },
+    run: ({ page }) => showComparedFigure(page, 'Back per $1 (est.)'),
   },
 ];

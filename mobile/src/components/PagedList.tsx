@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useGameData } from '../hooks/useGameData';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { translate } from '../translations/translate';
 import { Box } from './Box';
+import { Button } from './Button';
 import { DataBanners } from './DataBanners';
 import { ErrorCard } from './ErrorCard';
 import { LoadingCards } from './LoadingCards';
@@ -43,11 +45,10 @@ export function PagedList<Row>({
 
   function renderFooter(): ReactElement | null {
     if (!query.hasNextPage) return null;
-    const hasFailed = query.isFetchNextPageError && !query.isFetching;
-    return hasFailed ? (
-      <ErrorCard title={errorTitle} onRetry={fetchNextPage} />
-    ) : (
-      <LoadingCards cardCount={1} />
+    if (query.isFetchingNextPage) return <LoadingCards cardCount={1} />;
+    if (query.isFetchNextPageError) return <ErrorCard title={errorTitle} onRetry={fetchNextPage} />;
+    return (
+      <Button variant="secondary" label={translate('common.showMore')} onPress={fetchNextPage} />
     );
   }
 
