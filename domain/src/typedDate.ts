@@ -2,9 +2,14 @@ import { isoDateSchema, type IsoDate } from './dates';
 
 const SEPARATED_DATE_PATTERN = /^(\d{1,2})[-/. ](\d{1,2})[-/. ](\d{4})$/;
 
-/** Adds the slashes of MM/DD/YYYY while the user types, because a number pad has no slash key. */
+/**
+ * Adds the slashes of MM/DD/YYYY while the user types, because a number pad has no slash key.
+ * A month that starts with 2 to 9, or a day that starts with 4 to 9, has one digit.
+ */
 export function insertDateSlashes(text: string): string {
-  return text.replace(/^(\d{2})(\d+)$/, '$1/$2').replace(/^(\d{1,2}\/\d{2})(\d+)$/, '$1/$2');
+  return text
+    .replace(/^([01]\d|[2-9])(\d+)$/, '$1/$2')
+    .replace(/^(\d{1,2}\/(?:[0-3]\d|[4-9]))(\d+)$/, '$1/$2');
 }
 
 /** Reads "1/8/2027", "01-08-2027", "01082027" or "2027-01-08". Returns null for any other text. */
@@ -15,10 +20,4 @@ export function parseTypedDate(text: string): IsoDate | null {
       `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
   );
   return isoDateSchema.safeParse(isoText).data ?? null;
-}
-
-/** "2027-01-08" → "01/08/2027" */
-export function formatTypedDate(date: IsoDate): string {
-  const [year, month, day] = date.split('-');
-  return `${month}/${day}/${year}`;
 }

@@ -77,6 +77,7 @@ test.each([
   { character: '🎉', count: 200, expected: true },
   { character: '\n', count: 200, expected: true },
   { character: 'a', count: 201, expected: false },
+  { character: '🎉', count: 201, expected: false },
 ])(
   'a note of $count × $character is allowed: $expected',
   async ({ character, count, expected }) => {

@@ -1,4 +1,4 @@
-import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
@@ -32,7 +32,8 @@ async function requestAppleCredential(): Promise<PlatformCredential | null> {
     if (identityToken === null) throw new Error('The Apple credential has no identityToken');
     return { idToken: identityToken, rawNonce };
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === 'ERR_REQUEST_CANCELED') return null;
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED')
+      return null;
     throw error;
   }
 }

@@ -6,7 +6,9 @@ import { Text } from './Text';
 export function HelplineCard({ title, message }: { title: string; message: string }): ReactElement {
   return (
     <Card title={title}>
-      <Text variant="secondary">{message}</Text>
+      <Text variant="secondary" marginBottom="xs">
+        {message}
+      </Text>
       <HelplineButton />
     </Card>
   );

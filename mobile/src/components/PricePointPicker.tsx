@@ -36,6 +36,9 @@ export function PricePointPicker({
   }
   return (
     <Box gap="xs">
+      <Text variant="secondary">
+        {translate('pricePoint.rule', { dayCount: PRICE_POINT_LOCK_DAYS })}
+      </Text>
       <Box flexDirection="row" flexWrap="wrap" columnGap="s">
         {PRICE_POINTS.map((pricePoint) => (
           <Box key={pricePoint} flexGrow={1} minWidth="22%">
@@ -47,9 +50,6 @@ export function PricePointPicker({
           </Box>
         ))}
       </Box>
-      <Text variant="caption">
-        {translate('pricePoint.rule', { dayCount: PRICE_POINT_LOCK_DAYS })}
-      </Text>
     </Box>
   );
 }
