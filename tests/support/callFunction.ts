@@ -6,7 +6,8 @@ import { createTestAccount } from './createTestAccount';
 async function postJson(url: string, body: object, headers: Record<string, string> = {}) {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
+    // The emulators close an idle connection, which would fail the request that reuses it.
+    headers: { 'Content-Type': 'application/json', Connection: 'close', ...headers },
     body: JSON.stringify(body),
   });
   const { error, ...result } = await response.json();

@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import {
   ADULT_BIRTH_DATE,
+  DAY_MS,
   listAuthUsers,
   MINOR_BIRTH_DATE,
   readUser,
@@ -159,6 +160,17 @@ describe('rate limits', () => {
 
     expect(await getOutcome(requestCode())).toBe('rateLimited');
     expect(await getOutcome(requestCode({ email: 'other@example.com' }))).toBe('accepted');
+  });
+
+  test('refuses the 11th request in a day until the first is a day old', async () => {
+    await requestCode();
+    const firstTime = Date.now() - DAY_MS / 2;
+    const requestTimes = Array.from({ length: 10 }, (_, index) => firstTime + index);
+    for (const reference of await adminFirestore.collection('rateLimits').listDocuments()) {
+      await reference.update({ requestTimes });
+    }
+
+    await expect(requestCode()).rejects.toMatchObject({ details: { retryAt: firstTime + DAY_MS } });
   });
 
   test('refuses the 31st request in an hour from one caller', async () => {
