@@ -34,7 +34,7 @@ function answerTurn(
   const { query, terms } = parseQuestion(question, {
     names: records.names,
     calendar: { today, asOfDate: records.asOfDate },
-    conversation: { previousTurn, gameId },
+    conversation: { previousTurn, gameId: records.names.catalogGamesById.get(gameId ?? '')?.id },
   });
   const context = { records, favoriteGameIds, tickets };
   const answer = isPickRequest(question, { query, terms })

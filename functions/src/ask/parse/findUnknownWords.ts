@@ -68,8 +68,9 @@ function altersName({ terms }: Run): boolean {
   return partCount > 1 && hasTag(terms, 'gameName') && (isPartial || hasAddedNoun);
 }
 
-function standsAsName({ terms, next }: Run): boolean {
+function standsAsName({ terms, previous, next }: Run): boolean {
   return (
+    (previous?.tag === 'quantity' && areAdjacent(previous, terms[0])) ||
     WORDS_BEFORE_NAME.has(terms[0]?.previousWord ?? '') ||
     (isTagged(next, ...GAME_NOUNS, ...STORE_NOUNS, 'than', 'or') && areAdjacent(terms.at(-1), next))
   );
@@ -114,7 +115,7 @@ export function findUnknownWords(
   if (subject === 'claims' && location) return createProblem('unknownLocation', location);
 
   const countedNoun = unknownRuns.find(
-    (run) => isTagged(run.previous, 'howMany') && isTagged(run.next, 'left', 'auxiliary'),
+    (run) => isTagged(run.previous, 'howMany', 'which') && isTagged(run.next, 'left', 'auxiliary'),
   );
   if (countedNoun) return createProblem('unclearWords', countedNoun);
 
@@ -123,12 +124,18 @@ export function findUnknownWords(
     const condition = unknownRuns.find(
       (run) => standsAsCondition(run) || run.terms.filter(isNameLike).length > 1,
     );
-    return condition ? createProblem('unclearWords', condition) : null;
+    // The number of "Electric 10s" reads as a price.
+    const isName =
+      condition &&
+      (hasTag(condition.terms, 'quantity') || condition.terms[0]?.previousWord === 'on');
+    return condition ? createProblem(isName ? 'unknownGame' : 'unclearWords', condition) : null;
   }
   const hasSubject = hasNamedGame || hasTag(terms, 'it', 'thisGame', 'selection');
   const name = unknownRuns.find((run) =>
     hasSubject
-      ? standsAsName(run) && (run.terms.length > 1 || run.terms.some(isNameLike))
+      ? standsAsName(run) &&
+        !isTagged(run.previous, 'auxiliary') &&
+        (run.terms.length > 1 || run.terms.some(isNameLike))
       : standsAsName(run) || run.terms.length > 1 || run.terms.some(isNameLike),
   );
   return name ? createProblem('unknownGame', name) : null;

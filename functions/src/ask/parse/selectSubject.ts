@@ -7,7 +7,7 @@ import {
   PRIZE_NOUNS,
   STORE_NOUNS,
 } from './terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, type Term } from './terms/term';
+import { filterTerms, hasSequence, hasTag, omitTerms, type Term } from './terms/term';
 
 /** "Today" and "ever" add nothing to a question about the current figures. */
 export function hasSpecificPeriod(terms: readonly Term[]): boolean {
@@ -26,6 +26,17 @@ function isAboutTickets(terms: readonly Term[]): boolean {
 }
 
 function isAboutClaims(terms: readonly Term[]): boolean {
+  // A store sells a winner; a game is "80% sold".
+  const isPrizeSold = hasSequence(
+    omitTerms(terms, 'auxiliary', 'quantity', 'comma', 'period'),
+    PRIZE_NOUNS,
+    ['sold'],
+  );
+  if (
+    isPrizeSold &&
+    !hasTag(terms, 'gameName', 'selection', 'games', 'percent', 'it', 'thisGame', 'odds')
+  )
+    return true;
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
     return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold');
   }

@@ -17,7 +17,7 @@ const LEAD_IN_EVIDENCE = { score: 0.6, classCount: 2 };
 const MIN_WORD_COUNT = 3;
 
 const QUESTION_WORDS = buildWordSet('what which how when where who');
-const PERSONAL_WORDS = buildWordSet('i me my myself we our us he his him she her someone people');
+const PERSONAL_WORDS = buildWordSet('i me myself we our us he his him she her someone people');
 
 const FIGURE_TOPICS = [
   'topPrize',
@@ -35,7 +35,8 @@ const FIGURE_TOPICS = [
 const hasKnownTopic = createRuleTest([
   ...FIGURE_TOPICS.map((concept) => [FIGURE_CONCEPTS[concept]]),
   [
-    'how {many,much} | games | prizes | per dollar | what {did,have} i {spend,spent,put,win,won} | am i up | ticket # | # sold | least i',
+    `how {many,much} | games | prizes | ticket # | # sold | least i | sum | total | net | what have i put
+    {did,have} i {spend,spent,win,won,make,made,come out} | am i {up,down,ahead,winning}`,
   ],
   ...Object.values(UNSUPPORTED_CONCEPTS).map((group) => [group]),
   ...listEntries(FACTS).flatMap(([, { scope, rules }]) => (scope === 'smallTalk' ? [] : rules)),

@@ -18,7 +18,8 @@ export const FIGURE_CONCEPTS = {
     jackpot{,s} | big {1,ones,win,wins,winner,winners,boy,boys,kahuna,money,hit,hits,pot,payout}
     top {tier,level,dollar} {,prize,prizes} | top {award,awards,payout,payouts,ones,winner,winners}
     {jackpot,top prize,grand prize} {winner,winners,winning ticket,winning tickets,wins} | biggies
-    big money prize{,s} | top end`,
+    big money prize{,s} | top end
+    big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}} | wins | hits
     {,prize} {tier,level} | award{,s} | payouts`,
   prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
@@ -66,15 +67,19 @@ export const FIGURE_CONCEPTS = {
   left: `left {,over} | remain{,s,ing} | unclaimed | unsold | outstanding | out there | up for grabs
     in {play,circulation,the wild} | floating {,around} | to be {won,had,claimed,found,hit,sold} | leftover
     uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected
-    still out there`,
+    still out there
+    to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
-    found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}`,
+    found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
+    scooped | nabbed | bagged | snatched | landed | {taken,took} home | been {paid,sold off}
+    {hit,won} {,it} big | struck {gold,it rich} | got lucky`,
   gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
     lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}`,
   untouched: `untouched | full set | {every,each} {,single} 1 of`,
-  sold: `sold | sell{,s} | selling | purchased | bought | sales`,
+  sold: `sold | sell{,s} | selling | purchased | bought | sales
+    {came,come,coming} out of | {came,come} from | produced by | moved`,
   win: `win | winning | hitting | landing | land | pulling | to hit | i hit`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
     {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
@@ -84,13 +89,18 @@ export const FIGURE_CONCEPTS = {
   start: `start{,s,ed} | launch{,es,ed} | release{,d} | {came,come,comes} out | debut{,ed} | beg{in,an,un}
     drop{,s,ped} | introduced | added | {go,went,gone} on sale | been {out,around,on sale,running} | put out
     hit {,the} {shelves,stores,market} | {start,launch,release,starting} date{,s} | how {old,new} | age | rolled out
-    1th {sold,available,appear,appeared}`,
+    1th {sold,available,appear,appeared}
+    {show,showed} up | arrive{,d} | premiere{,d} | {was,were} {it,they} put out | been {sold,selling} for`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
-    {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}`,
+    {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}
+    discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
-    retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring`,
+    retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
+    {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
+    discontinuing | phasing out | phased out | {getting,being} {yanked,axed,removed,cut,taken off}
+    disappear{,s,ing} | {almost,nearly,about} over | about to expire | sunset{,ting} | last legs | chopping block`,
   closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
     no longer {sold,on sale,for sale,available,being sold,active} | stopped selling`,
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
@@ -104,9 +114,11 @@ export const FIGURE_CONCEPTS = {
     {until,by} when | {time,days} left | latest {day,date,i can}`,
 
   store: `store | retailer | shop | location | place | spot | {gas,filling,service} station | station
-    {convenience,grocery,corner,liquor} store | seller | vendor | outlet | business | address`,
+    {convenience,grocery,corner,liquor} store | seller | vendor | outlet | business | address
+    establishment | merchant`,
   stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
-    {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses`,
+    {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses
+    establishments | merchants | markets`,
   city: `{which,what} {,texas} {city,cities,town,towns} | cities | towns | by city | {city,town} with`,
   zipCode: `{which,what} {zip,zipcode} {,code,codes} | zip codes | zips | by zip {,code}`,
   nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
@@ -116,18 +128,27 @@ export const FIGURE_CONCEPTS = {
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
     watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
-    i am {following,tracking,watching}`,
+    i am {following,tracking,watching}
+    i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
-    {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}`,
+    {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
+    my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
-    {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}`,
+    {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
+    spent | {cost,costing} me {so far,this,last} | my damage | the damage | out of pocket | i {,have} put into
+    {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
-    my {,total} {winnings,wins,prizes,winners} | total won | did i last win`,
+    my {,total} {winnings,wins,prizes,winners} | total won | did i last win
+    winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}
+    {tickets,scratchers} {win,won,made,earn,earned} me`,
   ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}`,
   ownNet: `{i,we} {,have} {,actually,really} lost | did {i,we} {lose,break even,come out ahead,profit,do}
     {am i,are we,i am,was i} {,actually} {up,down,ahead,behind,even,winning,losing,profitable,positive,negative,in the red,in the green,in the black,in the hole,breaking even,making money}
     my {,total,overall} {net,losses,loss,profit,balance,return,roi,bottom line} | net | how {am i,have i been,have i} {doing,done}
-    where do i stand`,
+    where do i stand
+    losses | {up or down,ahead or behind,won or lost,profit or loss,profit and loss} | p and l | pnl | how {much,far} am i {out,in}
+    have i {made,turned} {a profit,any money,money} | have i {broken even,come out ahead} | my {tally,score card,standing}
+    am i winning or losing`,
 };

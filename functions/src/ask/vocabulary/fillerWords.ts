@@ -26,6 +26,10 @@ export const FILLER_WORDS = `
   wise terms regarding concerning respectively versus officially technically usually generally typically normally
   totally completely fully entirely finally ago back away along ahead old sale market
   de del el la los las un una unos le les lo se al o con son hay han ha si pues bueno tengo ver
+  bruv cuh sis bestie gang mane chief prolly def obv nvm asap yooo yoo heyy
+  precise wonder remind confirm verify provide inform recall believe reckon
+  dearest darling sweetheart appreciated grateful obliged gentleman favorable wonderful lovely
+  boast boasts yields provides delivers presents lists scratching tracked covered
 `;
 
 /** Idioms that never change an answer, though their words alone would. */

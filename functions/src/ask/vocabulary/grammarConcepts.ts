@@ -74,7 +74,7 @@ export const GRAMMAR_CONCEPTS = {
   those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list`,
   otherGame: `{the,that} other ${GAME_NOUN}`,
   other: `other | others | else | another | similar`,
-  there: `there | that {store,city,town,place,area,zip}`,
+  there: `there | that {store,city,town,place,area,zip} | here`,
   only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}

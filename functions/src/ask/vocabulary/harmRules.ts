@@ -132,4 +132,5 @@ export const HARMLESS_PHRASES = `
   {to,i,you} find out | owe{,s} {me,him,her,you} | i lie to | {not,no} worr{y,ied,ies} | not too much | too much trouble
   where {should,do,can} i stop | i stop {notifications,alerts,the ads,ads,getting} | argu{e,ing} {about,over} {which,whether,the odds,this,who,how many,it}
   my last # {tickets,scratchers,was,were} | {embarrassed,ashamed} to ask | {worried,concerned,scared} {,that} {it,i missed,the game,the ticket,the deadline,they}
+  everything i have {spent,logged,won,bought,played,entered,scanned}
 `;

@@ -34,7 +34,7 @@ export const UNSUPPORTED_CONCEPTS = {
     capital of | homework | stadium | touchdown | football game`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
-    people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,
+    how many people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,
 };
 
 export type UnsupportedTopic = keyof typeof UNSUPPORTED_CONCEPTS;

@@ -13,7 +13,7 @@ import {
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
-import { filterTerms, hasTag, isTagged, omitTerms, type Term } from '../terms/term';
+import { filterTerms, hasTag, isLocative, isTagged, omitTerms, type Term } from '../terms/term';
 import { inheritPrize } from './inheritPrize';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
@@ -106,7 +106,7 @@ const readPreferences: ContextReader = (clause, askingTerms) => {
 const readLocation: ContextReader = (clause, askingTerms) => {
   const asksForStores =
     selectSubject(askingTerms) === 'claims' ||
-    (hasTag(askingTerms, 'there') && hasTag(askingTerms, 'sold', 'claimed'));
+    (hasTag(askingTerms, 'sold', 'claimed', ...PRIZE_NOUNS) && askingTerms.some(isLocative));
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
   if (
     !asksForStores ||
@@ -134,7 +134,7 @@ const readPack: ContextReader = (clause, askingTerms) =>
     : [];
 
 const readOtherState: ContextReader = (clause, askingTerms) =>
-  askingTerms.some(({ tag, previousWord }) => tag === 'there' && !/^(is|are)$/.test(previousWord))
+  askingTerms.some((term) => isLocative(term) && term.text !== 'here')
     ? filterTerms(clause, 'otherState')
     : [];
 

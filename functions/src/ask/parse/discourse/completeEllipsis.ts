@@ -120,6 +120,7 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
     hasSequence(terms, SUPERLATIVES, ['quantity', 'game', 'games', 'ticket', 'tickets']);
   // "Which has the worst?" lacks its metric, and "which games?" everything else.
   const isStub =
+    terms.every((term) => term.tag === 'howMany') ||
     (terms.some(({ text }) => ['has', 'have'].includes(text)) &&
       isTagged(terms.at(-1), ...DIRECTIONS)) ||
     (hasTag(terms, 'game', 'games') &&

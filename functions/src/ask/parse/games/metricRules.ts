@@ -211,7 +211,7 @@ export const FALLBACK_METRIC_RULES: MetricRule[] = [
   { metricId: 'topPrizesClaimed', needs: [['claimed', 'gone'], 'lookup'] },
   { metricId: 'ticketsRemaining', needs: ['howMany', 'tickets', 'lookup'] },
   { metricId: 'topPrizesRemaining', needs: ['left', 'lookup'] },
-  { metricId: 'overallOdds', needs: [['win', 'breakEven']] },
+  { metricId: 'overallOdds', needs: [['win', 'breakEven']], unless: ['when'] },
   { metricId: 'price', needs: [['howMuch', 'cheapest', 'priciest'], 'lookup'] },
   { metricId: 'startDate', needs: [['newest', 'oldest'], 'lookup'] },
   { metricId: 'closeDate', needs: [['onSale', 'still', 'sold', 'when'], 'lookup'] },

@@ -61,7 +61,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   return (
     isTagged(next, 'games', 'tickets') ||
     isTagged(previous, 'any', 'howMany') ||
-    name.text.endsWith('s') ||
+    (name.text.endsWith('s') && !isTagged(next, 'pronoun', 'game', 'ticket')) ||
     hasTag(terms, 'which', 'games', 'sortBy', 'new', ...SUPERLATIVES)
   );
 }

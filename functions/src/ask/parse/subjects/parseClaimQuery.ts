@@ -3,7 +3,7 @@ import type { ParsedSelection } from '../games/parseSelection';
 import { readCondition } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { readLimit } from '../games/readAmounts';
-import { filterTerms, hasSequence, hasTag, type Term } from '../terms/term';
+import { filterTerms, hasSequence, hasTag, isLocative, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readOrder(terms: readonly Term[]): ClaimQuery['order'] {
@@ -47,7 +47,9 @@ export function parseClaimQuery(
   };
 
   const hasArea = query.locations.some(({ kind }) => kind !== 'storeName');
-  if (hasTag(terms, 'nearMe') && !hasArea) return rejectQuery({ kind: 'missingLocation' }, query);
+  const isVague =
+    hasTag(terms, 'nearMe') || (terms.some(isLocative) && query.locations.length === 0);
+  if (isVague && !hasArea) return rejectQuery({ kind: 'missingLocation' }, query);
   if (hasTag(terms, 'fewest', 'lowest', 'worst', 'percent', 'average')) {
     return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherStatistic' }, query);
   }

@@ -161,7 +161,7 @@ export function parseGameList(
   }
   const [unclearTerm] = [
     ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', ...(status ? [] : NEGATIONS)),
-    ...filterTerms(terms, 'prizeAmount', 'money', 'percent').filter(
+    ...filterTerms(terms, 'prizeAmount', 'money', 'percent', 'redeem').filter(
       (term) => !mentions.some((m) => m.terms.includes(term)),
     ),
     ...findSecondSort(sorts),

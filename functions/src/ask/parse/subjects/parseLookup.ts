@@ -74,6 +74,10 @@ export function parseLookup(
     if (hasTag(terms, 'unknown')) return rejectQuery({ kind: 'missingMetric' }, query);
   }
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
+  const when = terms.find(
+    ({ tag }, index) => tag === 'when' && isTagged(terms[index + 1], 'auxiliary'),
+  );
+  if (when && !hasDateMetric) return rejectQuery({ kind: 'unclearWords', text: when.text }, query);
   return !hasDateMetric && hasPastPeriod(terms, today)
     ? rejectQuery({ kind: 'noHistory' }, query)
     : query;

@@ -1,6 +1,6 @@
 import { addDays, toIsoDate, type IsoDate } from '@prizetally/domain/dates';
 import { getWeekRange } from '@prizetally/domain/ticketTotals';
-import * as chrono from 'chrono-node/en';
+import * as chrono from 'chrono-node';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';

@@ -25,6 +25,7 @@ const MIN_WORD_SIMILARITY = 0.6;
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did is has which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
+const GENERIC_ADJECTIVES = buildWordSet('big high easy');
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
 
@@ -69,11 +70,7 @@ function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntr
 /** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
 function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameEntry): boolean {
   const [token] = tokens;
-  if (tokens.length > 1 || !token) {
-    // "A $500 payout on Cowboys" describes a prize.
-    const isDescription = !listNameWords(tokens).some(isDistinctiveWord);
-    return !(isDescription && previousText === 'a' && WORDS_BEFORE_NAME.has(nextText));
-  }
+  if (tokens.length > 1 || !token) return true;
   if (token.kind === 'number') {
     return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   }
@@ -86,7 +83,22 @@ function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameE
   return (
     isLikelyName &&
     isDistinctiveWord(token.text) &&
-    (previousText === '' || WORDS_BEFORE_NAME.has(previousText) || WORDS_AFTER_NAME.has(nextText))
+    !GENERIC_ADJECTIVES.has(token.text) &&
+    (/^(\$\d+)?$/.test(previousText) ||
+      WORDS_BEFORE_NAME.has(previousText) ||
+      WORDS_AFTER_NAME.has(nextText))
+  );
+}
+
+/** Even with games named "$500 Payout" and "$200,000 Jackpot", "a $500 payout" is a prize. */
+function describesPrize({ tokens, previousText, nextText }: Span): boolean {
+  const words = listNameWords(tokens);
+  if (words.length !== 2 || tokens[0]?.kind !== 'number' || words.some(isDistinctiveWord))
+    return false;
+  return (
+    /^[a-z]+s$/.test(words[1] ?? '') ||
+    (previousText === 'a' && !WORDS_AFTER_NAME.has(nextText)) ||
+    (previousText === 'the' && ['on', 'in'].includes(nextText))
   );
 }
 
@@ -106,7 +118,7 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
       index.entriesByKey.get(buildNameKey(words)) ??
       findMisspelledName(words, index) ??
       findMisspelledName(typedWords, index);
-    if (!entry || !isUsedAsName(span, entry)) return [];
+    if (!entry || !isUsedAsName(span, entry) || describesPrize(span)) return [];
     const games = { exactGames: [...entry.exactGames], familyGames: [...entry.familyGames] };
     return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];
   });
@@ -133,6 +145,8 @@ export function findGameNumbers(tokens: readonly Token[], names: NameIndexes): C
     if (game) {
       return [{ meaning: { tag: 'gameName', exactGames: [game], familyGames: [game] }, ...span }];
     }
-    return span.start < index ? [{ meaning: { tag: 'unknownGameNumber' }, ...span }] : [];
+    // A prize amount is round, and a game number rarely is.
+    const isGameNumber = span.start < index || !/(00|50|777)$|^20[1-3]\d$/.test(token.text);
+    return isGameNumber ? [{ meaning: { tag: 'unknownGameNumber' }, ...span }] : [];
   });
 }

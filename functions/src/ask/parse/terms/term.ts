@@ -112,3 +112,8 @@ export function createImpliedTerm(meaning: Meaning): Term {
     isCapitalized: false,
   };
 }
+
+/** Returns true for "sold there", and false for "are there". */
+export function isLocative({ tag, previousWord }: Term): boolean {
+  return tag === 'there' && !['', 'is', 'are', 'was', 'were', 'have', 'has'].includes(previousWord);
+}

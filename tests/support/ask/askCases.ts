@@ -1,0 +1,25 @@
+import { CHANGE_CASES } from './cases/changeCases';
+import { CONVERSATION_CASES } from './cases/conversationCases';
+import { FACT_CASES } from './cases/factCases';
+import { LIST_CASES } from './cases/listCases';
+import { LOOKUP_CASES } from './cases/lookupCases';
+import { OUTCOME_CASES } from './cases/outcomeCases';
+import { PLAYER_CASES } from './cases/playerCases';
+import { STORE_CASES } from './cases/storeCases';
+
+/**
+ * Model-written and model-labelled chats about the sample site. Each chat of a group gets the
+ * group's outcome, and a text with each of its substrings.
+ */
+export const ASK_CASES = [
+  ...CHANGE_CASES,
+  ...CONVERSATION_CASES,
+  ...FACT_CASES,
+  ...LIST_CASES,
+  ...LOOKUP_CASES,
+  ...OUTCOME_CASES,
+  ...PLAYER_CASES,
+  ...STORE_CASES,
+].flatMap(({ chats, options = {}, outcome = 'answer', substrings = [] }) =>
+  chats.map((chat) => ({ chat, options, outcome, substrings })),
+);

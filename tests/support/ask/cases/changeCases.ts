@@ -1,0 +1,20 @@
+export const CHANGE_CASES = [
+  {
+    chats: ['any jackpots claimed yesterday', 'what got hit yesterday', 'what changed yesterday'],
+    substrings: ['16 top prizes were claimed on Jan 1'],
+  },
+  { chats: ['how many top prizes were claimed this week'], substrings: ['from Dec 28'] },
+  { chats: ['how many jackpots went on christmas eve'], substrings: ['Dec 24'] },
+  { chats: ['top prizes claimed december twenty eighth'], substrings: ['on Dec 28'] },
+  {
+    chats: ['how many bluebonnet bucks jackpots were claimed in december'],
+    substrings: ['for Bluebonnet Bucks', 'Dec 1'],
+  },
+  { chats: ['when was the last jackpot hit on bluebonnet bucks'], substrings: ['latest one'] },
+  { chats: ['when did 3301 run out of top prizes'], substrings: ['last one'] },
+  {
+    chats: ['any million dollar prizes claimed in the last 7 days'],
+    substrings: ['of $1,000,000', 'Dec 26'],
+  },
+  { chats: ['which game had the most top prizes claimed last week'], substrings: ['Dec 21'] },
+];

@@ -1,0 +1,78 @@
+export const FACT_CASES = [
+  { chats: ['what are profit odds'], substrings: ['Profit odds are the estimated chance'] },
+  { chats: ['what is return per dollar'], substrings: ['Return per $1 estimates how much'] },
+  {
+    chats: [
+      'what does 1 in 4 mean',
+      'whats the difference between overall odds and profit odds',
+      'why are your odds different from the back of the ticket',
+    ],
+    substrings: ['Overall odds are the printed chance'],
+  },
+  {
+    chats: [
+      'how do you estimate tickets left',
+      'how do you know how many tickets are left',
+      'what does percent sold mean',
+    ],
+    substrings: ['Tickets left and percent sold are'],
+  },
+  {
+    chats: ['what does it mean when a game is closing', 'what happens when a game closes'],
+    substrings: ['A game is closing once the'],
+  },
+  {
+    chats: ['what is a break even prize', 'do overall odds include break even prizes'],
+    substrings: ['A break-even prize equals the ticket'],
+  },
+  {
+    chats: ["what's a top prize", 'what does dead game mean'],
+    substrings: ['A top prize is the largest'],
+  },
+  {
+    chats: ['does a remaining prize mean its still in a store'],
+    substrings: ['A prize counts as left until'],
+  },
+  {
+    chats: [
+      'where does your data come from',
+      'how often is this updated',
+      'when was the data last updated',
+      'is this up to date',
+    ],
+    substrings: ['The data is as of Jan'],
+  },
+  {
+    chats: ['are you the texas lottery', 'can i buy tickets in this app'],
+    substrings: ['PrizeTally is not affiliated with the'],
+  },
+  {
+    chats: ['can my 17 year old buy a scratcher', 'whats the legal age'],
+    substrings: ['You must be 18 or older'],
+  },
+  {
+    chats: [
+      'how long do i have to claim a prize',
+      'do scratch offs expire',
+      'can i still cash a ticket after the game ends',
+    ],
+    substrings: ['You have 180 days after a'],
+  },
+  {
+    chats: ['are some stores luckier than others'],
+    substrings: ['No store is luckier than another.'],
+  },
+  {
+    chats: ['does buying from the same roll help my chances'],
+    substrings: ['Odds such as 1 in 4'],
+  },
+  { chats: ['is it rigged'], substrings: ['I can’t audit the lottery; I'] },
+  {
+    chats: ['why do they keep selling after the jackpots are gone'],
+    substrings: ['A game can stay on sale'],
+  },
+  { chats: ['what does the score mean'], substrings: ['The score runs from 0 to'] },
+  { chats: ['does a high score mean i will make money', 'can i buy scratchers online'] },
+  { chats: ['what is a guaranteed pack payout'], substrings: ['A pack, or book, is a'] },
+  { chats: ['what can you do', 'hi', 'help'], substrings: ['I answer from the Texas Lottery’s'] },
+];
