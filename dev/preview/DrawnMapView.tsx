@@ -40,7 +40,10 @@ export function DrawnMapView({
       flex={1}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewport(layout)}
     >
-      <TexasDrawing projectPosition={projectPosition} />
+      <TexasDrawing
+        projectPosition={projectPosition}
+        markerPositions={markers.map((marker) => marker.position)}
+      />
       {markers.map(({ id, position, accessibilityLabel, content, onPress }) => {
         const { x, y } = projectPosition(position);
         return (

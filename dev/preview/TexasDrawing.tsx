@@ -9,7 +9,9 @@ import statesJson from 'us-atlas/states-10m.json';
 
 const TEXAS_FIPS_CODE = '48';
 /** Puts a city's name below the cluster that covers the city. */
-const LABEL_OFFSET = 34;
+const LABEL_OFFSET = 28;
+/** A name is hidden when a marker's center is closer than this. */
+const LABEL_CLEARANCE = { x: 42, y: 22 };
 const CITIES = [
   { name: 'Amarillo', latitude: 35.21, longitude: -101.83 },
   { name: 'Austin', latitude: 30.27, longitude: -97.74 },
@@ -34,11 +36,27 @@ const TEXAS_OUTLINE = merge(
 
 interface TexasDrawingProps {
   projectPosition: (position: Position) => { x: number; y: number };
+  markerPositions: Position[];
 }
 
-export function TexasDrawing({ projectPosition }: TexasDrawingProps): ReactElement {
+export function TexasDrawing({
+  projectPosition,
+  markerPositions,
+}: TexasDrawingProps): ReactElement {
   const colors = useThemeColors();
   const points = TEXAS_OUTLINE.map(projectPosition).map(({ x, y }) => `${x},${y}`);
+
+  function isLabelClear(city: Position): boolean {
+    const label = projectPosition(city);
+    return markerPositions
+      .map(projectPosition)
+      .every(
+        ({ x, y }) =>
+          Math.abs(x - label.x) > LABEL_CLEARANCE.x ||
+          Math.abs(y - label.y - LABEL_OFFSET) > LABEL_CLEARANCE.y,
+      );
+  }
+
   return (
     <Svg width="100%" height="100%" aria-hidden>
       <Polygon
@@ -47,7 +65,7 @@ export function TexasDrawing({ projectPosition }: TexasDrawingProps): ReactEleme
         stroke={colors.textMuted}
         strokeWidth={0.5}
       />
-      {CITIES.map((city) => (
+      {CITIES.filter(isLabelClear).map((city) => (
         <Text
           key={city.name}
           {...projectPosition(city)}

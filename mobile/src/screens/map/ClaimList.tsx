@@ -1,5 +1,4 @@
 import type { IsoDate } from '@prizetally/domain/dates';
-import { formatCompactDollars, formatShortDate } from '@prizetally/domain/format';
 import type { Position } from '@prizetally/domain/store';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -9,9 +8,8 @@ import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { StoreLinkItem } from '../../listitems/StoreLinkItem';
-import { joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
-import { describeDistance } from './describeMapData';
+import { describeClaim } from './describeMapData';
 import { ROW_LIST_STYLE } from './listStyle';
 import type { MapClaim } from './mapClaims';
 
@@ -32,18 +30,8 @@ const ClaimRow = memo(function ClaimRow({
   asOfDate,
   userPosition,
 }: RowContext & { claim: MapClaim }) {
-  const { store } = claim;
   return (
-    <StoreLinkItem
-      storeId={store.id}
-      title={store.name}
-      subtitle={joinDetails(
-        store.city,
-        formatShortDate(claim.claimDate, asOfDate),
-        describeDistance(store, userPosition),
-      )}
-      value={formatCompactDollars(claim.amount)}
-    />
+    <StoreLinkItem storeId={claim.store.id} {...describeClaim(claim, asOfDate, userPosition)} />
   );
 });
 

@@ -46,7 +46,7 @@ export function ClaimMap({ claims, camera, locator, onPressPin }: ClaimMapProps)
       flex={1}
       overflow="hidden"
       onLayout={(event) => camera.reportViewport(event.nativeEvent.layout)}
-      onTouchStart={camera.reportTouch}
+      onTouchStart={camera.cancelCentering}
     >
       <MapView
         initialRegion={visibleRegion}

@@ -8,7 +8,7 @@ import { translate } from '../../translations/translate';
 import { ClaimList } from './ClaimList';
 import { ClaimListHeader } from './ClaimListHeader';
 import { LocationNotice } from './LocationNotice';
-import { selectClaimsInRegion, sortClaims, type ClaimSortOrder, type MapClaim } from './mapClaims';
+import { createRegionSelector, sortClaims, type ClaimSortOrder, type MapClaim } from './mapClaims';
 import { TEXAS_REGION } from './texas';
 import type { MapState } from './useMapState';
 
@@ -49,18 +49,18 @@ export function ClaimPanel({
   const { visibleRegion } = state.camera;
   const { userPosition, problem } = locator;
   const sortOrder = selectedOrder === 'nearest' && !userPosition ? 'newest' : selectedOrder;
-  const sortedClaims = useMemo(
-    () => sortClaims(claims, sortOrder, userPosition),
+  const selectClaims = useMemo(
+    () => createRegionSelector(sortClaims(claims, sortOrder, userPosition)),
     [claims, sortOrder, userPosition],
   );
-  const visibleClaims = useMemo(
-    () => selectClaimsInRegion(sortedClaims, visibleRegion),
-    [sortedClaims, visibleRegion],
-  );
+  const visibleClaims = useMemo(() => selectClaims(visibleRegion), [selectClaims, visibleRegion]);
 
   function selectSortOrder(order: ClaimSortOrder): void {
     setSelectedOrder(order);
-    if (order === 'nearest' && !userPosition) locator.locateUser();
+    if (order === 'nearest' && !userPosition) {
+      state.camera.cancelCentering();
+      locator.locateUser();
+    }
   }
 
   return (

@@ -1,5 +1,5 @@
 import { sumClaimAmounts } from '@prizetally/domain/claimLists';
-import { formatCompactDollars } from '@prizetally/domain/format';
+import { formatDollars } from '@prizetally/domain/format';
 import type { Store } from '@prizetally/domain/store';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -19,8 +19,8 @@ function PinStoreRow({ pin, store }: { pin: Pin; store: Store }): ReactElement {
     <StoreLinkItem
       storeId={store.id}
       title={store.name}
-      subtitle={joinDetails(store.address, describePrizeCount(claims.length))}
-      value={formatCompactDollars(sumClaimAmounts(claims))}
+      subtitle={joinDetails(describePrizeCount(claims.length), store.address)}
+      value={formatDollars(sumClaimAmounts(claims))}
     />
   );
 }

@@ -16,6 +16,8 @@ import {
 /** With the marker of the user's position, at most 80 are mounted. */
 const MAX_POINT_COUNT = 79;
 const CLUSTER_RADIUS = 40;
+/** Without a JIT, the index builds faster with small tree nodes than with the default of 64. */
+const TREE_NODE_SIZE = 8;
 /** About 300 feet: narrow enough to lie beyond the last zoom that has clusters. */
 const MIN_EXPANSION_DELTA = 0.001;
 /** Includes the markers that the map's edge cuts. */
@@ -45,6 +47,7 @@ export function buildClusterIndex(claims: readonly MapClaim[]): ClusterIndex {
   return new Supercluster<Pin, ClusterTotals>({
     extent: WORLD_SIZE,
     radius: CLUSTER_RADIUS,
+    nodeSize: TREE_NODE_SIZE,
     map: ({ claimCount }) => ({ claimCount }),
     reduce: (totals, { claimCount }) => {
       totals.claimCount += claimCount;

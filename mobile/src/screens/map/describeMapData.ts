@@ -1,8 +1,11 @@
-import { formatCount } from '@prizetally/domain/format';
+import type { IsoDate } from '@prizetally/domain/dates';
+import { formatCompactDollars, formatCount, formatShortDate } from '@prizetally/domain/format';
 import type { Position, Store } from '@prizetally/domain/store';
+import { joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { listPinStores, type MapPoint } from './claimClusters';
 import { estimateMiles } from './distance';
+import type { MapClaim } from './mapClaims';
 
 export function describePrizeCount(count: number): string {
   return translate('map.prizeCount', { count, total: formatCount(count) });
@@ -23,4 +26,17 @@ export function describePoint(point: MapPoint): string {
 export function describeDistance(store: Store, userPosition: Position | null): string | null {
   const miles = estimateMiles(store, userPosition);
   return miles === null ? null : translate('map.distance', { miles: formatCount(miles) });
+}
+
+export function describeClaim(
+  { store, claimDate, amount }: MapClaim,
+  asOfDate: IsoDate,
+  userPosition: Position | null,
+): { title: string; subtitle: string; value: string } {
+  const date = formatShortDate(claimDate, asOfDate);
+  return {
+    title: store.name,
+    subtitle: joinDetails(store.city, date, describeDistance(store, userPosition)),
+    value: formatCompactDollars(amount),
+  };
 }

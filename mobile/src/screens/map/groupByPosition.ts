@@ -10,13 +10,20 @@ export function groupByPosition<Item extends { store: Store }>(
   items: readonly Item[],
 ): PositionGroup<Item>[] {
   const groupsByKey = new Map<string, PositionGroup<Item>>();
+  // Stores share position objects, and finding an object is much faster than building its key.
+  const groupsByObject = new Map<Position, PositionGroup<Item>>();
+
+  function findGroupByKey(position: Position): PositionGroup<Item> {
+    const key = `${position.latitude},${position.longitude}`;
+    const group = groupsByKey.get(key) ?? { position, items: [] };
+    groupsByKey.set(key, group);
+    groupsByObject.set(position, group);
+    return group;
+  }
+
   for (const item of items) {
     const { position } = item.store;
-    if (position === null) continue;
-    const key = `${position.latitude},${position.longitude}`;
-    const group = groupsByKey.get(key);
-    if (group) group.items.push(item);
-    else groupsByKey.set(key, { position, items: [item] });
+    if (position) (groupsByObject.get(position) ?? findGroupByKey(position)).items.push(item);
   }
   return [...groupsByKey.values()];
 }

@@ -16,6 +16,8 @@ export interface MapClaim extends Omit<ClaimSummary, 'storeId'> {
   /** The claim's index in ClaimData.claims. */
   index: number;
   store: Store;
+  /** The store's position, which every region change reads. */
+  position: Position | null;
 }
 
 export interface ClaimFilter {
@@ -32,7 +34,7 @@ export function buildMapClaims({ stores, claims }: ClaimData, asOfDate: IsoDate)
   claims.forEach(({ gameId, storeId, amount, claimDate }, index) => {
     const store = storeId === null ? undefined : storesById.get(storeId);
     if (store && claimDate >= startDate && claimDate <= asOfDate) {
-      mapClaims.push({ index, gameId, amount, claimDate, store });
+      mapClaims.push({ index, gameId, amount, claimDate, store, position: store.position });
     }
   });
   return mapClaims.sort(compareNewestFirst);
@@ -60,11 +62,19 @@ export function sortClaims(
   return claims;
 }
 
-/** A store with no position is somewhere in Texas, so it is in any region that shows the state. */
-export function selectClaimsInRegion(claims: readonly MapClaim[], region: Region): MapClaim[] {
-  const bounds = getRegionBounds(region);
-  const isWholeState = isTexasInBounds(bounds);
-  return claims.filter(({ store }) =>
-    store.position ? isInBounds(store.position, bounds) : isWholeState,
-  );
+/**
+ * Returns a function that selects the claims in a region, testing each position only once.
+ * A store with no position is somewhere in Texas, so it is in any region that shows the state.
+ */
+export function createRegionSelector(claims: readonly MapClaim[]): (region: Region) => MapClaim[] {
+  const positions = [...new Set(claims.map((claim) => claim.position))];
+  return (region) => {
+    const bounds = getRegionBounds(region);
+    const visiblePositions = new Set(
+      positions.filter((position) =>
+        position ? isInBounds(position, bounds) : isTexasInBounds(bounds),
+      ),
+    );
+    return claims.filter((claim) => visiblePositions.has(claim.position));
+  };
 }

@@ -13,7 +13,8 @@ export interface MapCamera {
   showRegion: (region: Region) => void;
   reportRegion: (region: Region) => void;
   reportViewport: (viewport: Viewport) => void;
-  reportTouch: () => void;
+  /** Keeps the map from moving to the user's position when that arrives. */
+  cancelCentering: () => void;
 }
 
 /** Starts on Texas, and moves to a user in Texas unless the map has been used by then. */
@@ -51,6 +52,6 @@ export function useMapCamera(userPosition: Position | null): MapCamera {
     showRegion,
     reportRegion: setReportedRegion,
     reportViewport,
-    reportTouch: () => setHasBeenUsed(true),
+    cancelCentering: () => setHasBeenUsed(true),
   };
 }

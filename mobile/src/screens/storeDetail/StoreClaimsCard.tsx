@@ -1,4 +1,3 @@
-import { REQUIRED_TIERS } from '@prizetally/domain/access';
 import type { ClaimSummary } from '@prizetally/domain/claim';
 import { compareNewestFirst } from '@prizetally/domain/claimLists';
 import { formatCompactDollars, formatDate } from '@prizetally/domain/format';
@@ -6,12 +5,11 @@ import { isOpenGame } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Divider';
-import { IconTile } from '../../components/IconTile';
 import type { StoreClaims } from '../../data/storeClaims';
 import { useGameData } from '../../hooks/useGameData';
 import { GameLinkItem } from '../../listitems/GameLinkItem';
 import { ListItem } from '../../listitems/ListItem';
-import { useStackNavigation } from '../../navigation/routes';
+import { LockedFeatureItem } from '../../listitems/LockedFeatureItem';
 import { translate } from '../../translations/translate';
 
 function ClaimRow({ claim }: { claim: ClaimSummary }): ReactElement {
@@ -27,7 +25,6 @@ function ClaimRow({ claim }: { claim: ClaimSummary }): ReactElement {
 }
 
 export function StoreClaimsCard({ storeClaims }: { storeClaims: StoreClaims }): ReactElement {
-  const navigation = useStackNavigation();
   const { claims, lockedClaimCount } = storeClaims;
   return (
     <Card testID="store-claims" title={translate('storeDetail.claims')} paddingBottom="s" gap="xs">
@@ -36,11 +33,9 @@ export function StoreClaimsCard({ storeClaims }: { storeClaims: StoreClaims }): 
           <ClaimRow key={index} claim={claim} />
         ))}
         {lockedClaimCount > 0 && (
-          <ListItem
+          <LockedFeatureItem
             title={translate('storeDetail.lockedClaims', { count: lockedClaimCount })}
-            subtitle={translate('games.locked')}
-            leading={<IconTile icon="lock-outline" tone="neutral" />}
-            onPress={() => navigation.navigate('TierPicker', { tier: REQUIRED_TIERS.allGames })}
+            feature="allGames"
           />
         )}
       </DividedList>
