@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { AUSTIN, EL_PASO } from '../support/buildMapData';
 import { createTestAccount } from '../support/createTestAccount';
-import {
-  listStoreNames,
-  pressLabel,
-  pressText,
-  renderMap,
-  seedMapData,
-} from '../support/mapScenario';
+import { listStoreNames, pressText, renderMap, seedMapData } from '../support/mapScenario';
 import { emitMapEvent, GoogleMapView } from '../support/nativeMap';
 import { renderApp } from '../support/renderApp';
-import { enterText, openGame, openTab } from '../support/userActions';
+import { enterText, openGame, openTab, pressButton } from '../support/userActions';
 
 function panTo(position) {
   emitMapEvent('onRegionChangeComplete', {
@@ -19,14 +13,14 @@ function panTo(position) {
 }
 
 async function searchStores(searchQuery) {
-  await pressLabel('Search stores');
+  await pressButton('Search stores');
   await enterText('City, ZIP code or store', searchQuery);
 }
 
 async function showGameOnMap(name) {
   await openTab('Games');
   await openGame(name);
-  await pressLabel('See on map');
+  await pressButton('See on map');
 }
 
 beforeAll(seedMapData);
@@ -47,7 +41,7 @@ test('lists the store claims of the last 365 days, newest first', async () => {
 test('sorts by largest, with the caveat on past wins', async () => {
   await renderMap();
 
-  await pressLabel('Sort top prizes');
+  await pressButton('Sort top prizes');
   await pressText('Largest');
 
   expect(listStoreNames().slice(0, 3)).toEqual([
@@ -70,7 +64,7 @@ test('offers all of Texas in a region without claims', async () => {
   await renderMap({ MapView: GoogleMapView });
   panTo(EL_PASO);
 
-  await pressLabel('Show all of Texas');
+  await pressButton('Show all of Texas');
 
   expect(screen.getByText('5 top prizes in view')).toBeOnTheScreen();
 });
@@ -78,7 +72,7 @@ test('offers all of Texas in a region without claims', async () => {
 test('zooms in on a cluster', async () => {
   await renderMap();
 
-  await pressLabel('4 top prizes, zoom in');
+  await pressButton('4 top prizes, zoom in');
 
   expect(screen.getByLabelText('1 top prize at Heights Mart')).toBeOnTheScreen();
   expect(screen.getByText('4 top prizes in view')).toBeOnTheScreen();
@@ -87,16 +81,16 @@ test('zooms in on a cluster', async () => {
 test('opens Store Detail from a pin with one store', async () => {
   await renderMap();
 
-  await pressLabel('1 top prize at Capitol Mart');
+  await pressButton('1 top prize at Capitol Mart');
 
   expect(await screen.findByText('9 Congress Ave')).toBeOnTheScreen();
 });
 
 test('lists the stores of a shared position, and hides that list behind Store Detail', async () => {
   await renderMap();
-  await pressLabel('4 top prizes, zoom in');
+  await pressButton('4 top prizes, zoom in');
 
-  await pressLabel('3 top prizes at 2 stores');
+  await pressButton('3 top prizes at 2 stores');
   expect(listStoreNames('pin-store-list')).toEqual(['Sunrise Food Mart', 'Bayou Mart']);
   expect(screen.getByText('$1,000,500')).toBeOnTheScreen();
 
@@ -107,7 +101,7 @@ test('lists the stores of a shared position, and hides that list behind Store De
 
 test('remembers the amount filter after a restart', async () => {
   const { app } = await renderMap();
-  await pressLabel('$10K+');
+  await pressButton('$10K+');
 
   await app.restart();
   await openTab('Map');
@@ -117,7 +111,7 @@ test('remembers the amount filter after a restart', async () => {
 
 test('shows a game from Game Detail whatever the amount filter and the region were', async () => {
   await renderMap({ MapView: GoogleMapView });
-  await pressLabel('$1M+');
+  await pressButton('$1M+');
   panTo(EL_PASO);
 
   await showGameOnMap('Bluebonnet Bucks');
@@ -128,7 +122,7 @@ test('shows a game from Game Detail whatever the amount filter and the region we
 test('shows the same game again after its filter was cleared', async () => {
   await renderMap();
   await showGameOnMap('Longhorn Loot');
-  await pressLabel('Longhorn Loot · #1002');
+  await pressButton('Longhorn Loot · #1002');
   expect(screen.getByText('5 top prizes in view')).toBeOnTheScreen();
 
   await showGameOnMap('Longhorn Loot');

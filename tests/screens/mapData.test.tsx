@@ -2,15 +2,9 @@ import * as server from '@prizetally/mobile/src/data/server';
 import { screen } from '@testing-library/react-native';
 import { createTestAccount } from '../support/createTestAccount';
 import { adminFirestore } from '../support/emulators';
-import {
-  importNextClaim,
-  listStoreNames,
-  pressLabel,
-  renderMap,
-  seedMapData,
-} from '../support/mapScenario';
+import { importNextClaim, listStoreNames, renderMap, seedMapData } from '../support/mapScenario';
 import { renderApp } from '../support/renderApp';
-import { openTab } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 const OFFLINE_BANNER = "You're offline. Showing saved data.";
 
@@ -69,7 +63,7 @@ test('offers a retry when there are no cached pins', async () => {
   await screen.findByText('Could not load the winning stores.');
 
   app.setServerState('up');
-  await pressLabel('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('5 top prizes in view')).toBeOnTheScreen();
 });

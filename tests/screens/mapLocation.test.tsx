@@ -2,13 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
 import { AUSTIN, OKLAHOMA_CITY } from '../support/buildMapData';
-import {
-  listStoreNames,
-  pressLabel,
-  pressText,
-  renderMap,
-  seedMapData,
-} from '../support/mapScenario';
+import { listStoreNames, pressText, renderMap, seedMapData } from '../support/mapScenario';
+import { pressButton } from '../support/userActions';
 
 beforeAll(seedMapData);
 
@@ -25,7 +20,7 @@ test('asks for the permission only when the locate button is tapped', async () =
   await renderMap({ location });
   expect(location.state.permission).toBe('undetermined');
 
-  await pressLabel('Show my location');
+  await pressButton('Show my location');
 
   expect(await screen.findByText('1 top prize in view')).toBeOnTheScreen();
 });
@@ -60,7 +55,7 @@ test.each([
 ])('stays on Texas and explains %s', async (_description, location, expectedMessage) => {
   await renderMap({ location });
 
-  await pressLabel('Show my location');
+  await pressButton('Show my location');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText('5 top prizes in view')).toBeOnTheScreen();
@@ -69,7 +64,7 @@ test.each([
 test('finds a user who returns from the settings with the permission', async () => {
   const location = createFakeLocation({ permission: 'denied' });
   const { app } = await renderMap({ location });
-  await pressLabel('Show my location');
+  await pressButton('Show my location');
   await screen.findByLabelText('Open settings');
 
   location.state.permission = 'granted';
@@ -82,7 +77,7 @@ test('finds a user who returns from the settings with the permission', async () 
 test('asks for the location to sort by nearest, and keeps the region', async () => {
   await renderMap();
 
-  await pressLabel('Sort top prizes');
+  await pressButton('Sort top prizes');
   await pressText('Nearest');
 
   expect(await screen.findByText('Austin · Apr 1 · About 3 mi')).toBeOnTheScreen();
@@ -93,7 +88,7 @@ test('does not store the position', async () => {
   await renderMap({
     location: createFakeLocation({ position: { latitude: 30.123456, longitude: -97.654321 } }),
   });
-  await pressLabel('Show my location');
+  await pressButton('Show my location');
   await screen.findByLabelText('Your location');
 
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

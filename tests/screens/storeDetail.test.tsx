@@ -3,15 +3,9 @@ import { Linking } from 'react-native';
 import { createFakeLocation } from '../../dev/fakes/fakeLocation';
 import { createTestAccount } from '../support/createTestAccount';
 import { adminFirestore } from '../support/emulators';
-import {
-  importNextClaim,
-  pressLabel,
-  pressText,
-  renderMap,
-  seedMapData,
-} from '../support/mapScenario';
+import { importNextClaim, pressText, renderMap, seedMapData } from '../support/mapScenario';
 import { renderApp } from '../support/renderApp';
-import { openGame } from '../support/userActions';
+import { openGame, pressButton } from '../support/userActions';
 
 async function renderGameDetail({ tier = 'gold', services = {} } = {}) {
   const app = await renderApp({ account: await createTestAccount({ tier }), services });
@@ -102,7 +96,7 @@ test('opens directions to the encoded street address', async () => {
   await renderMap();
   await openStore();
 
-  await pressLabel('Directions');
+  await pressButton('Directions');
 
   await waitFor(() =>
     expect(Linking.openURL).toHaveBeenCalledWith(
@@ -116,7 +110,7 @@ test('says so when no maps app opens', async () => {
   await openStore();
   Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
 
-  await pressLabel('Directions');
+  await pressButton('Directions');
 
   expect(await screen.findByText('Could not open a maps app on this phone.')).toBeOnTheScreen();
 });
@@ -138,7 +132,7 @@ test('offers a retry when the store does not load', async () => {
   await screen.findByText('Could not load this store.');
 
   app.setServerState('up');
-  await pressLabel('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('9 Congress Ave')).toBeOnTheScreen();
 });

@@ -72,10 +72,6 @@ export async function renderMap(services = {}) {
   return { app, account };
 }
 
-export async function pressLabel(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
 export async function pressText(text: string) {
   fireEvent.press((await screen.findAllByText(text))[0]);
 }

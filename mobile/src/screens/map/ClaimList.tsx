@@ -10,7 +10,7 @@ import { useScrollReset } from '../../hooks/useScrollReset';
 import { StoreLinkItem } from '../../listitems/StoreLinkItem';
 import { translate } from '../../translations/translate';
 import { describeClaim } from './describeMapData';
-import { ROW_LIST_STYLE } from './listStyle';
+import { ROW_LIST_STYLE } from './mapLayout';
 import type { MapClaim } from './mapClaims';
 
 interface RowContext {

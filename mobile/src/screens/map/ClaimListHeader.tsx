@@ -9,9 +9,7 @@ import { describeAsOfDate, joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { describePrizeCount } from './describeMapData';
 import { CLAIM_SORT_ORDERS, type ClaimSortOrder } from './mapClaims';
-
-/** This text does not scroll, so at larger scales it would leave no room for the list. */
-const MAX_FONT_SCALE = 1.4;
+import { MAX_FIXED_TEXT_SCALE } from './mapLayout';
 
 interface ClaimListHeaderProps {
   claimCount: number;
@@ -43,10 +41,10 @@ export function ClaimListHeader({
       paddingBottom="xs"
     >
       <Box flex={1}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           {translate('map.list.title', { prizes: describePrizeCount(claimCount) })}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           {joinDetails(
             translate(`map.list.sortOrders.${sortOrder}`),
             catalog && describeAsOfDate({ sourceName: catalog.sourceName, asOfDate }),

@@ -13,6 +13,7 @@ import {
 } from './claimClusters';
 import { LocateButton } from './LocateButton';
 import type { MapClaim } from './mapClaims';
+import { MAX_FIXED_TEXT_SCALE } from './mapLayout';
 import { buildPointMarker, buildUserMarker } from './mapMarkers';
 import { enclosePositions } from './regions';
 import type { UserLocator } from './useLocateUser';
@@ -42,12 +43,7 @@ export function ClaimMap({ claims, camera, locator, onPressPin }: ClaimMapProps)
   const userMarkers = locator.userPosition ? [buildUserMarker(locator.userPosition)] : [];
 
   return (
-    <Box
-      flex={1}
-      overflow="hidden"
-      onLayout={(event) => camera.reportViewport(event.nativeEvent.layout)}
-      onTouchStart={camera.cancelCentering}
-    >
+    <Box height={viewport.height} overflow="hidden" onTouchStart={camera.cancelCentering}>
       <MapView
         initialRegion={visibleRegion}
         targetRegion={camera.targetRegion}
@@ -65,7 +61,7 @@ export function ClaimMap({ claims, camera, locator, onPressPin }: ClaimMapProps)
         backgroundColor="mapBackground"
         borderBottomLeftRadius="m"
       >
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
           {translate('map.approximatePins')}
         </Text>
       </Box>

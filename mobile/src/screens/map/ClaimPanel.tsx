@@ -12,8 +12,6 @@ import { createRegionSelector, sortClaims, type ClaimSortOrder, type MapClaim } 
 import { TEXAS_REGION } from './texas';
 import type { MapState } from './useMapState';
 
-export const MAP_HEIGHT = '56%';
-
 interface ClaimPanelProps {
   /** The claims that match the filter, newest first. */
   claims: readonly MapClaim[];
@@ -46,7 +44,7 @@ export function ClaimPanel({
   const [selectedOrder, setSelectedOrder] = useState<ClaimSortOrder>('newest');
   const { locator } = state;
   const isExpanded = state.overlay?.type === 'list';
-  const { visibleRegion } = state.camera;
+  const { visibleRegion, viewport } = state.camera;
   const { userPosition, problem } = locator;
   const sortOrder = selectedOrder === 'nearest' && !userPosition ? 'newest' : selectedOrder;
   const selectClaims = useMemo(
@@ -66,7 +64,7 @@ export function ClaimPanel({
   return (
     <Box
       position="absolute"
-      top={isExpanded ? 0 : MAP_HEIGHT}
+      top={isExpanded ? 0 : viewport.height}
       right={0}
       bottom={0}
       left={0}

@@ -9,7 +9,6 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { useClaimData } from '../../hooks/useClaimData';
 import type { TabScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
-import { MAP_HEIGHT } from './ClaimPanel';
 import { useMapState } from './useMapState';
 import { WinningStores } from './WinningStores';
 
@@ -33,7 +32,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactElement {
     }
     return (
       <>
-        <Box height={MAP_HEIGHT} backgroundColor="mapBackground" />
+        <Box height={state.camera.viewport.height} backgroundColor="mapBackground" />
         <ScrollPage>
           <LoadingCards cardCount={3} />
         </ScrollPage>

@@ -11,7 +11,7 @@ import { joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { listPinStores, type Pin } from './claimClusters';
 import { describePrizeCount } from './describeMapData';
-import { ROW_LIST_STYLE } from './listStyle';
+import { ROW_LIST_STYLE } from './mapLayout';
 
 function PinStoreRow({ pin, store }: { pin: Pin; store: Store }): ReactElement {
   const claims = pin.claims.filter((claim) => claim.store === store);

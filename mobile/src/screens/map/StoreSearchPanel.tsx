@@ -1,7 +1,6 @@
 import type { Position } from '@prizetally/domain/store';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { BackHandler, FlatList, Platform, StyleSheet } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { Box } from '../../components/Box';
 import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
@@ -13,7 +12,7 @@ import { StoreLinkItem } from '../../listitems/StoreLinkItem';
 import { joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { describeDistance } from './describeMapData';
-import { ROW_LIST_STYLE } from './listStyle';
+import { ROW_LIST_STYLE } from './mapLayout';
 import type { AreaEntry } from './searchIndex';
 import type { SearchResult, StoreSearch } from './storeSearch';
 
@@ -21,21 +20,6 @@ interface StoreSearchPanelProps {
   searchStores: StoreSearch;
   userPosition: Position | null;
   onSelectArea: (area: AreaEntry) => void;
-  onClose: () => void;
-}
-
-/** Makes Android's back button call onBack while the screen is focused. */
-function useBackButton(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }
 
 /** Covers the map and its list. */
@@ -43,7 +27,6 @@ export function StoreSearchPanel({
   searchStores,
   userPosition,
   onSelectArea,
-  onClose,
 }: StoreSearchPanelProps): ReactElement {
   const [searchQuery, setSearchQuery] = useState('');
   const deferredQuery = useDeferredValue(searchQuery);
@@ -52,7 +35,6 @@ export function StoreSearchPanel({
     [searchStores, deferredQuery, userPosition],
   );
   const listRef = useScrollReset<SearchResult>(deferredQuery);
-  useBackButton(onClose);
 
   function renderResult(result: SearchResult): ReactElement {
     if (result.type === 'area') {

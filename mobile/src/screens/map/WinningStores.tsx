@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { Box } from '../../components/Box';
 import type { ImportedClaimData } from '../../data/claimData';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useStackNavigation } from '../../navigation/routes';
 import { listPinStores, type Pin } from './claimClusters';
 import { ClaimMap } from './ClaimMap';
-import { ClaimPanel, MAP_HEIGHT } from './ClaimPanel';
+import { ClaimPanel } from './ClaimPanel';
 import { buildMapClaims, filterClaims } from './mapClaims';
 import { MapFilterBar } from './MapFilterBar';
 import { PinStoresModal } from './PinStoresModal';
@@ -32,6 +33,8 @@ export function WinningStores({
   const recentClaims = useMemo(() => buildMapClaims(claimData, claimData.asOfDate), [claimData]);
   const claims = useMemo(() => filterClaims(recentClaims, filter), [recentClaims, filter]);
   const searchStores = useMemo(() => createStoreSearch(claimData.stores), [claimData]);
+  const closeOverlay = useCallback(() => setOverlay(null), [setOverlay]);
+  useBackButton(overlay && closeOverlay);
 
   function openPin(pin: Pin): void {
     const [store, ...otherStores] = listPinStores(pin);
@@ -42,7 +45,7 @@ export function WinningStores({
 
   function showArea(area: AreaEntry): void {
     camera.showRegion(enclosePositions(area.positions));
-    setOverlay(null);
+    closeOverlay();
   }
 
   return (
@@ -54,7 +57,7 @@ export function WinningStores({
           onSelectGame={state.setGameId}
         />
         <Box flex={1}>
-          <Box height={MAP_HEIGHT}>
+          <Box aria-hidden={overlay?.type === 'list'}>
             <ClaimMap claims={claims} camera={camera} locator={locator} onPressPin={openPin} />
           </Box>
           <ClaimPanel
@@ -70,12 +73,11 @@ export function WinningStores({
           searchStores={searchStores}
           userPosition={locator.userPosition}
           onSelectArea={showArea}
-          onClose={() => setOverlay(null)}
         />
       )}
       {/* A modal would also cover Store Detail. It reopens when the user comes back. */}
       {overlay?.type === 'pin' && isScreenFocused && (
-        <PinStoresModal pin={overlay} onClose={() => setOverlay(null)} />
+        <PinStoresModal pin={overlay} onClose={closeOverlay} />
       )}
     </>
   );

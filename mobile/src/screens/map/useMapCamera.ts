@@ -5,6 +5,9 @@ import type { Region } from '../../services/mapView';
 import { enclosePositions, fitRegion, type Viewport } from './regions';
 import { isInTexas, TEXAS_REGION } from './texas';
 
+/** A share of the window, so that the keyboard cannot resize the map and change its region. */
+const MAP_HEIGHT_RATIO = 0.41;
+
 export interface MapCamera {
   targetRegion: Region;
   /** The map's last report, or an estimate from targetRegion, so the list needs no working map. */
@@ -12,15 +15,17 @@ export interface MapCamera {
   viewport: Viewport;
   showRegion: (region: Region) => void;
   reportRegion: (region: Region) => void;
-  reportViewport: (viewport: Viewport) => void;
   /** Keeps the map from moving to the user's position when that arrives. */
   cancelCentering: () => void;
 }
 
 /** Starts on Texas, and moves to a user in Texas unless the map has been used by then. */
 export function useMapCamera(userPosition: Position | null): MapCamera {
-  const { width } = useWindowDimensions();
-  const [viewport, setViewport] = useState({ width, height: width });
+  const { width, height } = useWindowDimensions();
+  const viewport = useMemo(
+    () => ({ width, height: Math.round(height * MAP_HEIGHT_RATIO) }),
+    [width, height],
+  );
   const [targetRegion, setTargetRegion] = useState(TEXAS_REGION);
   const [reportedRegion, setReportedRegion] = useState<Region | null>(null);
   const [hasBeenUsed, setHasBeenUsed] = useState(false);
@@ -36,11 +41,6 @@ export function useMapCamera(userPosition: Position | null): MapCamera {
     setHasBeenUsed(true);
   }
 
-  function reportViewport(size: Viewport): void {
-    // A hidden screen is laid out with no size.
-    if (size.width > 0 && size.height > 0) setViewport(size);
-  }
-
   if (!hasBeenUsed && userPosition && isInTexas(userPosition)) {
     showRegion(enclosePositions([userPosition]));
   }
@@ -51,7 +51,6 @@ export function useMapCamera(userPosition: Position | null): MapCamera {
     viewport,
     showRegion,
     reportRegion: setReportedRegion,
-    reportViewport,
     cancelCentering: () => setHasBeenUsed(true),
   };
 }

@@ -6,3 +6,6 @@ export const ROW_LIST_STYLE: ViewStyle = {
   paddingHorizontal: lightTheme.spacing.l,
   paddingBottom: lightTheme.spacing.s,
 };
+
+/** For text that does not scroll, which at larger scales would crowd out the map and the list. */
+export const MAX_FIXED_TEXT_SCALE = 1.4;
