@@ -40,17 +40,15 @@ export async function fetchStoreClaims(
   access: Access,
   { asOfDate, games }: Catalog,
 ): Promise<StoreClaims | null> {
-  const hasAllGames = hasFeature(access, 'allGames');
-  const priceFilters = hasAllGames ? [] : [where('price', 'in', getSilverPrices(access))];
-  const [store, claims] = await Promise.all([
-    fetchDocument(doc(firestore, 'stores', storeId), storeSchema),
-    fetchDocuments(
-      query(collection(firestore, 'claims'), where('storeId', '==', storeId), ...priceFilters),
-      claimSummarySchema,
-    ),
-  ]);
+  const store = await fetchDocument(doc(firestore, 'stores', storeId), storeSchema);
   if (!store) return null;
 
+  const hasAllGames = hasFeature(access, 'allGames');
+  const priceFilters = hasAllGames ? [] : [where('price', 'in', getSilverPrices(access))];
+  const claims = await fetchDocuments(
+    query(collection(firestore, 'claims'), where('storeId', '==', storeId), ...priceFilters),
+    claimSummarySchema,
+  );
   const gameIds = new Set(games.map((game) => game.id));
   return {
     store,
