@@ -69,10 +69,10 @@ export function SampleBarcodeView({
   return (
     <Box position="absolute" top={0} right={0} bottom={0} left={0}>
       {/* The padding centers the barcode in the scanner's frame. */}
-      <Box flex={1} justifyContent="center" style={{ padding: 24, paddingBottom: 72 }}>
+      <Box flex={1} justifyContent="center" style={{ padding: 24, paddingBottom: 102 }}>
         <DrawnBarcode />
       </Box>
-      <Box position="absolute" top={0} right={0} left={0}>
+      <Box position="absolute" bottom={13} right={0} left={0}>
         <ChipRow>
           {buildSampleReads(games).map(([label, read]) => (
             <Chip key={label} label={label} onPress={() => onRead(read)} />

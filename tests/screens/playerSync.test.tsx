@@ -114,7 +114,10 @@ test('with no stored tickets and no server, the Hub offers a retry and shows no 
   await openTab('Hub');
   expect(await screen.findByText('Could not load your tickets and favorites.')).toBeOnTheScreen();
   expect(screen.queryByTestId('ticket-totals')).not.toBeOnTheScreen();
-  expect(screen.getByText('Try again')).toBeOnTheScreen();
+
+  app.setServerState('up');
+  await pressButton('Try again');
+  expect(await screen.findByTestId('ticket-totals')).toBeOnTheScreen();
 });
 
 test('a refused ticket stays visible with its reason after a restart', async () => {

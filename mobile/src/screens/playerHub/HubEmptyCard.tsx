@@ -1,8 +1,10 @@
 import { hasFeature } from '@prizetally/domain/access';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ErrorCard } from '../../components/ErrorCard';
 import { MessageCard } from '../../components/MessageCard';
 import { useAccount } from '../../hooks/useAccount';
+import { useGameData } from '../../hooks/useGameData';
 import { usePlayerData } from '../../hooks/usePlayerData';
 import { useStackNavigation } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
@@ -11,8 +13,12 @@ import type { HubFilterProps } from './HubFilterBar';
 export function HubEmptyCard({ filter, onChangeFilter }: HubFilterProps): ReactElement {
   const navigation = useStackNavigation();
   const hasScanner = hasFeature(useAccount().access, 'scanner');
-  const { tickets } = usePlayerData();
+  const { tickets, favoriteGameIds } = usePlayerData();
+  const { catalog, refreshGames } = useGameData();
 
+  if (filter === 'favorites' && favoriteGameIds.size > 0 && !catalog) {
+    return <ErrorCard title={translate('errors.games')} onRetry={refreshGames} />;
+  }
   if (filter === 'favorites') {
     return (
       <MessageCard

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { ErrorCard } from '../../components/ErrorCard';
 import { HeaderButton } from '../../components/IconButton';
 import { LoadingCards } from '../../components/LoadingCards';
@@ -13,6 +14,12 @@ import { HubList } from './HubList';
 function HubContent(): ReactElement {
   const { store, isComplete, tickets, queueEntries, hasSyncFailed } = usePlayerData();
   const retry = usePullToRefresh(() => store.resumeSync());
+  useFocusEffect(
+    useCallback(() => {
+      if (store.getState().hasSyncFailed) void store.resumeSync();
+    }, [store]),
+  );
+
   if (isComplete || tickets.length > 0 || queueEntries.length > 0) return <HubList />;
   return (
     <ScrollPage>

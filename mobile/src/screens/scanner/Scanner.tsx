@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { useGameData } from '../../hooks/useGameData';
 import { SheetModal } from '../../modals/SheetModal';
+import { describeAsOfDate } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { CameraAccessCard } from './CameraAccessCard';
 import { ManualEntryForm } from './ManualEntryForm';
@@ -20,7 +21,7 @@ import { Viewfinder } from './Viewfinder';
 
 /** The scanner screen of a user who has access to it and to the game data. */
 export function Scanner(): ReactElement {
-  const { gamesById } = useGameData();
+  const { catalog, gamesById } = useGameData();
   const { cameraStatus, startCamera, reportCameraError } = useCameraStatus();
   const { scan, rejection, handleRead, handleTypedCode } = useScanner();
   const isFocused = useIsFocused();
@@ -50,6 +51,7 @@ export function Scanner(): ReactElement {
   return (
     <Screen
       title={translate('scanner.title')}
+      subtitle={catalog ? describeAsOfDate(catalog) : undefined}
       footer={renderFooter()}
       actions={
         <>
@@ -86,7 +88,10 @@ export function Scanner(): ReactElement {
           {scan && <ScanResult scan={scan} />}
           <CameraAccessCard status={cameraStatus} onStartCamera={startCamera} />
           <Card gap="m">
-            <ManualEntryForm buttonVariant="secondary" onSubmit={submitTypedCode} />
+            <ManualEntryForm
+              buttonVariant={scan || cameraStatus === 'undetermined' ? 'secondary' : 'primary'}
+              onSubmit={submitTypedCode}
+            />
           </Card>
         </ScrollPage>
       )}

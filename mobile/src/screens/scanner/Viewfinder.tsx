@@ -10,6 +10,8 @@ import { translate } from '../../translations/translate';
 /** Leaves room to aim at the next ticket above a tall result. */
 const MIN_VIEWFINDER_HEIGHT = 150;
 const MAX_FRAME_HEIGHT = 120;
+/** Fits a two-line notice, so that the frame does not move when one appears. */
+const MIN_MESSAGE_HEIGHT = 58;
 
 interface ViewfinderProps extends BarcodeViewProps {
   isActive: boolean;
@@ -42,21 +44,23 @@ export function Viewfinder({ isActive, rejection, ...viewProps }: ViewfinderProp
           borderWidth={3}
           borderRadius="l"
         />
-        {rejection ? (
-          <Notice tone="warning" message={translate(`scanner.rejections.${rejection}`)} />
-        ) : (
-          <Box
-            alignSelf="center"
-            paddingHorizontal="m"
-            paddingVertical="xs"
-            backgroundColor="backdrop"
-            borderRadius="l"
-          >
-            <Text color="textOnFill" textAlign="center">
-              {translate('scanner.aim')}
-            </Text>
-          </Box>
-        )}
+        <Box minHeight={MIN_MESSAGE_HEIGHT}>
+          {rejection ? (
+            <Notice tone="warning" message={translate(`scanner.rejections.${rejection}`)} />
+          ) : (
+            <Box
+              alignSelf="center"
+              paddingHorizontal="m"
+              paddingVertical="xs"
+              backgroundColor="backdrop"
+              borderRadius="l"
+            >
+              <Text color="textOnFill" textAlign="center">
+                {translate('scanner.aim')}
+              </Text>
+            </Box>
+          )}
+        </Box>
       </Box>
     </Box>
   );
