@@ -17,6 +17,7 @@ const READ_TIMEOUT_MILLISECONDS = 20_000;
 const CALL_TIMEOUT_MILLISECONDS = 30_000;
 
 const pendingReconnections = new WeakMap<Firestore, Promise<void>>();
+const latestReconnections = new WeakMap<Firestore, Promise<void>>();
 
 /** Returns a code such as "permission-denied" or "functions/deadline-exceeded", else null. */
 export function getFirebaseErrorCode(error: unknown): string | null {
@@ -31,6 +32,7 @@ export function reconnectFirestore(firestore: Firestore): Promise<void> {
       .then(() => enableNetwork(firestore))
       .finally(() => pendingReconnections.delete(firestore));
   pendingReconnections.set(firestore, reconnection);
+  latestReconnections.set(firestore, reconnection);
   return reconnection;
 }
 
@@ -42,9 +44,12 @@ async function readFromServer<Result>(
   firestore: Firestore,
   read: () => Promise<Result>,
 ): Promise<Result> {
+  const reconnectionAtStart = latestReconnections.get(firestore);
   const result = read().catch(async (error: unknown) => {
     if (getFirebaseErrorCode(error) !== 'unavailable') throw error;
-    await reconnectFirestore(firestore);
+    // Concurrent reads fail one after another, and only the first may reconnect.
+    const reconnection = latestReconnections.get(firestore);
+    await (reconnection === reconnectionAtStart ? reconnectFirestore(firestore) : reconnection);
     return read();
   });
   return pTimeout(result, { milliseconds: READ_TIMEOUT_MILLISECONDS });
