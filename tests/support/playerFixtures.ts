@@ -1,8 +1,11 @@
 import type { LoggedTicket } from '@prizetally/domain/ticket';
 import { waitFor } from '@testing-library/react-native';
+import { splitIntoChunks } from '../../functions/src/import/storage/splitIntoChunks';
 import { buildLoggedTicket } from './buildLoggedTicket';
 import type { TestAccount } from './createTestAccount';
 import { adminFirestore } from './emulators';
+
+const BATCH_SIZE = 500;
 
 /** A ticket of buildGame's default game. */
 export const TICKET_NUMBER = '10010012345007';
@@ -10,12 +13,14 @@ export const VALIDATION_DIGITS = '8675309421';
 export const TICKET_BARCODE = TICKET_NUMBER + VALIDATION_DIGITS;
 
 export async function seedTickets({ userId }: TestAccount, tickets: Partial<LoggedTicket>[]) {
-  const batch = adminFirestore.batch();
-  tickets.forEach((overrides, index) => {
-    const { id, ...fields } = buildLoggedTicket({ id: `ticket-${index}`, userId, ...overrides });
-    batch.set(adminFirestore.doc(`users/${userId}/tickets/${id}`), fields);
-  });
-  await batch.commit();
+  for (const chunk of splitIntoChunks([...tickets.entries()], BATCH_SIZE)) {
+    const batch = adminFirestore.batch();
+    for (const [index, overrides] of chunk) {
+      const { id, ...fields } = buildLoggedTicket({ id: `ticket-${index}`, userId, ...overrides });
+      batch.set(adminFirestore.doc(`users/${userId}/tickets/${id}`), fields);
+    }
+    await batch.commit();
+  }
 }
 
 /** Waits until the collection holds one matching document for each of expectedDocuments, by id. */
