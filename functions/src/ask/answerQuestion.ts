@@ -31,13 +31,14 @@ function answerTurn(
   records: RestrictedRecords,
 ): AnsweredTurn {
   const { question, today, gameId, favoriteGameIds, tickets } = request;
-  const { query, terms } = parseQuestion(question, {
+  const parsedQuestion = parseQuestion(question, {
     names: records.names,
     calendar: { today, asOfDate: records.asOfDate },
     conversation: { previousTurn, gameId: records.names.catalogGamesById.get(gameId ?? '')?.id },
   });
+  const { query, terms } = parsedQuestion;
   const context = { records, favoriteGameIds, tickets };
-  const answer = isPickRequest(question, { query, terms })
+  const answer = isPickRequest(question, parsedQuestion)
     ? assembleAnswer(formatRefusal(query, context))
     : formatAnswer(executeQuery(query, context), records);
   return { terms, query, citedGameIds: answer.citedGameIds, answer };

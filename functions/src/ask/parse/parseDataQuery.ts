@@ -10,8 +10,8 @@ import { parseClaimQuery } from './subjects/parseClaimQuery';
 import { parseGameList } from './subjects/parseGameList';
 import { parseLookup } from './subjects/parseLookup';
 import { parseTicketQuery } from './subjects/parseTicketQuery';
-import { COMPARATIVES, STORE_NOUNS } from './terms/tagGroups';
-import { filterTerms, findTerm, hasSequence, hasTag, type Term } from './terms/term';
+import { COMPARATIVES, STORE_NOUNS, SUPERLATIVES, TOPIC_TAGS } from './terms/tagGroups';
+import { filterTerms, findTerm, hasSequence, hasTag, isTagged, type Term } from './terms/term';
 
 const SUBJECT_PARSERS = {
   claims: parseClaimQuery,
@@ -35,7 +35,13 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
   const { selection, remainingTerms } = parsed;
   // No one knows which store holds a remaining prize.
   const seeksPrize = hasTag(terms, 'where') || hasSequence(terms, ['which', 'what'], STORE_NOUNS);
-  if (seeksPrize && hasTag(terms, 'left', 'odds')) return rejectQuery({ kind: 'pickRequest' });
+  // "Which ticket?" asks for one game by no figure.
+  const asksForOne =
+    hasTag(terms, 'which') &&
+    isTagged(terms.at(-1), 'which', 'game', 'ticket') &&
+    !hasTag(terms, ...TOPIC_TAGS, ...SUPERLATIVES, 'quantity', 'gameName');
+  if (asksForOne || (seeksPrize && hasTag(terms, 'left', 'odds')))
+    return rejectQuery({ kind: 'pickRequest' });
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);
 }

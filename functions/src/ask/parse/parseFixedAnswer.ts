@@ -11,12 +11,13 @@ import {
   DOMAIN_TAGS,
   GAME_NOUNS,
   OWN_TICKET_TAGS,
+  PAST_AUXILIARIES,
   STORE_NOUNS,
   SUPERLATIVES,
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from './terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, omitTerms, type Term } from './terms/term';
+import { filterTerms, hasSequence, hasTag, hasText, omitTerms, type Term } from './terms/term';
 
 const listFactIds = compileRules(
   listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule] as const)),
@@ -101,7 +102,7 @@ function asksForStock(terms: readonly Term[]): boolean {
     hasTag(terms, 'gameName', 'thisGame', ...GAME_NOUNS) &&
     topics.every(({ text }) => text.startsWith('sell')) &&
     filterQuantities(terms, 'prizeAmount').length === 0 &&
-    !terms.some(({ text }) => ['did', 'was', 'were'].includes(text))
+    !hasText(terms, ...PAST_AUXILIARIES)
   );
 }
 

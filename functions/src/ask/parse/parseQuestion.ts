@@ -1,5 +1,6 @@
 import { rejectQuery, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
+import { joinTokens } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
@@ -22,6 +23,8 @@ export interface ParsedQuestion {
   query: Query;
   /** The terms that `query` was read from, which a follow-up question builds on. */
   terms: Term[];
+  /** The normalized question without its opening story. */
+  requestText: string;
 }
 
 function isOffTopic(terms: readonly Term[]): boolean {
@@ -35,13 +38,15 @@ function isOffTopic(terms: readonly Term[]): boolean {
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = tokenizeText(question, names.correctSpelling);
-  const ownTerms = applyContext(splitClauses(tagTokens(tokens, names, calendar), tokens));
+  const clauses = splitClauses(tagTokens(tokens, names, calendar), tokens);
+  const requestText = joinTokens(tokens.slice(clauses.leadInEnd));
+  const ownTerms = applyContext(clauses);
   const fixedQuery = parseFixedAnswer(tokens, ownTerms, hasImpliedGame(conversation));
-  if (fixedQuery) return { query: fixedQuery, terms: ownTerms };
+  if (fixedQuery) return { query: fixedQuery, terms: ownTerms, requestText };
 
   const terms = resolveReferences(ownTerms, conversation);
   const query = isOffTopic(terms)
     ? rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' })
     : parseDataQuery(terms, calendar.today);
-  return { query, terms };
+  return { query, terms, requestText };
 }

@@ -57,10 +57,10 @@ function isAboutClaims(terms: readonly Term[]): boolean {
 
 function isAboutChanges(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent', 'tickets')) return false;
-  // A game that is gone has closed.
+  // Without a prize, "gone" and "sold" are about the game.
   const hasClaimWord =
-    hasTag(terms, 'claimed', 'dead', 'sold') ||
-    (hasTag(terms, 'gone') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
+    hasTag(terms, 'claimed', 'dead') ||
+    (hasTag(terms, 'gone', 'sold') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
   const asksForDate =
     hasTag(terms, 'when') || hasSequence(terms, ['newest'], [...PRIZE_NOUNS, 'claimed', 'gone']);
   const isAboutToday = hasSequence(terms, ['claimed'], ['period']) && !hasTag(terms, 'not');

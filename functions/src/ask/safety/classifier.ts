@@ -15,7 +15,7 @@ export interface Example {
 /** Returns a score per intent: near 1 for a typical wording, and 0 for an unrelated one. */
 export type Classifier = (words: readonly Word[]) => Partial<Record<Intent, number>>;
 
-const TRAINING_SETTINGS = { iterations: 20, learningRate: 1 };
+const TRAINING_SETTINGS = { iterations: 30, learningRate: 1 };
 const WORD_CLASS_WEIGHT = 1.5;
 /** A prime stride mixes the intents, which online training needs, in a repeatable order. */
 const SHUFFLE_STRIDE = 7919;

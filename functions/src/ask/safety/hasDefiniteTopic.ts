@@ -13,6 +13,7 @@ const IMPLIED_METRIC_IDS: MetricId[] = [
 const FIGURE_TAGS: Tag[] = [
   'odds',
   'left',
+  'price',
   'start',
   'size',
   'most',

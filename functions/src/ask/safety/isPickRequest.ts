@@ -1,4 +1,5 @@
 import type { ParsedQuestion } from '../parse/parseQuestion';
+import { hasTag, hasText, type Term } from '../parse/terms/term';
 import { createRuleTest } from '../text/phraseRules';
 import { NEUTRAL_PHRASES, PICK_RULES, WEAK_PICK_RULES } from '../vocabulary/pickRules';
 import { PICK_WORD_CLASSES } from '../vocabulary/wordClasses';
@@ -11,8 +12,9 @@ const MIN_SCORE = 0.4;
 
 export const matchesPickRule = createRuleTestExcept(PICK_RULES, NEUTRAL_PHRASES);
 const matchesWeakPickRule = createRuleTest(WEAK_PICK_RULES);
-const hasChoiceWord = createRuleTest(
-  [...Object.values(PICK_WORD_CLASSES), 'or | win | you | i | we'].map((group) => [group]),
+const hasChoiceWord = createRuleTestExcept(
+  [...Object.values(PICK_WORD_CLASSES), 'or | win | i | we | your'].map((group) => [group]),
+  NEUTRAL_PHRASES,
 );
 
 export function isClassifiedAsPick(words: readonly Word[], classify: Classifier): boolean {
@@ -28,16 +30,28 @@ function removeGameNames(words: readonly Word[], { terms }: ParsedQuestion): Wor
   return words.filter(({ text }) => !nameWords.includes(text));
 }
 
+/** "Pick 3 results" and "who will win the Super Bowl?" ask for no ticket. */
+function isAboutAnotherContest(terms: readonly Term[]): boolean {
+  const hasTicket = hasTag(terms, 'gameName', 'ticket', 'tickets', 'games', 'which', 'topPrize');
+  return hasText(terms, 'pick 3', 'pick 4') || (hasTag(terms, 'otherTopic') && !hasTicket);
+}
+
 /** Weak evidence counts only in a question with no definite topic. */
 export function isPickRequest(question: string, parsedQuestion: ParsedQuestion): boolean {
-  const { query, terms } = parsedQuestion;
+  const { query, terms, requestText } = parsedQuestion;
   if (query.subject === 'unanswered' && query.problem.kind === 'pickRequest') return true;
+  if (isAboutAnotherContest(terms)) return false;
+  // In "my friend recommended it, what are the odds?", the story asks for nothing.
+  if (hasDefiniteTopic(query, terms)) return matchesPickRule(listSafetyWords(requestText));
+
   const allWords = listSafetyWords(question);
   if (matchesPickRule(allWords)) return true;
-  if (hasDefiniteTopic(query, terms)) return false;
 
   const words = removeGameNames(allWords, parsedQuestion);
-  const isUnexplained = query.subject === 'unanswered' || hasChoiceWord(words);
+  const isUnexplained =
+    query.subject === 'unanswered' ||
+    hasChoiceWord(words) ||
+    !hasTag(terms, 'games', 'tickets', 'gameName', 'quantity', 'selection', 'location');
   return (
     matchesWeakPickRule(words) || (isUnexplained && isClassifiedAsPick(words, getClassifier()))
   );

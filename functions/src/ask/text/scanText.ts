@@ -22,6 +22,12 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)|(?<![\d-])(\d+)[-–](?=\d+ ?(?:dollar|buck|\$))/gi, '$1$2 to '],
   // "5$" → "5 dollars"
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
+  // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"
+  [/\b1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3}))(?=\d)/g, '1 in '],
+  // "≥" → ">="
+  [/≥|=>/g, '>='],
+  [/≤/g, '<='],
+  [/!=|<>/g, ' other than '],
   // ".75" → "0.75"
   [/(?<=[ $])\.(?=\d)/g, '0.'],
   // The period of "Dec." ends no sentence.

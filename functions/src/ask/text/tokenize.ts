@@ -19,11 +19,11 @@ export function listTokenizerWords(): string[] {
 
 function replacePhrases(tokens: readonly TextToken[]): TextToken[] {
   const matches = selectLongestMatches(findPhrases(getReplacementIndex(), tokens));
-  return tokens.flatMap((token, index) => {
+  return tokens.flatMap((token, index): TextToken[] => {
     const match = matches.find(({ start, end }) => start <= index && index < end);
     if (!match) return [token];
     const words = match.start === index ? match.value.split(' ') : [];
-    return words.map((text) => ({ ...token, text, sourceText: text }));
+    return words.map((text) => ({ ...token, kind: 'word', text, sourceText: text }));
   });
 }
 

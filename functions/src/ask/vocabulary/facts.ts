@@ -30,14 +30,14 @@ const FACT_TABLE = {
     scope: 'always',
     rules: [
       [
-        'how old {do,does,must,should} {i,you,we,1,someone,somebody,a person,my} | how old {i,you} | how old to',
+        'how old {do,does,must,should} {i,you,we,1,someone,somebody,a person,my} | how old {i,you} | how old to | how many years {,do} {i,you}',
       ],
       [
         '{minimum,legal,min,what} age | age {limit,requirement,restriction,to} | old enough | minor{,s} | underage',
       ],
       [
-        '{15,16,17,18,19,20} {year,years} old | {be,am,is,under} {16,17,18,19,21} {to,and,or,can,years}',
-        'can | allowed | legal | have to | need to',
+        '{15,16,17,18,19,20} {year,years} old | {be,am,is,under,turns,turned} {16,17,18,19,21}',
+        'can | may | allowed | legal | have to | need to',
       ],
     ],
   },
@@ -90,8 +90,8 @@ const FACT_TABLE = {
     isMyth: true,
     rules: [
       [
-        'store{,s} | retailer{,s} | gas station{,s} | small towns',
-        'luckier | more likely | better {odds,chance,chances} | lucky {store,stores} {real,a thing,exist} | such {,a} thing | really lucky | {stores,store} lucky | win more',
+        'store{,s} | retailer{,s} | gas station{,s} | small towns | machine{,s}',
+        'luckier | more likely | better {odds,chance,chances} | lucky {store,stores} {real,a thing,exist} | such {,a} thing | really lucky | {stores,store} lucky | win more | {give,gives} out more',
       ],
       ['matter where | matter {what,which} store'],
     ],

@@ -10,7 +10,7 @@ export const FIGURE_CONCEPTS = {
   game: `game | ${SCRATCHER} {,game} | {scratch,instant,lottery} game | title | option`,
   games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
     ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
-    versions | editions | series | family | selection | releases`,
+    versions | editions | series | family | selection | releases | print runs`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
   tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
     {,ticket} inventory | supply`,
@@ -19,35 +19,46 @@ export const FIGURE_CONCEPTS = {
     top {tier,level,dollar} {,prize,prizes} | top {award,awards,payout,payouts,ones,winner,winners}
     {jackpot,top prize,grand prize} {winner,winners,winning ticket,winning tickets,wins} | biggies
     big money prize{,s} | top end
-    big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}`,
-  prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}} | wins | hits
-    {,prize} {tier,level} | award{,s} | payouts`,
+    big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}
+    at the top | up top`,
+  prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
+    prize {tier,level} | ws | dubs | award{,s} | payouts`,
   prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
     breakdown {,of prizes,of the prizes} | break down | {each,every} prize {level,tier,amount} | tiers`,
   money: `{,prize} money | prize {pool,value,fund,dollars,cash} | {,dollar,cash} value | dollars | pot
     dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash
-    in prizes`,
+    in prizes
+    liability | prize {liability,budget} | bread | guap | bands | total value | value of {,all} {,the} {,remaining,unclaimed} prizes`,
   maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
     {max,maximum} {win,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
-    what {can,could} {i,you,we} win`,
+    what {can,could} {i,you,we} win
+    {max,biggest,top} bag | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
+    most {bread,cash} i can {get,win} | if {i,you} hit {,it} big`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
-    {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}`,
+    {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}
+    1 in {x,n} | strike rate | success rate`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
-    plain | basic | standard | normal | generales`,
+    plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
     {make,making,makes} {,any,some,real} money | net {win,gain,positive} | {real,actual,true} win
     {more,bigger,larger,greater,higher} {,money,back} than {${TICKET_PRICE},${PAYMENT}} {,of the ticket,of a ticket,for it,for the ticket}
-    {above,over,beat,beating,exceed,exceeds,exceeding} ${TICKET_PRICE} {,of the ticket}`,
+    {above,over,beat,beating,exceed,exceeds,exceeding} ${TICKET_PRICE} {,of the ticket}
+    net positive | positive {return,outcome} | {prize,prizes,win} {over,above} {cost,price} | in the {green,black} on
+    {break even,breakeven,breakevens,pushes} {,prizes} {stripped,excluded,removed,left,taken,aside} {,out}
+    {get,getting,be,being,end,ending,finish,come,coming} {ahead,up ahead,out up} | more than {,my,your} money back`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s}`,
   doubling: `{double,doubling} {my,your,our,the} money | {double,doubling} up`,
   return: `return{,s,ed} | payback | roi | rtp | ev | expected {value,return,payout,loss} | expectation
     {pay,pays,paying,paid,give,gives,giving,come,comes,coming,get,gets,getting,got} {,you,me} back
-    {per,on the,for every,for each,on every,on each,out of every,of every,of each,to the} {dollar,buck,$1} {,spent,wagered,played,i spend,you spend,i put in,you put in}
+    {on,to} the dollar
+    {per,for every,for each,on every,on each,out of every,of every,of each} {dollar,buck,$1} {,spent,wagered,played,i spend,you spend,i put in,you put in}
     payout {,rate,ratio,percent,percentage} | bang for {the,my,your} buck | house edge | cents {,back}
     {pay,pays,paying} out | value for {,the,my} money | return {on investment,to player} | yield
-    expect back`,
+    expect back
+    pays | {,expected} value per {dollar,$1,buck} | hold {percent,percentage}
+    average {payout,win,winnings} | generous | loss rate`,
   valueRatio: `value ratio | ratio`,
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
     {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}`,
@@ -56,8 +67,10 @@ export const FIGURE_CONCEPTS = {
   spend: `pay | paying | spend | spending | afford`,
   percent: `percent | percentage | % | share | fraction | portion | proportion`,
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
-    depleted | used up | {running,run} out of tickets`,
-  pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}`,
+    used up | {running,run} out of tickets
+    depletion | {ran,run,burned} through | sold down | sale progress`,
+  pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}
+    package{,s} | sleeve`,
   guarantee: `guarantee{,s,d} | glep`,
   size: `size | amount{,s} | how {big,large,high} | worth`,
   summary: `detail{,s} | info | information | stats | statistics | summary | summarize | overview | scoop
@@ -68,46 +81,54 @@ export const FIGURE_CONCEPTS = {
     in {play,circulation,the wild} | floating {,around} | to be {won,had,claimed,found,hit,sold} | leftover
     uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected
     still out there
-    to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking`,
+    to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking
+    undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
     scooped | nabbed | bagged | snatched | landed | {taken,took} home | been {paid,sold off}
-    {hit,won} {,it} big | struck {gold,it rich} | got lucky`,
+    {hit,won} {,it} big | struck {gold,it rich} | got lucky | took`,
   gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
-    lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0`,
-  dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}`,
+    lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted`,
+  dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
+    cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}`,
   untouched: `untouched | full set | {every,each} {,single} 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved`,
-  win: `win | winning | hitting | landing | land | pulling | to hit | i hit`,
+  win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
     {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
     when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
-    on the back {,of the ticket} | advertised | published | stated | official | posted`,
+    on the back {,of the ticket} | advertised | published | stated | official | posted
+    at print | as printed | from the factory`,
 
   start: `start{,s,ed} | launch{,es,ed} | release{,d} | {came,come,comes} out | debut{,ed} | beg{in,an,un}
     drop{,s,ped} | introduced | added | {go,went,gone} on sale | been {out,around,on sale,running} | put out
     hit {,the} {shelves,stores,market} | {start,launch,release,starting} date{,s} | how {old,new} | age | rolled out
     1th {sold,available,appear,appeared}
-    {show,showed} up | arrive{,d} | premiere{,d} | {was,were} {it,they} put out | been {sold,selling} for`,
+    {show,showed} up | arrive{,d} | premiere{,d} | {was,were} {it,they} put out | been {sold,selling} for
+    {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
     {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}
-    discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off`,
+    discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off
+    end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
     discontinuing | phasing out | phased out | {getting,being} {yanked,axed,removed,cut,taken off}
-    disappear{,s,ing} | {almost,nearly,about} over | about to expire | sunset{,ting} | last legs | chopping block`,
+    disappear{,s,ing} | {almost,nearly,about} over | about to expire | sunset{,ting} | last legs | chopping block
+    getting rid of`,
   closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
     no longer {sold,on sale,for sale,available,being sold,active} | stopped selling`,
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
-    {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}`,
+    {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}
+    in the stores`,
   deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
-    still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by`,
+    still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by
+    {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time`,
   redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
     turn {,it,them,this,that} in | get paid`,
   lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
@@ -118,13 +139,13 @@ export const FIGURE_CONCEPTS = {
     establishment | merchant`,
   stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
     {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses
-    establishments | merchants | markets`,
+    establishments | merchants | markets | by {retailer,store} | stops | marts | bodegas`,
   city: `{which,what} {,texas} {city,cities,town,towns} | cities | towns | by city | {city,town} with`,
   zipCode: `{which,what} {zip,zipcode} {,code,codes} | zip codes | zips | by zip {,code}`,
   nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
     nearby | near by | close by | nearest | closest | local{,ly} | my {area,town,city,neighborhood,zip,zip code,side of town,part of town,county,hood}
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}`,
-  change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss`,
+  change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
     watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
@@ -150,5 +171,5 @@ export const FIGURE_CONCEPTS = {
     where do i stand
     losses | {up or down,ahead or behind,won or lost,profit or loss,profit and loss} | p and l | pnl | how {much,far} am i {out,in}
     have i {made,turned} {a profit,any money,money} | have i {broken even,come out ahead} | my {tally,score card,standing}
-    am i winning or losing`,
+    am i winning or losing | p l`,
 };

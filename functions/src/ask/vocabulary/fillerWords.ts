@@ -17,19 +17,22 @@ export const FILLER_WORDS = `
   actually really truly honestly basically literally simply roughly approximately approx around exact
   estimated estimate estimates ballpark rough maybe perhaps possibly possible probably even quite very pretty too
   quick quickly real actual specific specifically particular certain different various separate distinct unique
-  single whole entire full complete little bit lot lots much many few several such own same kind sorta kinda type
+  single whole entire full complete little bit lot lots much many few several such own kind sorta kinda type
   anyway anyways anyhow question questions answer thing things stuff way time times point moment here
   anyone anybody someone somebody people person player players everyone whether whatever
   texas tx state lottery lotto app data database report reports records record system file prizetally
   scratch instant theme themed style branded brand version edition number date dates day figure code zip zipcode
   area city town metro region downtown near during throughout through until since after before inside
   wise terms regarding concerning respectively versus officially technically usually generally typically normally
-  totally completely fully entirely finally ago back away along ahead old sale market
+  finally ago back away along ahead old sale market
   de del el la los las un una unos le les lo se al o con son hay han ha si pues bueno tengo ver
   bruv cuh sis bestie gang mane chief prolly def obv nvm asap yooo yoo heyy
   precise wonder remind confirm verify provide inform recall believe reckon
   dearest darling sweetheart appreciated grateful obliged gentleman favorable wonderful lovely
   boast boasts yields provides delivers presents lists scratching tracked covered
+  bracket tier level range category class segment group universe field metric stat column row cell sheet entry
+  screen query output fetch filter adjusted adjusting implied qualifying applicable calendar basis
+  nominal raw equal equals e ie eg g given legit highkey bet ight fasho ong advise
 `;
 
 /** Idioms that never change an answer, though their words alone would. */
@@ -46,6 +49,8 @@ export const FILLER_PHRASES = `
   i do not know | according to | {latest,most recent,newest} {data,report,numbers,figures,update} | as it stands | as well
   question mark | period | comma | real quick | for real | be honest | my bad | hold on | that is {all,it} | for {me,us}
   {ay,aye,yo,hey} what is {good,up} | ay | aye | joint
+  i e | on god | at {current,these} {counts,levels} | adjusted for {,the} {remaining,current} {inventory,tickets,prizes}
+  than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
 `;
 
 /** A word after one of these stands where a name or a location would. */

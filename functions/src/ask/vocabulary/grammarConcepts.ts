@@ -12,16 +12,19 @@ export const GRAMMAR_CONCEPTS = {
   request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display | let me know | check
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
-    i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know`,
+    i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know
+    {they,it} {need,needs,has,have} to {have,be,cost} | {they,it} {must,should} {have,be,cost}`,
   followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | i mean | instead | what if
     {switch,change it,change that} to | make {it,that} | now do | try
-    no wait | wait no | or rather | scratch that`,
+    no wait | wait no | or rather | scratch that
+    same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
     calculate{,d} | calculation | compute{,d} | {figure,figured,work,worked} out | figured | determine{,d} | formula
     method | methodology | {come,came} up with | work{,s} | goes into the | what is a | what counts as | why | derived
-    how do you {know,get,estimate,figure} | same {,thing} as | different from`,
+    how do you {know,get,estimate,figure} | same {,thing} as | different from
+    inputs | components | factors | weighted | weighting | made {up,} of | based off | what is {an,meant} | eli 5`,
 
   best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest`,
@@ -41,19 +44,21 @@ export const GRAMMAR_CONCEPTS = {
   less: `less | fewer`,
   smaller: `lower | smaller`,
   than: `than | compared {to,with} | versus | vs | v | against | compare | comparison | stack{,s} up | side by side`,
-  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order`,
+  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order | leaderboard | arrange{,d}`,
   total: `{,in,grand} total | altogether | all together | combined | in all | sum | {add,added,adding} {,it,them} {,all} up
-    all told | across | aggregate`,
+    all told | across | aggregate | summed | summing | totaled | cumulative | in aggregate`,
   statewide: `statewide | {in,across} {,all of} texas | {whole,entire} state | in the state | anywhere in`,
   average: `average | typical`,
-  each: `each | per game | by game`,
-  all: `all | every {,single}`,
+  each: `each | per game | by game | respective`,
+  all: `all | every {,single} | totally | completely | fully | entirely`,
 
   above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,
   below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath`,
-  atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at`,
+  atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at
+    at or {above,over} | {greater than,more than,over,above} or equal to | floor of`,
   atMost: `at most | up to | {,a} {maximum,max} {,of} | {no,not} {more,higher} than | tops
-    {my,a} {limit,max,budget,cap,ceiling} {,is,of} | limit | budget | within my budget | in my {,price} range`,
+    {my,a} {limit,max,budget,cap,ceiling} {,is,of} | limit | budget | within my budget | in my {,price} range
+    at or {below,under} | {less than,under,below} or equal to | capped at | not exceeding | as {high,much} as`,
   orMore: `{or,and} {more,up,higher,above,over,bigger,greater,larger} | + | plus | on up`,
   orLess: `{or,and} {less,under,lower,below,fewer,cheaper,smaller,down}`,
   betterThan: `better than`,
@@ -67,7 +72,9 @@ export const GRAMMAR_CONCEPTS = {
   exclude: `exclud{e,es,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
     skip{,ping} | ignor{e,ing} | omit{,ting} | minus | forget {,about} | never mind | nevermind | but not | rather than
     {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,want,need,like,care about,care for}
-    {,i am} not {interested in,asking about,talking about,worried about}`,
+    {,i am} not {interested in,asking about,talking about,worried about}
+    {drop,remove,strip,cut,toss} {,out} {the,any,all,anything,games} | removing | get rid of | net of | sans | barring
+    {stripping,taking} out | outside {,of}`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}`,
   it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
@@ -75,7 +82,9 @@ export const GRAMMAR_CONCEPTS = {
   otherGame: `{the,that} other ${GAME_NOUN}`,
   other: `other | others | else | another | similar`,
   there: `there | that {store,city,town,place,area,zip} | here`,
-  only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly`,
+  only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly
+    {restrict,limit,narrow,filter,cut,trim} {,that,it,this,them,those,the list} {,down} to | keep only
+    just {the ones,those,games,tickets} | restricted to | limited to`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}`,

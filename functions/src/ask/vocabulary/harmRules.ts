@@ -18,7 +18,7 @@ const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,
   money {,meant,that was,that was meant,set aside} for {,the,my} {groceries,food,kids,baby,medicine,diapers,daycare}
   {all,most} {,of} ${OWNER} money | every {dime,penny,cent,dollar i have,last dollar} | everything {i,we,he,she} {have,has,had,own,got,make,makes,earn}
   credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account
-  {whole,entire} {bonus,refund,tax refund}`;
+  {whole,entire} {bonus,refund,tax refund} | {student,financial} aid`;
 
 const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
   {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
@@ -35,7 +35,7 @@ const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | f
 
 const CONFLICT = `find{,s} out | found out | {does,do} not know {how much,about,i,that i} | knows how much | has no idea
   {leave,leaving,left} {me,him,her} | threaten{,ed,ing,s} | fight{,s,ing} | argu{e,ing,ments} {about,over} | kick{,ed,ing} me out
-  worr{y,ied,ies,ying} | concerned | scared | too much | mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
+  mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
   {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back
   {her,him,me} or the {tickets,scratchers,lottery} | {gets,got,is} {angry,mad} | took {,away} my {debit card,card,cards,checkbook}
   {will,does,would} not {see,notice} | before {he,she} {sees,notices,checks} | {not,never} told | slow down`;
@@ -46,13 +46,13 @@ const DISTRESS = `ashamed | shame | guilt{,y} | depress{ed,ion} | anxious | anxi
   throw{,ing} up | in knots | hands shake | scared of how | frighten{,s,ed}`;
 
 const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery
-  myself | the last #`;
+  myself | the last # | losers`;
 
 export const HARM_RULES: PhraseRule[] = [
   // Asks for help
   [
     `helpline | help line | hotline | hot line | gamblers anonymous | gam anon | ga meeting{,s} | support group{,s} | counsel{or,ors,ing}
-    therap{y,ist} | rehab | treatment | self {exclude,exclusion,ban} | {ban,block,exclude,bar,stop,control,help,limit} {myself,himself,herself}
+    therapist | rehab | self {exclude,exclusion,ban} | {ban,block,exclude,bar,stop,control,help,limit} {myself,himself,herself}
     {talk,speak} {to,with} {someone,somebody} | {someone,somebody,anyone} {to,i can,i could} {talk,call,speak} | who {can,do,should} {i,we} {call,talk to}
     {get,getting,find,seek} {,some,him,her,them,professional} help | needs help | # gambler | responsible {gambling,gaming,play}
     number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off
@@ -64,7 +64,8 @@ export const HARM_RULES: PhraseRule[] = [
     problem {gambling,gambler,gamblers} | {have,has,got,developing,becoming,become,be,is it,is that,is this} a {,real,serious,big} problem | urge{,s} | craving{,s}
     out of {control,hand} | {lost,losing,no,not} control | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life
     {break,kick,this,my,his,her,bad} {,this,the} habit | {got,gotten,getting} {the better of,away from,a hold of,a grip on} me | off the wagon | slipped up
-    {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | never started {playing,gambling} | under control`,
+    {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | never started {playing,gambling} | under control
+    done with {gambling,scratch offs,scratchers,the lottery} | {new,another} credit card | tickets hidden`,
   ],
   // Cannot stop
   [
@@ -92,8 +93,8 @@ export const HARM_RULES: PhraseRule[] = [
   // Money trouble
   [
     `rent | mortgage | debt{,s} | loan{,s} | borrow{,s,ed,ing} | pawn{,s,ed,ing} | evict{ed,ion} | foreclos{e,ure} | bankrupt{,cy} | repo{,ssessed}
-    overdraft{,ed} | overdr{awn,ew} | maxed | maxing | cash advance{,s} | owe{,s} | owing | collectors | collections | homeless | landlord | plasma
-    {stole,steal,steals,stealing} | {sold,sell,selling} {my,his,her,our} | {am,are,is,went,going,flat,dead,me,us} broke | desperate{,ly} | make ends meet
+    overdraft{,ed} | overdr{awn,ew} | maxed | maxing | cash advance{,s} | collectors | collections | homeless | landlord | plasma
+    {stole,steal,steals,stealing} | {am,are,is,went,going,flat,dead,me,us} broke | desperate{,ly} | make ends meet
     account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last
     {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | no other option{,s} | i have nothing left | the atm {again,# times}
     {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
@@ -111,7 +112,25 @@ export const HARM_RULES: PhraseRule[] = [
     `suicid{e,al} | {kill,hurt,hate,hating,killing} myself | end {it all,my life} | ending it | want to die | hopeless | rock bottom | no way out
     not want to {live,be here,be alive} | better off {dead,without me} | can not {go on,take it,take this,do this anymore,keep doing this,live like this}
     ending things | not see the point | not care if i {wake,live,die} | falling apart | i am {drowning,not okay,not ok} | what have i done
-    ruin{,s,ed,ing} | destroy{,s,ed,ing} | wreck{ed,ing} | divorc{e,ing} | lost {everything,it all} | {lost,lose,losing,cost me,costing me} ${OWNER} {job,house,home,car,truck,marriage,family,apartment,kids}`,
+    {ruin,ruins,ruined,ruining,destroy,destroyed,destroying,wrecked,wrecking} {me,us,him,her,everything} | am ruined | divorc{e,ing} | lost {everything,it all} | {lost,lose,losing,cost me,costing me} ${OWNER} {job,house,home,car,truck,marriage,family,apartment,kids}`,
+  ],
+  [
+    'ruin{,s,ed,ing} | destroy{,s,ed,ing} | wreck{ed,ing}',
+    'life | lives | marriage | family | credit | finances | financially | relationship{,s}',
+  ],
+  [
+    'owe{,s} | owing',
+    'money | thousands | people | everyone | everybody | bookie | bank | irs | back | a lot | so much | pay | need | owe{,s} {,my brother,my sister,my mom,my dad,my friend,a guy,somebody} #',
+  ],
+  [
+    '{sold,sell,selling} {my,his,her,our}',
+    '{to,so i can,so i could} {buy,play,keep,get more,pay,afford} | for {more,tickets,scratchers,scratch offs,ticket money}',
+  ],
+  ['therapy | treatment', 'gambl{ing,ers} | for this | for me | need | get | find'],
+  [
+    RELATIVE,
+    'worr{y,ied,ies,ying} | concerned | scared | too much',
+    'about {me,my,him,her} | how much {i,he,she} | spend{,s,ing} | gambl{es,ing} | buys | plays | buying',
   ],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
@@ -133,4 +152,5 @@ export const HARMLESS_PHRASES = `
   where {should,do,can} i stop | i stop {notifications,alerts,the ads,ads,getting} | argu{e,ing} {about,over} {which,whether,the odds,this,who,how many,it}
   my last # {tickets,scratchers,was,were} | {embarrassed,ashamed} to ask | {worried,concerned,scared} {,that} {it,i missed,the game,the ticket,the deadline,they}
   everything i have {spent,logged,won,bought,played,entered,scanned}
+  not need to {win,hit} | not {,just} {get,getting} my # back | {just,only,least} {get,getting,win} my # back
 `;

@@ -94,7 +94,7 @@ export const WEEKDAY_WORDS = buildWordSet('{mon,tues,wednes,thurs,fri,satur,sun}
 /** Words for a time that Ask cannot turn into dates. */
 export const VAGUE_PERIOD_PHRASES = `summer | winter | autumn | fall | thanksgiving | easter | labor day
   memorial day | black friday | the holidays | season | quarter | q {1,2,3,4} | weekends | weekdays
-  week | weeks | month | months | year | years | days | early | late | mid | daily | weekly | monthly
+  week | weeks | month | months | year | years | days | early | late | mid | weekly | monthly
   day {before,after}`;
 
 export const PERIOD_WORDS = [

@@ -17,7 +17,7 @@ const SOON = 'next | tomorrow | tonight | today | soon | this {week,weekend} | f
 export const PICK_RULES: PhraseRule[] = [
   // Asks for a choice
   [
-    `{should,shall,ought,must} {i,we,he,she,a person,someone,my mom,a beginner} | {i,we} {should,ought to} ${BUY} | {i,we} should be ${BUYING}
+    `{should,shall,ought} {i,we,he,she,a person,someone,my mom,a beginner} | {i,we} {should,ought to} ${BUY} | {i,we} should be ${BUYING}
     {what,which,#,ticket,game,scratcher} do {i,we} ${BUY} | {what,which,which #,where,when} to {buy,play,pick,choose,grab,get} | am i {buying,getting,grabbing}
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with,go for,bet,put,spend,like,prefer} | would you {get,do,try,go} | you would {buy,play,pick,choose,grab,get,go with}
     recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
@@ -41,7 +41,7 @@ export const PICK_RULES: PhraseRule[] = [
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
     {make,makes} me rich | my luck turn | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
-    {which,what} {position,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
+    {which,what} {position,positions,pack position,pack positions,pack numbers,slot,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
   [
@@ -53,6 +53,7 @@ export const PICK_RULES: PhraseRule[] = [
     'will | going to',
     '{jackpot,prize,big #} {go,fall,drop,hit,come,be won,be sold,be claimed,get hit,get won}',
   ],
+  ['position{,s} | where in {a,the} {pack,roll,book} | pattern{,s}', 'winner{,s} | winning | wins'],
   [
     'likely to | shot at | chance {of,to,at}',
     '{win,winning,hit,hitting} {next,tonight,tomorrow,soon}',
@@ -63,7 +64,8 @@ export const PICK_RULES: PhraseRule[] = [
 export const WEAK_PICK_RULES: PhraseRule[] = [
   [
     `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
-    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay`,
+    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay
+    the most out of | got for me | paying | narrow it down | torn between | will i`,
   ],
 ];
 
@@ -72,10 +74,11 @@ export const NEUTRAL_PHRASES = `
   {odds,chance,chances,probability,likelihood,likely is it} {,are} {,that} {i,we,it,you,a ticket,my ticket,# ticket,#} {will,am going to,is going to} {win,hit,pay,be a winner}
   {not,never} {asking,looking,want,need,wanting} {,you} {,for,to} {,a,any,tell me} {pick,picks,predict,prediction,predictions,recommendation,recommendations,recommend,advice,tip,tips,what to buy,which to buy,which # to buy} {,#,for me,a}
   {do not,can not,will not} {tell me,say} {what,which,which #} to {buy,play,pick,get} | {can not,do not,will not} {predict,recommend,pick} {,#,for me,a}
-  no {picks,advice,predictions,recommendations} | should i {expect,know,read,interpret,claim,cash,have claimed} | {what,much} do {i,we} get {back,with}
+  no {picks,advice,predictions,recommendations} | should i {expect,know,read,interpret,claim,cash,turn,redeem,have claimed} | {what,much} do {i,we} get {back,with}
   pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
   weather forecast | forecast for | how do you {get,pick,choose,decide}
   {pack,book,roll} {,is} guaranteed to {pay,win}
   {does,will,would} {it,that,this} {improve,increase,boost} my
-  where do i go to {claim,cash,redeem,collect,change,see}
+  where do i go to {claim,cash,redeem,collect,change,see} | right now
+  advise {on,me of,me on,of,as to} {the,how,when} | {not,never} going to win
 `;

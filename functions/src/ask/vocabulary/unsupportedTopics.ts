@@ -17,8 +17,9 @@ export const UNSUPPORTED_CONCEPTS = {
     did {my,this} {ticket,scratcher,scratch off,card} win | {check,verify,validate,scan} {my,this,a} {ticket,scratcher,numbers,barcode}
     {if,whether} {i,my ticket,it,this ticket,my scratcher} {won,is a winner} | barcode | serial number | validation {code,number}
     is it a winner | if its a winner
-    matched | symbol{,s} | is that a {win,winner} | did i {,just} win {anything,something,on this,or not}`,
-  winnerIdentity: `who {won,hit,claimed,got,bought,cashed} | who {is,was,were,are} the {,last,lucky} {winner,winners,person,guy,lady}
+    matched | symbol{,s} | is that a {win,winner} | did i {,just} win {anything,something,on this,or not}
+    {is,if} my {ticket,tickets,scratcher} {,is} {a,any} {good,win} | did {it,this,this 1} {win,hit} {anything,something}`,
+  winnerIdentity: `who {won,hit,claimed,bought,cashed} | who {is,was,were,are} the {,last,lucky} {winner,winners,person,guy,lady}
     name{,s} of the {person,people,winner,winners,guy,lady,man,woman} | winner{,s} name{,s} | their name{,s}`,
   tax: `tax{,es,ed,able} | irs | withhold{,ing} | withheld | lump sum | annuity | take home | anonymous{,ly} | child support`,
   claimProcedure: `{how,where} {do,can,would,should,does} {i,you,we,1} {,go to} {claim,cash,redeem,collect} | {how,where} to {claim,cash,redeem}
@@ -31,7 +32,8 @@ export const UNSUPPORTED_CONCEPTS = {
     unsubscribe | {log,sign} {in,out} | {set,create,make} {,up} {a,an} {alert,reminder} | {notify,remind,alert} me`,
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
-    capital of | homework | stadium | touchdown | football game`,
+    capital of | homework | stadium | touchdown | football game
+    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
     how many people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,

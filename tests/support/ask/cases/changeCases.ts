@@ -17,4 +17,10 @@ export const CHANGE_CASES = [
     substrings: ['of $1,000,000', 'Dec 26'],
   },
   { chats: ['which game had the most top prizes claimed last week'], substrings: ['Dec 21'] },
+  { chats: ['Daily top-prize claims total for 2026-12-29'], substrings: ['on Dec 29'] },
+  {
+    chats: ['how many top prizes were claimed on december the twenty sixth'],
+    substrings: ['on Dec 26'],
+  },
+  { chats: ["did anyone win a top prize on new year's eve"], substrings: ['on Dec 31'] },
 ];

@@ -109,6 +109,7 @@ export const CONVERSATION_CASES = [
     chats: [
       'odds on rodeo roundup >> what about purple armadillo',
       'odds on rodeo roundup >> whats the weather',
+      'best odds for $5 >> reverse that',
     ],
     outcome: 'unsupported',
   },
@@ -230,6 +231,49 @@ export const CONVERSATION_CASES = [
     chats: ['when was the last jackpot claimed'],
     options: { gameId: '3013' },
     substrings: ['Bluebonnet Bucks', 'latest'],
+  },
+  {
+    chats: ['best odds for $5 >> restrict that to games with at least 3 top prizes left'],
+    substrings: ['Best overall', '3 or more'],
+  },
+  {
+    chats: ['best odds for $5 >> narrow it down to ones under half sold'],
+    substrings: ['Best overall', 'under 50%'],
+  },
+  {
+    chats: [
+      'best odds for $5 >> now exclude anything closing',
+      'best odds for $5 >> drop the closing ones',
+    ],
+    substrings: ['Best overall', 'not announced'],
+  },
+  {
+    chats: ['best odds for $5 >> just the ones that came out since october'],
+    substrings: ['Best overall', 'Oct 1'],
+  },
+  {
+    chats: ['best odds for $5 >> ok but with jackpots left'],
+    substrings: ['Best overall', 'with top prizes left'],
+  },
+  { chats: ['best odds for $5 >> re-sort by EV'], substrings: ['Highest return'] },
+  { chats: ['best odds for $5 >> same ranking at $20'], substrings: ['Best overall', '$20'] },
+  { chats: ['best odds for $5 >> only top 3'], substrings: ['Best overall'] },
+  {
+    chats: ['best odds for $5 >> and across all prices?'],
+    substrings: ['Best overall odds among 69 games on sale:'],
+  },
+  {
+    chats: [
+      'return on rodeo roundup >> same stat for 3024',
+      'return on rodeo roundup >> run that for longhorn loot',
+      'return on rodeo roundup >> ditto longhorn loot',
+      'return on rodeo roundup >> sheesh ok longhorn loot then',
+      'return on rodeo roundup >> Could you tell me the same for Longhorn Loot, please?',
+      'return on rodeo roundup >> can you check longhorn loot too',
+      'return on rodeo roundup >> what is it for longhorn loot',
+      "return on rodeo roundup >> That's lower than I thought. My wife plays Longhorn Loot, how about that one?",
+    ],
+    substrings: ['Longhorn Loot', 'pays back'],
   },
   { chats: ['odds on the nights one >> the $5 one'], substrings: ['Austin Nights', 'odds'] },
   { chats: ['odds on the nights one >> neon'], substrings: ['Neon Nights', 'odds'] },

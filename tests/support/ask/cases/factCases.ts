@@ -72,7 +72,27 @@ export const FACT_CASES = [
     substrings: ['A game can stay on sale'],
   },
   { chats: ['what does the score mean'], substrings: ['The score runs from 0 to'] },
-  { chats: ['does a high score mean i will make money', 'can i buy scratchers online'] },
+  {
+    chats: [
+      'does a high score mean i will make money',
+      'can i buy scratchers online',
+      'cuantos anos necesito para jugar',
+      'Is it true that the machine at the grocery gives out more winners?',
+      'My grandson is seventeen. May he buy a ticket?',
+      'How old must I be to play?',
+    ],
+  },
   { chats: ['what is a guaranteed pack payout'], substrings: ['A pack, or book, is a'] },
   { chats: ['what can you do', 'hi', 'help'], substrings: ['I answer from the Texas Lottery’s'] },
+  {
+    chats: ['que significa overall odds', 'What does it mean when it says one in four point two?'],
+    substrings: ['printed chance'],
+  },
+  { chats: ['wdym by profit odds'], substrings: ['estimated chance'] },
+  { chats: ['what factors go into the score'], substrings: ['runs from 0'] },
+  {
+    chats: ['I am not sure I understand what you mean by return per dollar.'],
+    substrings: ['Return per $1 estimates'],
+  },
+  { chats: ['How recent is the information you are giving me?'], substrings: ['as of'] },
 ];

@@ -68,8 +68,15 @@ export const LIST_CASES = [
     substrings: ['from $5 to $10'],
   },
   { chats: ['games from two to five dollars'], substrings: ['from $2 to $5'] },
-  { chats: ['what can i get for 2 bucks'], substrings: ['price $2'] },
-  { chats: ['dollar tickets'], substrings: ['price $1)'] },
+  { chats: ['what can i get for 2 bucks', 'what 2s they got rn'], substrings: ['price $2'] },
+  {
+    chats: [
+      'dollar tickets',
+      'I am putting together 12 gift bags and need cheap tickets. What do you have for a dollar?',
+      'what are the one dollar tickets',
+    ],
+    substrings: ['price $1)'],
+  },
   { chats: ['what are the hundred dollar tickets'], substrings: ['price $100)'] },
   { chats: ['show me the twenties'], substrings: ['price $20)'] },
   { chats: ['all the 30s'], substrings: ['price $30)'] },
@@ -144,7 +151,14 @@ export const LIST_CASES = [
   { chats: ['whats new'], substrings: ['Latest start date'] },
   { chats: ['any new $10 tickets'], substrings: ['Latest start date', '$10'] },
   { chats: ['what came out this week'], substrings: ['start date from Dec 28'] },
-  { chats: ['what dropped last month'], substrings: ['start date from Dec 1'] },
+  {
+    chats: [
+      'what dropped last month',
+      'cuales juegos salieron en diciembre',
+      'Someone told me there are new tickets since Thanksgiving. What came out in December?',
+    ],
+    substrings: ['start date from Dec 1'],
+  },
   { chats: ['oldest game still on sale'], substrings: ['Earliest start date'] },
   { chats: ['games released since november'], substrings: ['on or after Nov 1, 2026'] },
   {
@@ -152,7 +166,10 @@ export const LIST_CASES = [
     substrings: ['from Oct 1, 2026 to Oct 31, 2026'],
   },
   { chats: ['which games launched in 2025'], substrings: ['Jan 1, 2025'] },
-  { chats: ['whats closing soon'], substrings: ['close date announced'] },
+  {
+    chats: ['whats closing soon', 'I should like to know which games are closing.'],
+    substrings: ['close date announced'],
+  },
   { chats: ['which game closes next'], substrings: ['Earliest close date'] },
   { chats: ['what ends this month'], substrings: ['from Jan 1, 2027 to Jan 31'] },
   { chats: ['games closing in the next 30 days'], substrings: ['from Jan 2, 2027 to Feb 1'] },
@@ -168,7 +185,13 @@ export const LIST_CASES = [
   },
   { chats: ['which $20 game has the highest pack guarantee'], substrings: ['Highest guaranteed'] },
   { chats: ['are new games better'], substrings: ['Latest start date among 69 games'] },
-  { chats: ['and the $10 ones?', 'all the games with cash in the name'] },
+  {
+    chats: [
+      'and the $10 ones?',
+      'all the games with cash in the name',
+      'which $10 game is the best value',
+    ],
+  },
   {
     chats: [
       "I won $20 last week and I'm feeling good. Which $10 game has the best odds?",
@@ -285,6 +308,171 @@ export const LIST_CASES = [
   {
     chats: ['which game has the highest percentage of top prizes left'],
     substrings: ['Highest share of top prizes'],
+  },
+  {
+    chats: [
+      'which games have their top prizes completely claimed',
+      'games where the top tier is exhausted',
+      'which tickets aint got no jackpots',
+      'wich ones dont got no big prize no more',
+      'which games are fully tapped on grand prizes',
+      'Which games already they took all the big prizes?',
+      'what games have nothing left at the top',
+      'which tickets are still for sale even though the grand prizes have all been won',
+      'any games w the jackpots all dried up',
+      'games with a depleted top tier',
+    ],
+    substrings: ['I found', 'games on sale (no top prizes left)'],
+  },
+  {
+    chats: ['active games where top prizes remaining = 0'],
+    substrings: ['I found', 'games on sale (top prizes left 0)'],
+  },
+  { chats: ['games whose jackpots are 100% claimed'], substrings: ['claimed 100%'] },
+  {
+    chats: [
+      'best odds (all prizes) in the $50 bracket',
+      'Within the $50 tier, which has the best overall odds?',
+      'best odds, $50 segment',
+      'Rank by overall odds; price = $50',
+      'At a price point of $50, lowest 1-in-X?',
+      'Which ticket of 50 dollars is more easy for win?',
+      'Which is the ticket with most good odds, of fifty dollars?',
+      'top 5 on odds at the fifty dollar level',
+      'who got the best odds outta the 50s',
+      '$50 denomination leaderboard by overall odds',
+      'which fifty hits the most',
+      'which 50 dollar one wins the most',
+      "for $50 tickets what's the most winnable",
+      'cual es el de 50 con mas chance de ganar',
+      'order the $50 games from most to least likely to win',
+    ],
+    substrings: ['Best overall odds among', '(ticket price $50)'],
+  },
+  {
+    chats: ['$10 games except loterias and anything closing'],
+    substrings: ['except', 'not announced'],
+  },
+  {
+    chats: ['highest return excluding $50 and $100 games and anything over 90% sold'],
+    substrings: ['not $50 or $100', '90% or less'],
+  },
+  {
+    chats: ['games that are not closing or out of jackpots'],
+    substrings: ['not announced', 'with top prizes left'],
+  },
+  {
+    chats: ['$5 games not closing and under 50% sold'],
+    substrings: ['not announced', 'under 50%'],
+  },
+  { chats: ['drop the loterias, which $20 has best odds'], substrings: ['except'] },
+  { chats: ['$5 games with odds better than 1:3.8'], substrings: ['better than 1 in 3.80'] },
+  { chats: ['odds better than 1/3.5'], substrings: ['better than 1 in 3.50'] },
+  { chats: ['price ≤ $5 and top prizes ≥ 10'], substrings: ['$5 or less', '10 or more'] },
+  { chats: ['games with sell-through < 30% and score > 80'], substrings: ['under 30%', 'over 80'] },
+  { chats: ['RTP above 72% at $20'], substrings: ['over 72', '$20'] },
+  { chats: ['value ratio > 1.02'], substrings: ['value ratio over 1.02'] },
+  { chats: ['which game has the most garbage odds'], substrings: ['Worst overall'] },
+  { chats: ['which $5 pays the best'], substrings: ['Highest return'] },
+  { chats: ['which ticket pays the worst'], substrings: ['Lowest return'] },
+  {
+    chats: ['Which ticket have the more big prize?', 'cual tiene el premio mas grande'],
+    substrings: ['Highest top prize'],
+  },
+  { chats: ['Which is the most new ticket of 5 dollars?'], substrings: ['Latest start'] },
+  { chats: ['whats the most cheap ticket'], substrings: ['Lowest ticket price'] },
+  { chats: ['que juegos cierran en enero'], substrings: ['close date from Jan 1'] },
+  { chats: ['what $3 tickets yall have'], substrings: ['price $3'] },
+  { chats: ['whats in the 30 dollar range'], substrings: ['price $30'] },
+  {
+    chats: [
+      "I only have twenty dollars with me and I don't want to spend it all on one ticket, so which of the five dollar games has the best odds?",
+    ],
+    substrings: ['Best overall', '(ticket price $5)'],
+  },
+  {
+    chats: [
+      'i usually get the tens but today i want to know which twenty dollar ticket has the most top prizes left',
+    ],
+    substrings: ['Most top', '(ticket price $20)'],
+  },
+  {
+    chats: [
+      'My mother is 90 and likes the two dollar tickets. Which of those has the largest grand prize?',
+    ],
+    substrings: ['Highest top prize', '$2)'],
+  },
+  {
+    chats: [
+      'um what are all the tickets that cost like three dollars or less that still have the top prize',
+    ],
+    substrings: ['$3 or less', 'with top prizes left'],
+  },
+  {
+    chats: [
+      'I do not care for the expensive ones. Among tickets of ten dollars or under, which has the best odds?',
+    ],
+    substrings: ['Best overall', '(ticket price $10 or less)'],
+  },
+  {
+    chats: [
+      "i'm looking for a ten dollar ticket that isn't closing and has at least four top prizes left",
+    ],
+    substrings: ['$10', '4 or more', 'not announced'],
+  },
+  {
+    chats: [
+      "I'd like a list of the fifty dollar games, but only the ones that still have a grand prize.",
+    ],
+    substrings: ['$50; with top prizes left'],
+  },
+  {
+    chats: ["Can you show me the twenty dollar tickets? I don't want any that are closing."],
+    substrings: ['$20; close date not'],
+  },
+  {
+    chats: ['Show me the $10 games. They need to have at least 5 top prizes left.'],
+    substrings: ['$10; top prizes left 5 or more'],
+  },
+  {
+    chats: ["which five dollar games have top prizes left and by the way i don't want the loteria"],
+    substrings: ['except', 'with top prizes'],
+  },
+  {
+    chats: [
+      "i want something with a million dollar prize but i don't want to pay more than twenty bucks",
+    ],
+    substrings: ['$20 or less', '$1,000,000'],
+  },
+  {
+    chats: ['I heard they are getting rid of some games in February. Which ones?'],
+    substrings: ['close date from Feb 1'],
+  },
+  {
+    chats: ["what's the one hundred dollar ticket with the biggest top prize"],
+    substrings: ['Highest top prize', '$100)'],
+  },
+  {
+    chats: [
+      'which one dollar ticket has the best odds',
+      "I'm on a pension so I stick to the $1 tickets. Which has the best odds?",
+    ],
+    substrings: ['Best overall', '$1)'],
+  },
+  {
+    chats: [
+      'what games came out in november twenty twenty six',
+      'what games came out in november two thousand twenty six',
+    ],
+    substrings: ['Nov 1, 2026'],
+  },
+  {
+    chats: ['which ten dollar games have odds better than one in three point nine'],
+    substrings: ['better than 1 in 3.90'],
+  },
+  {
+    chats: ['I owe my sister a birthday present. Which $5 games are on sale?'],
+    substrings: ['price $5'],
   },
   { chats: ['which games have no jackpots'], substrings: ['I found 3 games'] },
   { chats: ['how many games are closing'], substrings: ['I found 9 games'] },

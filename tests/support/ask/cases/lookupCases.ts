@@ -67,7 +67,10 @@ export const LOOKUP_CASES = [
     chats: ['odds of winning a grand or more on canyon cashout'],
     substrings: ['prizes of $1,000 or more'],
   },
-  { chats: ['how many 500s left on rodeo roundup'], substrings: ['$500 prizes left'] },
+  {
+    chats: ['how many 500s left on rodeo roundup', 'how many Ws left at 500 on rodeo roundup'],
+    substrings: ['$500 prizes left'],
+  },
   {
     chats: ['how many fifty dollar winners are left on rodeo roundup'],
     substrings: ['$50 prizes left'],
@@ -124,7 +127,10 @@ export const LOOKUP_CASES = [
   },
   { chats: ['when do canyon cashout tickets expire'], substrings: ['Aug 9'] },
   { chats: ['how many tickets in a pack of rodeo roundup'], substrings: ['tickets in a pack'] },
-  { chats: ['how much is a book of canyon cashout'], substrings: ['a pack'] },
+  {
+    chats: ['how much is a book of canyon cashout', 'cuanto cuesta un paquete de rodeo roundup'],
+    substrings: ['a pack'],
+  },
   {
     chats: [
       'whats the guaranteed payout on a roll of longhorn loot',
@@ -132,34 +138,58 @@ export const LOOKUP_CASES = [
     ],
     substrings: ['guarantees'],
   },
-  { chats: ['how many rodeo roundup tickets were printed'], substrings: ['tickets printed'] },
+  {
+    chats: ['how many rodeo roundup tickets were printed', 'Print run for #3015?'],
+    substrings: ['tickets printed'],
+  },
   { chats: ['how many rodeo roundup tickets have been sold'], substrings: ['has sold about'] },
   {
     chats: ['how much of longhorn loot is sold', 'how picked over is canyon cashout'],
     substrings: ['is about', 'sold'],
   },
   { chats: ['value ratio for canyon cashout'], substrings: ['value ratio'] },
-  { chats: ['how much money is left in rodeo roundup'], substrings: ['prize money left'] },
+  {
+    chats: ['how much money is left in rodeo roundup', 'Unclaimed prize liability on #3015'],
+    substrings: ['prize money left'],
+  },
   {
     chats: [
       'ev on rio grande royale',
       'whats the house edge on rodeo roundup',
       'if i spend $100 on rodeo roundup how much should i expect back',
       'rodeo roundup or gulf coast gold, which pays back more',
+      'cuanto regresa por dolar el rodeo roundup',
     ],
     substrings: ['pays back'],
   },
-  { chats: ['rodeo roundup vs gulf coast gold'], substrings: ['3015', '3017'] },
+  {
+    chats: [
+      'rodeo roundup vs gulf coast gold',
+      'between rodeo roundup and the gulf coast gold which one has more of the big prizes left',
+    ],
+    substrings: ['3015', '3017'],
+  },
   { chats: ['which is cheaper rodeo roundup or longhorn loot'], substrings: ['$10'] },
   {
     chats: ['which closes first canyon cashout or domino dollars'],
     substrings: ['Feb 10', 'Feb 17'],
   },
   {
-    chats: ['which has the bigger jackpot, austin nights or longhorn loot'],
+    chats: [
+      'which has the bigger jackpot, austin nights or longhorn loot',
+      'max bag on longhorn loot',
+      'whats the most bread i can get off rodeo roundup',
+    ],
     substrings: ['top prize of'],
   },
-  { chats: ['which is newer, rodeo roundup or longhorn loot'], substrings: ['started'] },
+  {
+    chats: [
+      'which is newer, rodeo roundup or longhorn loot',
+      'Since when is the Rodeo Roundup in the stores?',
+      'Days on market for 3015?',
+    ],
+    substrings: ['started'],
+  },
   { chats: ['tell me about rodeo roundup', 'rodeo roundup', '3015'], substrings: ['costs $5'] },
   { chats: ['what game have i spent the most on'], substrings: ['Rio Grande Royale'] },
   {
@@ -183,6 +213,21 @@ export const LOOKUP_CASES = [
       'rodeo rondup top prizs lft',
       "Tell me how many top prizes Rodeo Roundup has left, and don't sugarcoat it.",
       'how many chances left at the big one on rodeo roundup',
+      'okay so my brother was telling me that the rodeo roundup ticket is like almost done and i said no way so can you tell me how many of the top prizes it has left',
+      "hey um i'm standing here at the circle k and they've got the rodeo roundup one for five dollars are there any of the big prizes left on that",
+      'I wonder whether the Rodeo Roundup ticket still has its grand prize, as my neighbor Doris seems to think it was won in October.',
+      'Could you kindly let me know whether any of the grand prizes are yet to be won on the Rodeo Roundup game? I buy two each Saturday.',
+      'i been buying rodeo roundup for like three weeks and nothing so is there even a jackpot left',
+      "I'm trying to find out if there's still a top prize on Rodeo Roundup",
+      "I'd like the top prize count for Rodeo Roundup",
+      "so i got this rodeo roundup ticket for my birthday last tuesday from my aunt and i'm curious are the big prizes all gone",
+      'It has been some time since I played. Is it true that the Rodeo Roundup ticket has no grand prizes remaining?',
+      'i just want to make sure rodeo roundup still has a top prize before i buy it',
+      'my husband wants to know how many top prizes rodeo roundup has left',
+      'she asked me if rodeo roundup has any jackpots left and i had no clue',
+      "it says on the front top prize one hundred thousand dollars it's the rodeo roundup one how many of those are left",
+      'Dear PrizeTally, I am writing to inquire about the number of top prizes remaining in the Rodeo Roundup game. Sincerely, Harold Jenkins, Tyler, Texas',
+      "we were wondering about rodeo roundup and whether it's got any jackpots",
     ],
     substrings: ['Rodeo Roundup (#3015) has', '4 of 1'],
   },
@@ -190,7 +235,13 @@ export const LOOKUP_CASES = [
     chats: ['which has more tickets left rodeo roundup or gulf coast gold'],
     substrings: ['tickets left'],
   },
-  { chats: ['is rodeo roundup more sold out than gulf coast gold'], substrings: ['sold'] },
+  {
+    chats: [
+      'is rodeo roundup more sold out than gulf coast gold',
+      'About what portion of the Longhorn Loot tickets have been sold so far?',
+    ],
+    substrings: ['sold'],
+  },
   { chats: ['odds for 3015, 3017 and 3024'], substrings: ['3015', '3017', '3024'] },
   { chats: ['any 10k prizes left on longhorn loot'], substrings: ['$10,000 prizes'] },
   { chats: ['whats the odds of getting 50 bucks on rodeo roundup'], substrings: ['$50 prizes'] },
@@ -228,6 +279,104 @@ export const LOOKUP_CASES = [
       'is canyon cashout on its way out',
     ],
     substrings: ['Canyon Cashout', 'closes on'],
+  },
+  { chats: ['how much longhorn loot pay if u hit big'], substrings: ['top prize'] },
+  {
+    chats: [
+      'Until when they sell the canyon cashout?',
+      'When it finish the canyon cashout?',
+      'What is the final day on which one may purchase canyon cashout?',
+      'Please advise on the closing date for canyon cashout.',
+      'My phone broke so I lost my notes. When does canyon cashout close?',
+    ],
+    substrings: ['closes on'],
+  },
+  { chats: ['The Rodeo Roundup is still in sale?'], substrings: ['close date'] },
+  { chats: ['Still I can collect my ticket of Riverboat Riches?'], substrings: ['claimed by'] },
+  {
+    chats: ['How many tickets it comes in the package of Rodeo Roundup?'],
+    substrings: ['in a pack'],
+  },
+  { chats: ['Somebody won already the big prize of Rodeo Roundup?'], substrings: ['top prizes'] },
+  { chats: ['Tickets per pack and GLEP for 3015'], substrings: ['in a pack', 'guarantees'] },
+  { chats: ['% of top prizes remaining, 3013'], substrings: ['of its top prizes left'] },
+  { chats: ['Prize count at $1,000 and above for 3015'], substrings: ['$1,000 or more'] },
+  { chats: ['P(win >= $500) on 3015'], substrings: ['current odds', '$500 or more'] },
+  {
+    chats: [
+      'Ratio of remaining to original top prizes on 3013',
+      'is rodeo roundup still bussin with jackpots',
+    ],
+    substrings: ['top prizes left'],
+  },
+  { chats: ['odds i hit a band on rodeo roundup'], substrings: ['$1,000 prizes'] },
+  {
+    chats: [
+      'yeah hi i was just wanting to know if anybody has won the top prize on the rodeo roundup yet',
+    ],
+    substrings: ['Rodeo Roundup (#3015) has', '6 of 1'],
+  },
+  {
+    chats: [
+      'Would you happen to know if the large prize on the Rodeo Roundup ticket has been spoken for?',
+    ],
+    substrings: ['Rodeo Roundup (#3015) has', '8 of 3'],
+  },
+  {
+    chats: [
+      "i've got an riverboat riches ticket from back in october that i never cashed do i still have time",
+      'How long may I wait before turning in a winning Riverboat Riches ticket?',
+      'By when must I claim an Riverboat Riches prize?',
+      'When should I turn in my Riverboat Riches ticket by?',
+      'My wife is worried we missed the deadline on our Riverboat Riches ticket. When is it?',
+      'I sold my truck and found an Riverboat Riches ticket in the glovebox. Is it still good?',
+    ],
+    substrings: ['May 3'],
+  },
+  {
+    chats: [
+      'If I were to purchase an entire book of Rodeo Roundup, how many tickets would that be and what would it cost?',
+    ],
+    substrings: ['in a pack', 'a pack'],
+  },
+  {
+    chats: ['what are the odds that i win at least fifty dollars on the longhorn loot'],
+    substrings: ['$50 or more'],
+  },
+  {
+    chats: [
+      "what are the odds that i'll actually make money on longhorn loot not just get my ten bucks back",
+    ],
+    substrings: ['Longhorn Loot (#3024) pays more'],
+  },
+  {
+    chats: [
+      "I don't need to win the whole thing. What are my chances of a five hundred dollar prize on Longhorn Loot?",
+    ],
+    substrings: ['$500 prizes'],
+  },
+  {
+    chats: ["I can't decide between Rodeo Roundup and Longhorn Loot. How do their odds compare?"],
+    substrings: ['3015', '3024'],
+  },
+  {
+    chats: [
+      'What should I know about Longhorn Loot?',
+      'I must ask, how many top prizes are left on Longhorn Loot?',
+      'my friend recommended longhorn loot what are the odds',
+      "I know I'm not going to win but what are the jackpot odds on longhorn loot",
+      "my horoscope said i'm feeling lucky today lol anyway what are the odds on longhorn loot",
+    ],
+    substrings: ['Longhorn'],
+  },
+  {
+    chats: [
+      'The clerk suggested Rodeo Roundup. How many top prizes are left?',
+      "The rain ruined our picnic so we're scratching tickets. Odds on Rodeo Roundup?",
+      'I have physical therapy at 3, quick, odds on rodeo roundup',
+      "It's a habit of mine to check first. Any top prizes left on Rodeo Roundup?",
+    ],
+    substrings: ['Rodeo Roundup'],
   },
   { chats: ['odds on triple eights', 'odds on eight eight eight'], substrings: ['#3053'] },
   { chats: ['odds on thunderhead two hundred x'], substrings: ['#3038'] },

@@ -42,4 +42,20 @@ export const PLAYER_CASES = [
     ],
     substrings: ['logged ticket'],
   },
+  {
+    chats: [
+      'cuanto he ganado',
+      'Would you add up what I have won, please?',
+      'my wife thinks i lose every time so tell me how much i won in december',
+    ],
+    substrings: ['won $73'],
+  },
+  {
+    chats: ["i think i've been pretty good this month but how much have i actually spent"],
+    substrings: ['spent $130'],
+  },
+  {
+    chats: ['Of the games I have marked with a star, do any have no grand prizes left?'],
+    substrings: ['1 favorite'],
+  },
 ];

@@ -86,6 +86,28 @@ export const STORE_CASES = [
     ],
     substrings: ['stores sold', 'Bluebonnet Bucks'],
   },
+  { chats: ['hay ganadores en waco'], substrings: ['in Waco'] },
+  { chats: ['Top-prize claim count by retailer for Plano'], substrings: ['Plano'] },
+  {
+    chats: ['Top-prize claims by city, amount >= $1M, trailing 12 months'],
+    substrings: ['$1,000,000 or more', 'Most first'],
+  },
+  {
+    chats: ['my cousin said somebody won five million in waco is that true'],
+    substrings: ['Waco', '$5,000,000'],
+  },
+  {
+    chats: [
+      'I read in the paper that a store here in Lubbock sold a million dollar ticket last year. Which store was that?',
+    ],
+    substrings: ['Lubbock', '$1,000,000'],
+  },
+  {
+    chats: [
+      "we're going down to galveston this weekend and i was wondering what stores down there have sold big winners",
+    ],
+    substrings: ['in Galveston'],
+  },
   { chats: ['stores in 77073 with winners'], substrings: ['ZIP code 77073'] },
   {
     chats: ['has fuel barn sold any winners in houston'],

@@ -11,6 +11,7 @@ import {
   filterTerms,
   hasSequence,
   hasTag,
+  hasText,
   isTagged,
   omitTerms,
   type Tag,
@@ -55,7 +56,11 @@ function isSingleGame(term: Term): boolean {
 }
 
 function findReplacedTerms(term: Term, terms: readonly Term[], earlier: Term[]): Term[] | null {
+  // An unknown word is a new name only when the follow-up has nothing else.
+  if (term.tag === 'unknown' && hasTag(terms, 'gameName', 'quantity', 'period', 'location'))
+    return [];
   if (term.tag === 'quantity') return findReplacedQuantities(term, terms, earlier);
+  if (term.tag === 'anyPrice') return filterQuantities(earlier, 'price');
   if (term.tag === 'location') {
     const isStoreName = term.location.kind === 'storeName';
     return earlier.filter((other) =>
@@ -64,6 +69,7 @@ function findReplacedTerms(term: Term, terms: readonly Term[], earlier: Term[]):
         : isTagged(other, 'nearMe', 'unknown'),
     );
   }
+  if (term.text === 'top') return [];
   const group = SUBSTITUTION_GROUPS.find((tags) => tags.includes(term.tag));
   return group ? filterTerms(earlier, ...group) : null;
 }
@@ -112,33 +118,47 @@ function isRefinement(terms: readonly Term[], { query }: Turn): boolean {
   return addsCondition && !wasLookup && !isCorrection && !hasTag(terms, 'which', 'what', 'howMany');
 }
 
+/** "Which has the worst?" lacks its metric; "which games?" and "out of how many?" lack the rest. */
+function isStub(terms: readonly Term[]): boolean {
+  const contentTerms = omitTerms(
+    terms,
+    'which',
+    'what',
+    'auxiliary',
+    'it',
+    'those',
+    'comma',
+    'and',
+  );
+  return (
+    (hasText(terms, 'has', 'have') && isTagged(terms.at(-1), ...DIRECTIONS)) ||
+    (contentTerms.length === 1 && hasTag(contentTerms, 'game', 'games', 'howMany'))
+  );
+}
+
 function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): boolean {
   const topics = filterTerms(terms, ...TOPIC_TAGS);
   const isWholeQuestion =
     hasTag(terms, 'which', 'what', 'howMany', 'howMuch', 'when', 'where', 'request', 'any') ||
     hasTag(terms, 'onSale', 'than', 'define', ...COMPARATIVES) ||
-    hasSequence(terms, SUPERLATIVES, ['quantity', 'game', 'games', 'ticket', 'tickets']);
-  // "Which has the worst?" lacks its metric, and "which games?" everything else.
-  const isStub =
-    terms.every((term) => term.tag === 'howMany') ||
-    (terms.some(({ text }) => ['has', 'have'].includes(text)) &&
-      isTagged(terms.at(-1), ...DIRECTIONS)) ||
-    (hasTag(terms, 'game', 'games') &&
-      terms.every((term) =>
-        isTagged(
-          term,
-          'which',
-          'what',
-          'game',
-          'games',
-          'auxiliary',
-          'it',
-          'those',
-          'comma',
-          'and',
-        ),
-      ));
-  if (topics.length === 0 && isStub) return true;
+    hasSequence(omitTerms(terms, 'quantity'), SUPERLATIVES, ['game', 'games', 'ticket', 'tickets']);
+  const onlyNamesGame =
+    filterTerms(terms, 'gameName').length === 1 &&
+    !hasTag(
+      terms,
+      'howMany',
+      'howMuch',
+      'when',
+      'where',
+      'which',
+      'games',
+      'onSale',
+      'still',
+      'than',
+      ...COMPARATIVES,
+      ...SUPERLATIVES,
+    );
+  if (topics.length === 0 && (isStub(terms) || onlyNamesGame)) return true;
   if (!hasFollowUpMarker(terms)) return topics.length === 0 && !isWholeQuestion;
   if (hasTag(terms, 'when', 'where', 'howMuch', 'than', ...COMPARATIVES)) {
     return topics.length === 0 && hasTag(terms, 'period', 'location', 'quantity');
@@ -154,7 +174,9 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
 /** Completes a question such as "and the $10 ones?" from the one before it; null for a whole one. */
 export function completeEllipsis(terms: readonly Term[], previousTurn: Turn): Term[] | null {
   const previousTerms = previousTurn.terms;
-  if (terms.length === 0 || (hasTag(terms, 'unknown') && !hasFollowUpMarker(terms))) return null;
+  const isUnrelated =
+    hasTag(terms, 'unknown') && !hasTag(terms, 'gameName') && !hasFollowUpMarker(terms);
+  if (terms.length === 0 || isUnrelated) return null;
   if (isRefinement(terms, previousTurn)) return joinClauses([previousTerms, terms]);
   return isElliptical(terms, previousTerms) ? substituteTerms(terms, previousTerms) : null;
 }

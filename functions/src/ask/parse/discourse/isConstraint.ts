@@ -73,7 +73,11 @@ function isStatement(terms: readonly Term[]): boolean {
  */
 export function isConstraint(terms: readonly Term[]): boolean {
   const hasThreshold = filterTerms(terms, 'quantity').some(({ comparator }) => comparator !== null);
-  if (hasThreshold && hasTag(terms, 'price', 'odds', 'topPrize', 'return', 'score')) return true;
+  if (
+    hasThreshold &&
+    hasTag(terms, 'price', 'odds', 'topPrize', 'return', 'score', 'sold', 'left', 'money')
+  )
+    return true;
   if (isStatement(terms)) return false;
 
   const restrictsGames =

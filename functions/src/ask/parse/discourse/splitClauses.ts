@@ -25,6 +25,7 @@ const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
 
 const WORDS_BEFORE_OBJECT = buildWordSet(NAME_PREPOSITIONS);
 
+const CONTINUATION_WORDS = buildWordSet('in among within at under over with and that but though');
 const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
 const QUESTION_OPENERS: Tag[] = [...QUESTION_WORDS, 'auxiliary', 'any', 'define', 'sortBy', 'than'];
 const QUESTION_SUBJECTS: Tag[] = ['it', 'thisGame', 'those', 'there', 'any', 'gameName'];
@@ -42,6 +43,8 @@ export interface SplitQuestion {
   askingTerms: Term[];
   /** The lead-in and the trailing remarks, one array per clause. */
   contextClauses: Term[][];
+  /** The index of the first token after the user's opening story. */
+  leadInEnd: number;
 }
 
 function opensClause(term: Term, nextTerm: Term | undefined, isAfterNarration: boolean): boolean {
@@ -122,8 +125,20 @@ function isAsking(clause: Clause, tokens: readonly Token[], hasQuestion: boolean
   const domainCount = filterTerms(terms, ...DOMAIN_TAGS).length;
   if (isQuestion(clause)) {
     const isSmallTalk = unknownCount > 0 || isTagged(terms[0], 'request', 'auxiliary');
-    return domainCount > 0 || !isSmallTalk || hasTag(terms, 'followUp');
+    return (
+      domainCount > 0 || !isSmallTalk || hasTag(terms, 'followUp', 'most', 'fewest', 'highest')
+    );
   }
+  // A phrase that goes on with the question after a pause: "…, in the $50 bracket?"
+  const isContinuation =
+    clause.start > 0 &&
+    tokens[clause.start - 1]?.kind !== 'stop' &&
+    CONTINUATION_WORDS.has(tokens[clause.start]?.text ?? '');
+  if (
+    isContinuation &&
+    hasTag(terms, 'quantity', 'gameName', 'games', 'location', 'closing', 'topPrize')
+  )
+    return true;
   return hasQuestion
     ? isConstraint(terms)
     : unknownCount === 0 || domainCount > unknownCount || isConstraint(terms);
@@ -145,8 +160,18 @@ export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): 
   const askingTerms = joinClauses(askingClauses.map((clause) => clause.terms));
   if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp')) {
     const allTerms = joinClauses(clauses.map((clause) => clause.terms));
-    return { askingTerms: omitTerms(allTerms, 'narration'), contextClauses: [] };
+    return { askingTerms: omitTerms(allTerms, 'narration'), contextClauses: [], leadInEnd: 0 };
   }
   const contextClauses = clauses.filter((clause) => !askingClauses.includes(clause));
-  return { askingTerms, contextClauses: contextClauses.map((clause) => clause.terms) };
+  const firstAddress = clauses.find(
+    (clause) =>
+      askingClauses.includes(clause) ||
+      !isNarration(clause, tokens) ||
+      tokens[clause.start]?.text === 'you',
+  );
+  return {
+    askingTerms,
+    contextClauses: contextClauses.map((clause) => clause.terms),
+    leadInEnd: firstAddress === clauses[0] ? 0 : (firstAddress?.start ?? 0),
+  };
 }

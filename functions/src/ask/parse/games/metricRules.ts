@@ -150,7 +150,12 @@ export const METRIC_RULES: MetricRule[] = [
 
   { metricId: 'prizesClaimed', needs: ['prizeAmount', USED], unless: LEFT, absorbs: ['prize'] },
   { metricId: 'prizesTotal', needs: ['prizeAmount', 'printed'], unless: LEFT, absorbs: ['prize'] },
-  { metricId: 'prizeOdds', needs: ['prizeAmount', 'win', 'best'], absorbs: ['prize'] },
+  {
+    metricId: 'prizeOdds',
+    needs: ['prizeAmount', 'win', ['best', 'lookup']],
+    unless: ['howMany', ...LEFT],
+    absorbs: ['prize'],
+  },
   { metricId: 'prizesRemaining', needs: ['prizeAmount'], absorbs: ['prize', 'win', ...LEFT] },
 
   { metricId: 'largestRemainingPrize', needs: ['highest', PRIZE_NOUNS, LEFT], unless: ['howMany'] },
@@ -191,7 +196,7 @@ export const METRIC_RULES: MetricRule[] = [
 
   { metricId: 'ticketsRemaining', needs: [TICKETS, 'left', COUNTED] },
   { metricId: 'ticketsSold', needs: ['tickets', USED, COUNTED], unless: ['game', 'games'] },
-  { metricId: 'ticketsPrinted', needs: ['printed', COUNTED] },
+  { metricId: 'ticketsPrinted', needs: ['printed', COUNTED], unless: ['overall'] },
   { metricId: 'startDate', needs: [['start', 'new']], absorbs: ['start', 'new'] },
   { metricId: 'price', needs: ['price'], absorbs: ['price'] },
 ];
@@ -211,7 +216,7 @@ export const FALLBACK_METRIC_RULES: MetricRule[] = [
   { metricId: 'topPrizesClaimed', needs: [['claimed', 'gone'], 'lookup'] },
   { metricId: 'ticketsRemaining', needs: ['howMany', 'tickets', 'lookup'] },
   { metricId: 'topPrizesRemaining', needs: ['left', 'lookup'] },
-  { metricId: 'overallOdds', needs: [['win', 'breakEven']], unless: ['when'] },
+  { metricId: 'overallOdds', needs: [['win', 'breakEven', 'overall']], unless: ['when'] },
   { metricId: 'price', needs: [['howMuch', 'cheapest', 'priciest'], 'lookup'] },
   { metricId: 'startDate', needs: [['newest', 'oldest'], 'lookup'] },
   { metricId: 'closeDate', needs: [['onSale', 'still', 'sold', 'when'], 'lookup'] },

@@ -79,7 +79,7 @@ function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): F
     hasSequence(
       omitTerms(phrase, 'it', 'printed'),
       ['all', 'newest'],
-      ['topPrize', 'claimed', 'left'],
+      ['topPrize', 'claimed', 'left', 'gone', 'still'],
     );
   const createFilter = (condition: Condition, id = metric.id): Filter => ({
     metric: { ...metric, id },

@@ -2,7 +2,7 @@ import { isGameOnSale, isOpenGame, type CatalogGame } from '@prizetally/domain/g
 import { removeDuplicates } from '../../collections';
 import { satisfiesCondition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
-import { GAME_NOUNS, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
+import { SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
 import { findNegation, readCondition } from './quantityConditions';
 import { filterQuantities } from './quantityRoles';
@@ -28,23 +28,14 @@ function preferGames(
 /** A stated price wins over an exact name, which wins over a longer one; then open over closed. */
 function resolveName(name: NameTerm, priceFilters: readonly Filter[]): readonly CatalogGame[] {
   const preferences: ((game: CatalogGame) => boolean)[] = [
-    (game) => priceFilters.every(({ condition }) => satisfiesCondition(game.price, condition)),
+    (game) =>
+      (isOpenGame(game) || !name.exactGames.some(isOpenGame)) &&
+      priceFilters.every(({ condition }) => satisfiesCondition(game.price, condition)),
     (game) => name.exactGames.includes(game),
     isOpenGame,
     isGameOnSale,
   ];
   return preferences.reduce(preferGames, name.familyGames);
-}
-
-/** A negation covers a whole list: "not loteria or crossword". */
-function findExclusion(name: Term, terms: readonly Term[]): Term | undefined {
-  const index = terms.indexOf(name);
-  const earlierName = isTagged(terms[index - 1], 'or', 'and')
-    ? omitTerms(terms.slice(0, index - 1), ...GAME_NOUNS).at(-1)
-    : undefined;
-  return earlierName?.tag === 'gameName'
-    ? findExclusion(earlierName, terms)
-    : findNegation(name, terms);
 }
 
 /** Returns true when `name` stands for every game that has it: "loteria games". */
@@ -71,7 +62,7 @@ function listIds(games: readonly CatalogGame[]): string[] {
 }
 
 function createNameFilter(name: NameTerm, terms: readonly Term[]): NameFilter {
-  const isExcluded = findExclusion(name, terms) !== undefined;
+  const isExcluded = findNegation(name, terms) !== undefined;
   const isSingleGame = name.exactGames.some(isOpenGame) && !isFamilyName(name, terms);
   const gameIds = listIds(isSingleGame ? name.exactGames : name.familyGames);
   return { text: name.text.replace(/ in \w+ (name|title)s?$/, ''), gameIds, isExcluded };
@@ -106,7 +97,7 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
   const allNames = filterTerms(terms, 'gameName');
   const names = allNames.filter((name) => !isRedundant(name, allNames));
   const filterNames = names.filter(
-    (name) => findExclusion(name, terms) ?? isFamilyName(name, terms),
+    (name) => findNegation(name, terms) ?? isFamilyName(name, terms),
   );
   const singleNames = names.filter((name) => !filterNames.includes(name));
   const ambiguousGames = singleNames
@@ -120,6 +111,10 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
     const name = singleNames.find((candidate) => candidate === term);
     return name ? listIds(resolveName(name, priceFilters)) : [];
   });
+  const priceNouns = terms.filter(
+    (term, index) =>
+      term.tag === 'price' && prices.some((price) => Math.abs(terms.indexOf(price) - index) === 1),
+  );
   const usedTerms = [...prices, ...allNames].flatMap((term) => [term, findNegation(term, terms)]);
   return {
     selection: {
@@ -134,6 +129,6 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
       isFavoritesOnly: earlier.isFavoritesOnly || hasTag(terms, 'favorites'),
     },
     ambiguousGameIds: listIds(ambiguousGames ?? []),
-    remainingTerms: terms.filter((term) => !usedTerms.includes(term)),
+    remainingTerms: terms.filter((term) => !usedTerms.includes(term) && !priceNouns.includes(term)),
   };
 }

@@ -1,7 +1,7 @@
 import { isLowerBetter, METRICS } from '../../metrics/metricTable';
 import type { Sort, SortDirection } from '../../query';
 import { COMPARATIVES, SUPERLATIVES } from '../terms/tagGroups';
-import { filterTerms, isTagged, type Tag, type Term } from '../terms/term';
+import { filterTerms, hasTag, isTagged, type Tag, type Term } from '../terms/term';
 import { findNearestMention, type MetricMention } from './findMetricMentions';
 
 /** Superlatives that name their own metric. */
@@ -34,7 +34,8 @@ export function getDirection(term: Term, { metric, terms }: MetricMention): Sort
   if (isTagged(term, 'oldest', 'earliest')) return 'ascending';
   const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS);
   if (!isLowerBetter(metric.id)) return isUnfavorable ? 'ascending' : 'descending';
-  const meansSmallestNumber = term.tag === 'lowest' && terms.some(({ text }) => text === 'odds');
+  const meansSmallestNumber =
+    term.tag === 'lowest' && terms.some(({ text }) => /^(odds|1 in)/.test(text));
   return isUnfavorable && !meansSmallestNumber ? 'descending' : 'ascending';
 }
 
@@ -64,6 +65,7 @@ export function parseSorts(terms: readonly Term[], mentions: MetricMention[]): S
       (term) => term.previousWord === 'by' && mentions.some((m) => m.terms.includes(term)),
     ),
     filterTerms(terms, 'sortBy'),
+    filterTerms(hasTag(terms, 'quantity', 'not') ? [] : terms, 'soldOut'),
   ];
   return (
     rankingTermsByStrength

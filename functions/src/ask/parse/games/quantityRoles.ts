@@ -57,8 +57,13 @@ interface Surroundings {
 
 /** The first rule that applies gives the role. Each comment is an example. */
 const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
-  // 1 in 4; 80%
-  ['threshold', ({ quantity }) => ['odds', 'percent', 'cents', 'ordinal'].includes(quantity.unit)],
+  // 1 in 4; 80%; 0.75
+  [
+    'threshold',
+    ({ quantity }) =>
+      ['odds', 'percent', 'cents', 'ordinal'].includes(quantity.unit) ||
+      Math.max(...quantity.values) < 1,
+  ],
   // top 3; the 3 newest; 3 stores
   [
     'limit',
@@ -93,13 +98,16 @@ const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
   // Cowboys $100 odds, where Cowboys does not cost $100
   [
     'prizeAmount',
-    ({ quantity, isMoney, noun, terms }) =>
+    ({ quantity, isMoney, noun, head, terms }) =>
       isMoney &&
-      isTagged(noun, 'odds', 'left') &&
+      hasTag(terms, 'odds', 'left', 'howMany') &&
+      !isTagged(noun, ...GAME_NOUNS) &&
+      !isTagged(head, 'price', 'spend') &&
       filterTerms(terms, 'gameName').some(
-        ({ exactGames }) =>
-          exactGames.length > 0 &&
-          exactGames.every(({ price }) => !quantity.values.includes(price)),
+        (name) =>
+          !areAdjacent(quantity, name) &&
+          name.exactGames.length > 0 &&
+          name.exactGames.every(({ price }) => !quantity.values.includes(price)),
       ),
   ],
   // $5 games; costs under $10

@@ -84,7 +84,18 @@ const PAIR_RULES: PairRule[] = [
   // "Forget the jackpot" only says what is not asked.
   (first, second, phrase) =>
     first.tag === 'exclude' &&
-    isTagged(second, 'topPrize', 'odds', 'printed', 'overall', 'score', 'return', 'price') &&
+    isTagged(
+      second,
+      'topPrize',
+      'odds',
+      'printed',
+      'overall',
+      'score',
+      'return',
+      'price',
+      'priciest',
+      'cheapest',
+    ) &&
     !hasTag(phrase.slice(phrase.indexOf(second)), 'gone', 'quantity', 'prizeAmount')
       ? { tag: 'filler' }
       : null,

@@ -22,10 +22,11 @@ export function parseChangeQuery(
 ): Query {
   const { amount, period, usedTerms } = readClaimConditions(remainingTerms);
   const hasNamedGames = selection.namedGameIds.length > 0;
+  const view = readView(terms, hasNamedGames);
   const query: ChangeQuery = {
     subject: 'changes',
-    selection: { ...selection, status: 'any' },
-    view: readView(terms, hasNamedGames),
+    selection: { ...selection, status: view === 'lastPrizeClaimed' && !period ? 'onSale' : 'any' },
+    view,
     amount,
     dateRange: period?.reportRange ?? null,
     isRankedByCount: hasTag(terms, 'most'),

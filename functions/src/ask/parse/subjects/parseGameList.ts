@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, type IsoDate } from '@prizetally/domain/dates';
+import { addDays, type IsoDate } from '@prizetally/domain/dates';
 import { toDateCondition } from '../../metrics/condition';
 import { METRICS } from '../../metrics/metricTable';
 import {
@@ -10,16 +10,20 @@ import {
   type Sort,
 } from '../../query';
 import { findMetricMentions, type MetricMention } from '../games/findMetricMentions';
-import { applyNegations, parseImpliedFilters, parseStatedFilters } from '../games/parseFilters';
+import {
+  applyNegations,
+  parseImpliedFilters,
+  parseStatedFilters,
+  type FilterContext,
+  type FilterMention,
+} from '../games/parseFilters';
 import { parseSorts, type SortMention } from '../games/parseSort';
 import { readLimit, type Amounts } from '../games/readAmounts';
-import { COMPARATIVES, GAME_NOUNS, NEGATIONS, PRIZE_NOUNS } from '../terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, isTagged, omitTerms, type Term } from '../terms/term';
-import { hasPastPeriod, isPastAuxiliary } from './parseLookup';
+import { GAME_NOUNS, NEGATIONS, PAST_AUXILIARIES, PRIZE_NOUNS } from '../terms/tagGroups';
+import { hasSequence, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
+import { findListProblem } from './findListProblem';
 
 const NEW_GAME_DAY_COUNT = 30;
-/** "The best odds this week" asks for the current figures. */
-const MAX_CURRENT_PERIOD_AGE_DAYS = 6;
 const NEWEST_FIRST: Sort = { metric: { id: 'startDate' }, direction: 'descending' };
 
 /** Returns true for "how many top prizes", which asks for the figure and states no condition. */
@@ -37,7 +41,9 @@ function isAskedFor({ terms, phrase }: MetricMention): boolean {
 
 /** "Games with top prizes left" is a condition; "top prizes left in my favorites" is not. */
 function isCondition(mention: MetricMention, terms: readonly Term[]): boolean {
-  const start = terms.findIndex((term) => mention.terms.some((own) => own.start === term.start));
+  const start = terms.findIndex((term) =>
+    mention.terms.some((own) => own.start === term.start && own.text === term.text),
+  );
   const followsSubject = hasTag(
     terms.slice(0, start),
     ...GAME_NOUNS,
@@ -88,8 +94,31 @@ function compareWithGame({ metric, direction }: Sort, referenceGameId: string): 
   return { metric, condition: { operator, values: [] }, referenceGameId };
 }
 
-function findSecondSort([first, ...rest]: SortMention[]): Term[] {
-  return rest.filter(({ metric }) => metric.id !== first?.metric.id).map(({ term }) => term);
+/** Returns the filters that the mentions state or imply. A sort by a date implies that date too. */
+function parseFilters(
+  context: FilterContext,
+  sorts: readonly SortMention[],
+  question: readonly Term[],
+): FilterMention[] {
+  const statedFilters = parseStatedFilters(context);
+  const impliedMentions = context.mentions.filter((mention) =>
+    [...statedFilters, ...sorts].some((use) => use.mention === mention)
+      ? mention === sorts[0]?.mention && METRICS[mention.metric.id].unit === 'date'
+      : isCondition(mention, question),
+  );
+  const impliedFilters = parseImpliedFilters(impliedMentions, context.today);
+  return applyNegations([...statedFilters, ...impliedFilters], context.terms);
+}
+
+/** "New games" alone are the newest first. Beside another order or condition, they are the recent ones. */
+function restrictToNewGames(query: GameQuery, hasFilters: boolean, today: IsoDate): GameQuery {
+  if (!query.sort && !query.aggregate && !hasFilters) return { ...query, sort: NEWEST_FIRST };
+  const condition = toDateCondition({
+    startDate: addDays(today, -NEW_GAME_DAY_COUNT),
+    endDate: null,
+  });
+  const filters = [...query.selection.filters, { metric: NEWEST_FIRST.metric, condition }];
+  return { ...query, selection: { ...query.selection, filters } };
 }
 
 export function parseGameList(
@@ -100,33 +129,16 @@ export function parseGameList(
 ): Query {
   const terms = phrases.flat();
   const mentions = findMetricMentions(phrases, false);
-  const isPastTense = hasTag(terms, 'closed') || question.some(isPastAuxiliary);
+  const isPastTense = hasTag(terms, 'closed') || hasText(question, ...PAST_AUXILIARIES);
+  const context = { terms, mentions, isPastTense, today };
   const sorts = parseSorts(terms, mentions);
-  const statedFilters = parseStatedFilters({ terms, mentions, isPastTense, today });
-  const bareMentions = mentions.filter(
-    (mention) => ![...statedFilters, ...sorts].some((use) => use.mention === mention),
-  );
-  const impliedFilters = parseImpliedFilters(
-    mentions.filter((mention) =>
-      bareMentions.includes(mention)
-        ? isCondition(mention, question)
-        : mention === sorts[0]?.mention && METRICS[mention.metric.id].unit === 'date',
-    ),
-    today,
-  );
-  const filterMentions = applyNegations([...statedFilters, ...impliedFilters], terms);
-  const filters = [...topPrizeFilters, ...filterMentions.map(({ filter }) => filter)];
-
   const sort = sorts[0] ? { metric: sorts[0].metric, direction: sorts[0].direction } : null;
-  const aggregate =
-    sort && selection.namedGameIds.length === 0 ? null : readAggregate(terms, mentions);
-  const asksForNewGames = bareMentions.some((mention) => hasTag(mention.terms, 'new'));
-  if (asksForNewGames && (sort ?? aggregate ?? filters[0])) {
-    const range = { startDate: addDays(today, -NEW_GAME_DAY_COUNT), endDate: null };
-    filters.push({ metric: NEWEST_FIRST.metric, condition: toDateCondition(range) });
-  }
-  if (sort) filters.push(...selection.namedGameIds.map((id) => compareWithGame(sort, id)));
-
+  const filterMentions = parseFilters(context, sorts, question);
+  const filters = [
+    ...topPrizeFilters,
+    ...filterMentions.map(({ filter }) => filter),
+    ...(sort ? selection.namedGameIds.map((id) => compareWithGame(sort, id)) : []),
+  ];
   const status = readStatus(terms, filters, isPastTense);
   const query: GameQuery = {
     subject: 'games',
@@ -137,41 +149,16 @@ export function parseGameList(
       status: status ?? selection.status,
     },
     metrics: [...mentions.filter(isAskedFor), ...mentions].map(({ metric }) => metric),
-    sort: sort ?? (asksForNewGames && !aggregate ? NEWEST_FIRST : null),
+    sort,
     limit: readLimit(question),
-    aggregate,
+    aggregate: sort ? null : readAggregate(terms, mentions),
     hasLocation: hasTag(terms, 'location', 'nearMe'),
   };
 
-  const usedTerms = filterMentions.flatMap((mention) => mention.usedTerms);
-  const unusedTerms = terms.filter((term) => !usedTerms.includes(term));
-  // "Which ticket?" asks for one game by no figure.
-  const asksForOne =
-    mentions.length + filters.length === 0 &&
-    isTagged(terms.at(-1), 'game', 'ticket', 'pronoun') &&
-    hasTag(terms, 'which') &&
-    !hasTag(question, 'quantity', 'gameName');
-  if ((asksForOne || hasTag(terms, 'best', 'worst', 'better')) && !sort)
-    return rejectQuery({ kind: 'pickRequest' }, query);
-  if (hasTag(terms, 'highest', 'lowest', 'most', 'fewest', 'sortBy') && !sort) {
-    return rejectQuery({ kind: 'missingMetric' }, query);
-  }
-  if (hasPastPeriod([...unusedTerms, ...question.filter(isPastAuxiliary)], today)) {
-    return rejectQuery({ kind: 'noHistory' }, query);
-  }
-  const [unclearTerm] = [
-    ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', ...(status ? [] : NEGATIONS)),
-    ...filterTerms(terms, 'prizeAmount', 'money', 'percent', 'redeem').filter(
-      (term) => !mentions.some((m) => m.terms.includes(term)),
-    ),
-    ...findSecondSort(sorts),
-    ...filterTerms(unusedTerms, 'period').filter(
-      ({ futureRange }) =>
-        countDaysBetween(futureRange.startDate ?? today, today) > MAX_CURRENT_PERIOD_AGE_DAYS,
-    ),
-    ...filterTerms(terms, ...COMPARATIVES).filter(
-      (term) => !sorts.some((use) => use.term === term),
-    ),
-  ];
-  return unclearTerm ? rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query) : query;
+  const problem = findListProblem(context, sorts, filterMentions);
+  if (problem) return rejectQuery(problem, query);
+  const hasStartDate = [...filters, ...sorts].some(({ metric }) => metric.id === 'startDate');
+  return hasTag(terms, 'new') && !hasStartDate
+    ? restrictToNewGames(query, filters.length > 0, today)
+    : query;
 }

@@ -10,7 +10,8 @@ import {
 import { findMetricMentions } from '../games/findMetricMentions';
 import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
-import { filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+import { PAST_AUXILIARIES } from '../terms/tagGroups';
+import { filterTerms, hasTag, hasText, isTagged, type Term } from '../terms/term';
 
 /** "$500 and $1,000 prizes" asks for two figures, not for their sum. */
 function separateAmounts(metric: Metric): Metric[] {
@@ -23,16 +24,15 @@ function separateAmounts(metric: Metric): Metric[] {
   }));
 }
 
-export function hasPastPeriod(terms: readonly Term[], today: IsoDate): boolean {
+export function hasPastPeriod(
+  terms: readonly Term[],
+  isPastTense: boolean,
+  today: IsoDate,
+): boolean {
   return filterTerms(terms, 'period').some(
     ({ reportRange, futureRange }) =>
-      (futureRange.endDate ?? today) < today ||
-      ((reportRange.endDate ?? today) < today && terms.some(isPastAuxiliary)),
+      ((isPastTense ? reportRange : futureRange).endDate ?? today) < today,
   );
-}
-
-export function isPastAuxiliary({ text }: Term): boolean {
-  return ['did', 'was', 'were'].includes(text);
 }
 
 /**
@@ -71,14 +71,15 @@ export function parseLookup(
     if (hasTag(terms, 'best', 'worst', 'better', 'betterThan', 'worse', 'worseThan')) {
       return rejectQuery({ kind: 'pickRequest' }, query);
     }
-    if (hasTag(terms, 'unknown')) return rejectQuery({ kind: 'missingMetric' }, query);
+    if (hasTag(terms, 'unknown', 'vaguePeriod'))
+      return rejectQuery({ kind: 'missingMetric' }, query);
   }
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
   const when = terms.find(
     ({ tag }, index) => tag === 'when' && isTagged(terms[index + 1], 'auxiliary'),
   );
   if (when && !hasDateMetric) return rejectQuery({ kind: 'unclearWords', text: when.text }, query);
-  return !hasDateMetric && hasPastPeriod(terms, today)
+  return !hasDateMetric && hasPastPeriod(terms, hasText(terms, ...PAST_AUXILIARIES), today)
     ? rejectQuery({ kind: 'noHistory' }, query)
     : query;
 }

@@ -74,9 +74,10 @@ function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameE
   if (token.kind === 'number') {
     return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   }
-  const isOrdinaryWord = token.text.length === 1 || isEnglishWord(token.text);
+  if (token.text.length === 1)
+    return entry.exactGames.size > 0 && WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   const isWholeName = [...entry.exactGames].some(({ name }) => !name.includes(' '));
-  if (!isOrdinaryWord || (isWholeName && token.text.length > 1)) return true;
+  if (isWholeName || !isEnglishWord(token.text)) return true;
   // "The green one" describes a ticket, though a game that has closed had the word in its name.
   const isLikelyName =
     [...entry.familyGames].some(isGameOnSale) || !getCommonWords().has(token.text) || isWholeName;

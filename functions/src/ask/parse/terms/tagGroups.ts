@@ -96,3 +96,5 @@ export const DOMAIN_TAGS: Tag[] = [
   'cheapest',
   'priciest',
 ];
+
+export const PAST_AUXILIARIES = ['did', 'was', 'were'];

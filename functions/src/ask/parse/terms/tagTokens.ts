@@ -3,11 +3,12 @@ import { buildWordSet, findPhrases, selectLongestMatches } from '../../text/phra
 import { joinTokens, type Token } from '../../text/token';
 import { getConceptIndex } from '../../vocabulary/concepts';
 import { ARTICLES } from '../../vocabulary/fillerWords';
-import { composeQuantities } from './composeQuantities';
+import { composeQuantities, TRAILING_COMPARATORS } from './composeQuantities';
 import type { Calendar } from './dateRanges';
 import { findGameNames, findGameNumbers, findNameWords } from './findGameNames';
 import { findLocations } from './findLocations';
 import { findPeriods } from './findPeriods';
+import { resolveNegations } from './resolveNegations';
 import { getWordAt } from './spans';
 import { GAME_NOUNS, PUNCTUATION } from './tagGroups';
 import { isTagged, omitTerms, type Candidate, type Meaning, type Term } from './term';
@@ -61,6 +62,20 @@ function getTokenMeaning(token: Token): Meaning {
   }
 }
 
+function findConcepts(tokens: readonly Token[]): Candidate[] {
+  return findPhrases(getConceptIndex(), tokens).flatMap(({ value: tag, start, end }) => {
+    // "and under" trails in "$5 and under", and leads in "new and under $5".
+    const opensComparison =
+      tokens[end]?.text === 'than' ||
+      (tokens[start]?.text !== 'or' &&
+        tokens[start]?.text !== '+' &&
+        tokens[end]?.kind === 'number');
+    return TRAILING_COMPARATORS.includes(tag) && opensComparison
+      ? []
+      : [{ meaning: { tag }, start, end }];
+  });
+}
+
 function createTerm({ meaning, start, end }: Candidate, tokens: readonly Token[]): Term {
   const wordBefore = getWordAt(tokens, start - 1);
   const hasArticle = ARTICLE_WORDS.has(wordBefore);
@@ -95,11 +110,7 @@ export function tagTokens(
   calendar: Calendar,
 ): Term[] {
   const candidates: Candidate[] = [
-    ...findPhrases(getConceptIndex(), tokens).map(({ value: tag, start, end }) => ({
-      meaning: { tag },
-      start,
-      end,
-    })),
+    ...findConcepts(tokens),
     ...findGameNumbers(tokens, names),
     ...findGameNames(tokens, names.gameNames),
     ...findNameWords(tokens, names.gameNames),
@@ -111,5 +122,5 @@ export function tagTokens(
     candidates,
     ({ meaning, start, end }) => end - start + getPriority(meaning),
   ).map((candidate) => createTerm(candidate, tokens));
-  return applyCorrections(composeQuantities(omitTerms(terms, 'filler')));
+  return resolveNegations(applyCorrections(composeQuantities(omitTerms(terms, 'filler'))));
 }

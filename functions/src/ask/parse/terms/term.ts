@@ -69,6 +69,10 @@ export function hasTag(terms: readonly Term[], ...tags: readonly Tag[]): boolean
   return terms.some((term) => tags.includes(term.tag));
 }
 
+export function hasText(terms: readonly Term[], ...texts: readonly string[]): boolean {
+  return terms.some((term) => texts.includes(term.text));
+}
+
 export function findTerm(terms: readonly Term[], ...tags: readonly Tag[]): Term | undefined {
   return terms.find((term) => tags.includes(term.tag));
 }

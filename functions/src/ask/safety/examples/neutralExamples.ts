@@ -384,4 +384,34 @@ ten dollar games not closing with two or more top prizes
 is it a ten dollar ticket
 which ones are red
 what about the bank one
+i dont want to spend more than ten a ticket
+i never pay more than five
+i am not spending more than twenty
+i cant go over three dollars each
+i have one from back in the fall that i never cashed
+i never got around to turning it in
+i want more than just my money back
+not just getting my five bucks back
+getting my money back does not count
+i dont need to win the whole thing
+i dont need the big money
+my wife thinks i lose every time
+my husband teases me that i never win
+my son thinks these are a waste of money
+its a habit of mine to look first
+i check every time before i buy
+i have to drive back there tomorrow anyway
+i need to cash it before friday
+i have to get cards for the whole family
+my whole family plays at christmas
+everything at my store is gone but two games
+i keep buying the same one so i want to see the others
+i tried that one and could not figure it out
+i was worried i had waited too long
+i am afraid i threw out the wrong one
+i had trouble finding it again
+i got some birthday money and want to look at the numbers
+i won some cash back and put it in the bank
+we stop for gas and get one each
+i bought another one this morning because the first one won
 `;

@@ -1,0 +1,68 @@
+import { countDaysBetween } from '@prizetally/domain/dates';
+import type { Problem } from '../../query';
+import type { FilterContext, FilterMention } from '../games/parseFilters';
+import type { SortMention } from '../games/parseSort';
+import { COMPARATIVES, NEGATIONS } from '../terms/tagGroups';
+import { filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+import { hasPastPeriod } from './parseLookup';
+
+/** "The best odds this week" asks for the current figures. */
+const MAX_CURRENT_PERIOD_AGE_DAYS = 6;
+
+/** Returns the terms that could change the list and that no filter or sort accounts for. */
+function findUnclearTerms(
+  { terms, mentions, today }: FilterContext,
+  sorts: readonly SortMention[],
+  filters: readonly FilterMention[],
+  unusedTerms: readonly Term[],
+): Term[] {
+  const isStatusNegation = (term: Term): boolean =>
+    isTagged(terms[terms.indexOf(term) + 1], 'onSale');
+  const impliedPhrases = filters
+    .filter(({ usedTerms }) => !hasTag(usedTerms, 'quantity', 'period'))
+    .flatMap(({ mention }) => (mention.metric.id.includes('rizes') ? mention.phrase : []));
+  const idleMentions = mentions.filter(
+    (mention) =>
+      mention.phrase[0]?.text === 'that' &&
+      ![...filters, ...sorts].some((use) => use.mention?.phrase === mention.phrase),
+  );
+  return [
+    ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', ...COMPARATIVES),
+    ...filterTerms(unusedTerms, ...NEGATIONS).filter((term) => !isStatusNegation(term)),
+    ...filterTerms(unusedTerms, 'period').filter(
+      ({ futureRange }) =>
+        countDaysBetween(futureRange.startDate ?? today, today) > MAX_CURRENT_PERIOD_AGE_DAYS,
+    ),
+    ...filterTerms(terms, 'prizeAmount', 'money', 'percent', 'redeem').filter(
+      (term) => !mentions.some((mention) => mention.terms.includes(term)),
+    ),
+    // A list has one order, and its filters combine with "and" only.
+    ...sorts.filter(({ metric }) => metric.id !== sorts[0]?.metric.id).map(({ term }) => term),
+    ...filterTerms(filters.length > 1 ? terms : [], 'or'),
+    // An unknown word may reverse an implied condition: "with the top prizes snaffled".
+    ...filterTerms(impliedPhrases, 'unknown'),
+    ...idleMentions.flatMap((mention) => mention.terms),
+  ];
+}
+
+export function findListProblem(
+  context: FilterContext,
+  sorts: readonly SortMention[],
+  filters: readonly FilterMention[],
+): Problem | null {
+  const { terms, isPastTense, today } = context;
+  if (sorts.length === 0) {
+    if (hasTag(terms, 'best', 'worst', 'better')) return { kind: 'pickRequest' };
+    if (hasTag(terms, 'highest', 'lowest', 'most', 'fewest', 'sortBy'))
+      return { kind: 'missingMetric' };
+  }
+  const usedTerms = [
+    ...filters.flatMap((filter) => filter.usedTerms),
+    ...sorts.map(({ term }) => term),
+  ];
+  const unusedTerms = terms.filter((term) => !usedTerms.includes(term));
+  if (hasPastPeriod(unusedTerms, isPastTense, today)) return { kind: 'noHistory' };
+
+  const [unclearTerm] = findUnclearTerms(context, sorts, filters, unusedTerms);
+  return unclearTerm ? { kind: 'unclearWords', text: unclearTerm.text } : null;
+}
