@@ -50,3 +50,13 @@ test('refuses an error page', () => {
 
   expect(() => parseDetailPage(file)).toThrow('details.html is not a detail page');
 });
+
+test('refuses a page that is cut inside its odds', () => {
+  const text = '<html><h2>Game No. 1001</h2><p>Overall odds of winning any prize are 1 in 3';
+
+  expect(() => parseDetailPage({ name: 'details.html', text })).toThrow('is truncated');
+});
+
+test.each(['3,87', '3.8.7', '0.87'])('gives null for the malformed odds %j', (odds) => {
+  expect(parsePage(`Overall odds of winning any prize are 1 in ${odds}`).overallOdds).toBeNull();
+});

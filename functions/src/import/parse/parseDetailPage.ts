@@ -1,7 +1,7 @@
 import type { Game } from '@prizetally/domain/game';
 import { SourceFormatError } from '../importErrors';
 import type { SourceFile } from '../sourceFiles';
-import { getVisibleText, parseHtml } from './parseHtml';
+import { assertElementClosed, getVisibleText, parseHtml } from './parseHtml';
 import { parseInteger } from './sourceText';
 
 export type GameDetails = Pick<
@@ -11,13 +11,17 @@ export type GameDetails = Pick<
 
 const GAME_NUMBER_PATTERN = /Game No\.? ?(\d+)/i;
 /** The game's name lies between the two phrases, and can hold digits, periods and "In". */
-const OVERALL_ODDS_PATTERN = /Overall odds of winning.{0,200}? are 1 in (\d+(?:\.\d+)?)/i;
+const OVERALL_ODDS_PATTERN = /Overall odds of winning.{0,200}? are 1 in (\d+(?:[.,]\d+)*)/i;
 const TICKETS_PRINTED_PATTERN = /approximately ([\d,]+) ?\** ?tickets/i;
 const PACK_SIZE_PATTERN = /Pack Size ?: ?(\d+)/i;
 const PACK_GUARANTEE_PATTERN = /Guaranteed Total Prize Amount ?= ?\$ ?([\d,.]+) per pack/i;
 
-/** A figure that the page does not state is null. */
+/**
+ * A figure that the page does not state is null.
+ * Throws for a truncated page, where "1 in 3.87" can read "1 in 3".
+ */
 export function parseDetailPage(file: SourceFile): GameDetails {
+  assertElementClosed(file, 'html');
   const text = getVisibleText(parseHtml(file.text));
   const findInteger = (pattern: RegExp): number | null =>
     parseInteger(pattern.exec(text)?.[1] ?? '');
@@ -26,6 +30,7 @@ export function parseDetailPage(file: SourceFile): GameDetails {
   if (gameNumber === null) {
     throw new SourceFormatError(`${file.name} is not a detail page: it has no "Game No." heading`);
   }
+  // NaN when the sentence is absent or its number is malformed, such as "3,87".
   const overallOdds = Number(OVERALL_ODDS_PATTERN.exec(text)?.[1]);
   return {
     gameNumber,

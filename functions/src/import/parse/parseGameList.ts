@@ -2,7 +2,7 @@ import type { IsoDate } from '@prizetally/domain/dates';
 import type { HTMLElement } from 'node-html-parser';
 import { SourceFormatError } from '../importErrors';
 import type { SourceFile } from '../sourceFiles';
-import { getVisibleText, parseHtml } from './parseHtml';
+import { assertElementClosed, getVisibleText, parseHtml } from './parseHtml';
 import { findAsOfDate, parseDate } from './sourceDates';
 import { getHeaderKey, parseInteger } from './sourceText';
 
@@ -42,10 +42,7 @@ function readTable(table: HTMLElement): [number, ListedGame][] {
 
 /** Throws for a truncated list, whose absent games would otherwise be marked as promotional. */
 export function parseGameList(file: SourceFile): GameList {
-  const markup = file.text.toLowerCase();
-  if (markup.lastIndexOf('<table') > markup.lastIndexOf('</table')) {
-    throw new SourceFormatError(`${file.name} is truncated: its last table is not closed`);
-  }
+  assertElementClosed(file, 'table');
   const root = parseHtml(file.text);
   const gamesByNumber = new Map(root.querySelectorAll('table').flatMap(readTable));
   if (gamesByNumber.size === 0) {

@@ -67,6 +67,7 @@ test.each([
   ['semicolons', (text) => text.replaceAll(',', ';')],
   ['tabs', (text) => text.replaceAll(',', '\t')],
   ['spaces after the delimiters', (text) => text.replaceAll(',', ', ')],
+  ['spaces after the cells', (text) => text.replace(/,|\r/g, ' $&')],
   ['a padded title', (text) => text.replace(TITLE, `${TITLE},,,,,,`)],
   ['blank rows', (text) => text.replaceAll('\r\n', '\r\n,,,,,,\r\n\r\n')],
   [
@@ -78,6 +79,15 @@ test.each([
   ['reordered columns', (text) => text.replace(/^([^,\r\n]+),([^,]+),/gm, '$2,$1,')],
 ])('gives the same report with %s', (_, transformText) => {
   expect(parseReport(transformText(REPORT_TEXT))).toEqual(parseReport(REPORT_TEXT));
+});
+
+test('reads every game when one name holds an unescaped quote', () => {
+  const report = parseReport(REPORT_TEXT.replaceAll('Pecan Cash', 'Big "6" Cash'));
+
+  expect(report.games).toMatchObject([
+    { name: 'Big "6" Cash', price: 5 },
+    { name: 'Mesa Millions' },
+  ]);
 });
 
 describe('an invalid game', () => {
@@ -95,6 +105,7 @@ describe('an invalid game', () => {
     ['"2002",1000', '"2002",999', 'its TOTAL row has 2002 and 999'],
     [FIRST_GAME_LINES[2], '', 'no TOTAL row'],
     ['5,"500"', '10,"500"', '"Ticket Price" must be 5'],
+    ['07/28/2026', '07/29/2026', 'the close dates 2026-07-29 and 2026-07-28'],
     ['07/28/2026', 'soon', '"Game Close Date" must be a date'],
   ])('is set aside with a warning when %s becomes %s', (original, replacement, expectedCause) => {
     const report = parseReport(REPORT_TEXT.replace(original, () => replacement));
@@ -108,6 +119,16 @@ describe('an invalid game', () => {
     const text = REPORT_TEXT.replace('"1000000"', '"PRIZE PACK"').trimEnd();
 
     expect(parseReport(text).invalidGameNumbers).toEqual([1002]);
+  });
+
+  test('is not taken for a truncation when it lacks a tier in a file that lists TOTAL last', () => {
+    const [lowTier, total, topTier] = LAST_GAME_LINES;
+    const text = joinLines([TITLE, HEADER, lowTier, topTier, total, ...FIRST_GAME_LINES.slice(1)]);
+
+    expect(parseReport(text)).toMatchObject({
+      games: [{ gameNumber: 1002 }],
+      invalidGameNumbers: [1001],
+    });
   });
 });
 
@@ -133,6 +154,7 @@ describe('an unusable file', () => {
 
   test.each([
     ['is empty', '', 'expected a UTF-8 CSV file'],
+    ['is UTF-16', Buffer.from(REPORT_TEXT, 'utf16le').toString(), 'expected a UTF-8 CSV file'],
     ['is an error page', '<html><h1>Service Unavailable</h1></html>', 'Service Unavailable'],
     ['holds no game', joinLines([TITLE, HEADER]), 'holds no game'],
     ['has no title', joinLines([HEADER, ...FIRST_GAME_LINES]), 'must contain "as of'],

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@prizetally/domain/dates';
 import { sumRemainingPrizes, sumTotalPrizes } from '@prizetally/domain/figures';
 import type { Game, PrizeTier } from '@prizetally/domain/game';
 import { InvalidRecordError } from '../importErrors';
@@ -18,15 +19,18 @@ export type ReportRow = CsvRow<(typeof REPORT_COLUMNS)[number]>;
 export type GameRows = [ReportRow, ...ReportRow[]];
 export type ReportedGame = Pick<Game, 'gameNumber' | 'name' | 'price' | 'closeDate' | 'prizeTiers'>;
 
-/** The game lacks a row. In a file's last game, that means the file is truncated. */
+/** The game has no TOTAL row, or no tier. */
 export class IncompleteGameError extends InvalidRecordError {}
 
-/** The tiers differ from the TOTAL row in a way that no absent row explains. */
+/** The tiers do not sum to the TOTAL row. */
 export class TierSumError extends InvalidRecordError {}
+
+/** The tiers sum to fewer printed prizes than the TOTAL row has. */
+export class MissingTierError extends TierSumError {}
 
 const ZERO_CLAIMED_PATTERN = /^-*$/;
 
-function isTotalRow(row: ReportRow): boolean {
+export function isTotalRow(row: ReportRow): boolean {
   return /^total\W*$/i.test(getCellText(row, 'Prize Level'));
 }
 
@@ -51,7 +55,7 @@ function assertTierSums(prizeTiers: PrizeTier[], totalRow: ReportRow): void {
   const message =
     `its tiers sum to ${total} printed and ${total - remaining} claimed, but its TOTAL row ` +
     `has ${expected.total} and ${expected.total - expected.remaining}`;
-  throw total < expected.total ? new IncompleteGameError(message) : new TierSumError(message);
+  throw total < expected.total ? new MissingTierError(message) : new TierSumError(message);
 }
 
 function readPrizeTiers(rows: GameRows): PrizeTier[] {
@@ -78,14 +82,20 @@ function readPrice(rows: GameRows): number {
   );
 }
 
+function readCloseDate(rows: GameRows): IsoDate | null {
+  const datedRows = rows.filter((row) => getCellText(row, 'Game Close Date') !== '');
+  const closeDates = [...new Set(datedRows.map((row) => readDate(row, 'Game Close Date')))];
+  if (closeDates.length <= 1) return closeDates[0] ?? null;
+  throw new InvalidRecordError(`its rows have the close dates ${closeDates.join(' and ')}`);
+}
+
 /** Throws InvalidRecordError when `rows` are malformed or contradict each other. */
 export function parseReportedGame(gameNumber: number, rows: GameRows): ReportedGame {
-  const closeDateRow = rows.find((row) => getCellText(row, 'Game Close Date') !== '');
   return {
     gameNumber,
     prizeTiers: readPrizeTiers(rows),
     name: readText(rows[0], 'Game Name'),
     price: readPrice(rows),
-    closeDate: closeDateRow ? readDate(closeDateRow, 'Game Close Date') : null,
+    closeDate: readCloseDate(rows),
   };
 }

@@ -6,6 +6,8 @@ import { collapseWhitespace, getHeaderKey, quoteText } from './sourceText';
 /** The delimiters with which spreadsheets save a table. */
 const DELIMITER_PATTERN = /[,;\t|]/;
 const LINE_BREAKS = ['\r\n', '\n', '\r'];
+/** relax_quotes keeps the quotes of a cell that has an unescaped quote or trailing spaces. */
+const ENCLOSING_QUOTES_PATTERN = /^"(.*)"\s*$/s;
 const MAX_HEADER_LINE_NUMBER = 20;
 
 export interface CsvRow<Column extends string> {
@@ -30,6 +32,8 @@ interface HeaderLocation {
 function findHeader(file: SourceFile, firstColumn: string): HeaderLocation {
   const lines = file.text.split(/\r\n|\n|\r/, MAX_HEADER_LINE_NUMBER);
   for (const [index, line] of lines.entries()) {
+    // UTF-16 text, read as UTF-8, has a NUL beside each letter.
+    if (line.includes('\0')) continue;
     const delimiter = DELIMITER_PATTERN.exec(line)?.[0];
     if (delimiter && line.split(delimiter).map(getHeaderKey).includes(getHeaderKey(firstColumn))) {
       const title = collapseWhitespace(lines.slice(0, index).join(' '));
@@ -50,8 +54,11 @@ function parseRecords(file: SourceFile, { delimiter, lineNumber }: HeaderLocatio
       from_line: lineNumber,
       record_delimiter: LINE_BREAKS,
       bom: true,
-      trim: true,
       relax_column_count: true,
+      // An unescaped quote in one name would otherwise fail the file for as long as it is listed.
+      relax_quotes: true,
+      // rtrim would refuse the text after such a quote.
+      ltrim: true,
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -89,5 +96,6 @@ export function getCellText<Column extends string>(
   row: CsvRow<Column>,
   column: NoInfer<Column>,
 ): string {
-  return collapseWhitespace(row.cells[row.cellIndexes.get(column) ?? -1] ?? '');
+  const cell = row.cells[row.cellIndexes.get(column) ?? -1] ?? '';
+  return collapseWhitespace(cell.replace(ENCLOSING_QUOTES_PATTERN, '$1'));
 }

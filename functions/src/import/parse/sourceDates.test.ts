@@ -11,12 +11,18 @@ test.each([
   '2027-02-07T00:00:00',
   'February 7, 2027',
   'Feb 7, 2027',
+  'Feb 7, 27',
   '7-Feb-27',
+  '7 February 27',
 ])('parses %j', (text) => {
   expect(parseDate(text)).toBe('2027-02-07');
 });
 
 test.each(['', '02/30/2027', '28/01/2027', '02/07/1927', '46425', 'soon'])('refuses %j', (text) => {
+  expect(parseDate(text)).toBeNull();
+});
+
+test.each(['0027-02-07', '1927-02-07', 'Feb 7, 1927'])('refuses the century of %j', (text) => {
   expect(parseDate(text)).toBeNull();
 });
 
