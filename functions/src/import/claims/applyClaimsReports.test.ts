@@ -42,6 +42,26 @@ test('keeps a claim that a later file lacks', () => {
   expect(applyDownloads([buildClaim(1)], [buildClaim(2)]).claims).toHaveLength(2);
 });
 
+describe('a file that is cut inside its last ticket number', () => {
+  test.each([
+    [6, 60],
+    [60, 6],
+  ])('gives one claim when ticket %d is later read as %d', (firstNumber, secondNumber) => {
+    const { stores } = applyDownloads([buildClaim(firstNumber)], [buildClaim(secondNumber)]);
+
+    expect(stores).toMatchObject([{ winnerCount: 1 }]);
+  });
+
+  test.each([
+    [6, 60],
+    [60, 61],
+  ])('hides neither ticket %d nor %d of the complete file', (firstNumber, secondNumber) => {
+    const completeFile = [buildClaim(firstNumber), buildClaim(secondNumber)];
+
+    expect(applyDownloads([buildClaim(6)], completeFile, completeFile).claims).toHaveLength(2);
+  });
+});
+
 test("keeps a claim that precedes the game's start date", () => {
   expect(applyDownloads([buildClaim(1, { claimDate: '2025-05-31' })]).claims).toHaveLength(1);
 });

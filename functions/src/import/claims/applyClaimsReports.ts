@@ -25,6 +25,8 @@ export interface ClaimsReport {
   claims: ReportedClaim[];
 }
 
+type NewClaim = Pick<Claim, 'id'> & Pick<ReportedClaim, 'claimDate' | 'retailer'>;
+
 interface StoreClaims {
   winnerCount: number;
   newestClaim: IdentifiedClaim;
@@ -72,6 +74,36 @@ function summarizeStoreClaims(claims: readonly IdentifiedClaim[]): Map<string, S
   return summaries;
 }
 
+/** A file that is cut inside its last ticket number, which ends the id, reads ticket 60 as 6. */
+function isSameClaimTruncated(first: NewClaim, second: IdentifiedClaim): boolean {
+  const isPrefix = first.id.startsWith(second.id) || second.id.startsWith(first.id);
+  return isPrefix && first.claimDate === second.claimDate;
+}
+
+/** A stored claim that the report lacks accounts for at most one row with a truncated id. */
+function findNewClaims(
+  { game, claims }: ClaimsReport,
+  storedClaims: readonly IdentifiedClaim[],
+): NewClaim[] {
+  const newClaimsById = indexById(
+    claims.map(({ claimDate, retailer, packNumber, ticketNumber }) => ({
+      id: `${game.id}-${packNumber}-${ticketNumber}`,
+      claimDate,
+      retailer,
+    })),
+  );
+  const gameClaims = storedClaims.filter((claim) => claim.gameId === game.id);
+  const absentClaims = gameClaims.filter((claim) => !newClaimsById.has(claim.id));
+  for (const { id } of gameClaims) newClaimsById.delete(id);
+  for (const absentClaim of absentClaims) {
+    const match = [...newClaimsById.values()].find((claim) =>
+      isSameClaimTruncated(claim, absentClaim),
+    );
+    if (match) newClaimsById.delete(match.id);
+  }
+  return [...newClaimsById.values()];
+}
+
 /** Adds the claims that `previous` lacks. A stored claim is never changed or removed. */
 export function applyClaimsReports(
   previous: ClaimState,
@@ -79,10 +111,9 @@ export function applyClaimsReports(
 ): ClaimState {
   const claimsById = indexById(previous.claims);
   const newRetailersByClaimId = new Map<string, Retailer | null>();
-  for (const { game, claims } of reports) {
-    for (const { claimDate, retailer, packNumber, ticketNumber } of claims) {
-      const id = `${game.id}-${packNumber}-${ticketNumber}`;
-      if (claimsById.has(id)) continue;
+  for (const report of reports) {
+    const { game } = report;
+    for (const { id, claimDate, retailer } of findNewClaims(report, previous.claims)) {
       const storeId = retailer && getStoreId(retailer);
       claimsById.set(id, { id, gameId: game.id, amount: game.topPrizeAmount, claimDate, storeId });
       newRetailersByClaimId.set(id, retailer);
