@@ -177,6 +177,15 @@ describe('a later import', () => {
     });
   });
 
+  test('reads the detail page of an accepted reprint again', async () => {
+    const details = { ticketsPrinted: 1033, overallOdds: 4.1 };
+    const games = [buildGameWithTopPrizes(3, { total: 4, ...details })];
+
+    await importSite({ ...FIRST_DAY, games }, { acceptedGameNumber: 1001 });
+
+    expect(await readDocument('games/1001')).toMatchObject(details);
+  });
+
   test('moves the claims and dailies to an accepted price, which the rules check', async () => {
     const games = [buildGameWithTopPrizes(1, { price: 10 })];
 

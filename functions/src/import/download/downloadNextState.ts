@@ -33,13 +33,13 @@ export async function downloadNextState(
   { previous, today, acceptedGameNumber }: DownloadOptions,
   warnings: string[],
 ): Promise<{ state: SourceState; events: GameEvent[] }> {
-  const storedGames = previous?.games ?? [];
-  const input = await downloadReportInput(downloader, { storedGames, today }, warnings);
+  const reportOptions = { storedGames: previous?.games ?? [], today, acceptedGameNumber };
+  const input = await downloadReportInput(downloader, reportOptions, warnings);
   const gameNumbers = input.report.games.map((game) => game.gameNumber);
   if (acceptedGameNumber !== undefined && !gameNumbers.includes(acceptedGameNumber)) {
     throw new ImportError(`The report has no valid rows of game ${acceptedGameNumber} to accept`);
   }
-  const result = applyPrizeReport(previous, { ...input, acceptedGameNumber });
+  const result = applyPrizeReport(previous, input);
   const { gameState, events } = result;
   for (const warning of result.warnings) warnings.push(warning);
 

@@ -12,6 +12,18 @@ import type { Downloader } from './createDownloader';
 
 const NOT_FOUND_STATUS = 404;
 
+interface ReportOptions {
+  storedGames: readonly Game[];
+  today: IsoDate;
+  acceptedGameNumber?: number;
+}
+
+/** An accepted rise is usually a reprint, which changes the tickets printed and the odds. */
+function isDetailPageDue(gameNumber: number, options: ReportOptions): boolean {
+  const storedGame = options.storedGames.find((game) => game.gameNumber === gameNumber);
+  return !storedGame?.overallOdds || gameNumber === options.acceptedGameNumber;
+}
+
 async function downloadGameDetails(
   downloader: Downloader,
   gameNumber: number,
@@ -26,29 +38,30 @@ async function downloadGameDetails(
 }
 
 /**
- * Downloads the report, the list, and the detail page of each game whose odds are not stored.
+ * Downloads the report, the list, and each detail page that is due.
  * Only a failure of the report throws. The other failures are appended to `warnings`.
  */
 export async function downloadReportInput(
   downloader: Downloader,
-  { storedGames, today }: { storedGames: readonly Game[]; today: IsoDate },
+  options: ReportOptions,
   warnings: string[],
 ): Promise<ReportInput> {
+  const { today, acceptedGameNumber } = options;
   const report = parsePrizeReport(await downloader.downloadFile(PRIZE_REPORT_FILE_NAME), today);
   const gameList = await readOptionalFile(
     () => downloader.downloadFile(GAME_LIST_FILE_NAME).then(parseGameList),
     warnings,
   );
 
-  const oddsByGameNumber = new Map(storedGames.map((game) => [game.gameNumber, game.overallOdds]));
   const pages = await Promise.all(
     report.games.map(async ({ gameNumber }) => {
       const link = gameList?.gamesByNumber.get(gameNumber)?.detailLink;
-      if (!link || oddsByGameNumber.get(gameNumber)) return null;
+      if (!link || !isDetailPageDue(gameNumber, options)) return null;
       return readOptionalFile(() => downloadGameDetails(downloader, gameNumber, link), warnings);
     }),
   );
-  return { report, gameList, gameDetails: pages.filter((page) => page !== null) };
+  const gameDetails = pages.filter((page) => page !== null);
+  return { report, gameList, gameDetails, acceptedGameNumber };
 }
 
 /** An absent file counts as read, so that a closed game's file is not requested again each day. */

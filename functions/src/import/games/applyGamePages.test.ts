@@ -14,12 +14,15 @@ describe('applyGameList', () => {
     expect(game).toEqual(buildGame({ isPromotional: expected }));
   });
 
-  test('clears isPromotional and sets startDate once the game is listed', () => {
-    const game = buildGame({ isPromotional: true, startDate: null });
-    const gameList = buildGameList('2026-06-01', [buildGame()]);
+  test.each(['2026-06-01', '2026-05-31'])(
+    'a list of %s with the game clears isPromotional',
+    (listDate) => {
+      const game = buildGame({ isPromotional: true, startDate: null });
+      const gameList = buildGameList(listDate, [buildGame()]);
 
-    expect(applyGameList(game, gameList, '2026-06-01')).toEqual(buildGame());
-  });
+      expect(applyGameList(game, gameList, '2026-06-01')).toEqual(buildGame());
+    },
+  );
 
   test('keeps the stored values without a list', () => {
     const game = buildGame({ isPromotional: true });

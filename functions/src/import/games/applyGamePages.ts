@@ -7,8 +7,8 @@ import type { GameList } from '../parse/parseGameList';
 const MAX_TICKET_COUNT_DEVIATION_PERCENT = 5;
 
 /**
- * `game` must be in the report of asOfDate. Only a list of that date decides isPromotional,
- * and only for an open game, because a closed game leaves the list anyway.
+ * `game` must be in the report of asOfDate. Only a list of that date sets isPromotional,
+ * and only for an open game, because a closed game leaves the list anyway. Any list clears it.
  */
 export function applyGameList(game: Game, gameList: GameList | null, asOfDate: IsoDate): Game {
   if (!gameList) return game;
@@ -17,7 +17,7 @@ export function applyGameList(game: Game, gameList: GameList | null, asOfDate: I
   return {
     ...game,
     startDate: listedGame?.startDate ?? game.startDate,
-    isPromotional: isListDecisive ? !listedGame : game.isPromotional,
+    isPromotional: !listedGame && (isListDecisive || game.isPromotional),
   };
 }
 
