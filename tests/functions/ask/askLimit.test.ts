@@ -91,10 +91,10 @@ test.each([
   ["the caller's deadline", { deadline: NOW + 1000 }, 1000],
   ["the function's own deadline", {}, 55_000],
 ])('writes nothing when %s passes while the records load', async (_name, data, loadDuration) => {
-  const records = await recordCache.getCurrentRecords();
-  jest.spyOn(recordCache, 'getCurrentRecords').mockImplementation(async () => {
+  const { getRecords } = recordCache;
+  jest.spyOn(recordCache, 'getRecords').mockImplementation((importId) => {
     setClock(NOW + loadDuration);
-    return records;
+    return getRecords(importId);
   });
 
   await expect(callAsk(account, data)).rejects.toMatchObject({ code: 'deadline-exceeded' });

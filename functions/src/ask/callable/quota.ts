@@ -1,13 +1,24 @@
 import { DAILY_QUESTION_LIMIT, type AskQuota } from '@prizetally/domain/ask';
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import { getUserReference } from '../../accounts/userDocuments';
 import { requireUserId } from '../../callableRequest';
 import { getEndOfTexasDay, getTexasDate } from '../../texasTime';
 
 /** Holds the count of the last day on which the user asked. */
-const counterSchema = z.object({ date: z.string(), questionCount: z.number() }).optional();
+const counterSchema = z.object({ date: z.string(), questionCount: z.number() });
+export const COUNTER_FIELDS = counterSchema.keyof().options;
+
+const conflictErrorSchema = z.object({
+  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS]),
+});
 
 export function getCounterReference(userId: string): DocumentReference {
   return getUserReference(userId).collection('askCounters').doc('daily');
@@ -15,7 +26,7 @@ export function getCounterReference(userId: string): DocumentReference {
 
 export function calculateQuota(counterSnapshot: DocumentSnapshot, now: number): AskQuota {
   const date = getTexasDate(now);
-  const counter = counterSchema.parse(counterSnapshot.data());
+  const counter = counterSchema.optional().parse(counterSnapshot.data());
   const questionCount = counter?.date === date ? counter.questionCount : 0;
   return {
     date,
@@ -45,6 +56,20 @@ export function countQuestion(
   if (updateTime) transaction.update(ref, counter, { lastUpdateTime: updateTime });
   else transaction.create(ref, counter);
   return { ...quota, remainingCount };
+}
+
+/** Repeats runTransaction while another question of the same user changes the counter first. */
+export function retryOnCounterConflict<Result>(
+  runTransaction: () => Promise<Result>,
+): Promise<Result> {
+  return pRetry(runTransaction, {
+    shouldRetry: ({ error }) => conflictErrorSchema.safeParse(error).success,
+    // Each conflict means that one more question was counted.
+    retries: DAILY_QUESTION_LIMIT,
+    minTimeout: 100,
+    factor: 1.3,
+    randomize: true,
+  });
 }
 
 export async function getAskQuota(request: CallableRequest): Promise<AskQuota> {
