@@ -20,6 +20,7 @@ interface RowContext {
 
 interface ClaimListProps extends RowContext, PropsWithChildren {
   claims: readonly MapClaim[];
+  onEndReached: () => void;
   /** The list scrolls to its top whenever this changes. */
   resetKey: string;
   emptyAction: ButtonProps | null;
@@ -38,6 +39,7 @@ const ClaimRow = memo(function ClaimRow({
 /** `children` scroll with the list, above its first row. */
 export function ClaimList({
   claims,
+  onEndReached,
   resetKey,
   emptyAction,
   children,
@@ -51,6 +53,7 @@ export function ClaimList({
       data={claims}
       keyExtractor={(claim) => String(claim.index)}
       renderItem={({ item }) => <ClaimRow claim={item} {...rowContext} />}
+      onEndReached={onEndReached}
       windowSize={5}
       contentContainerStyle={ROW_LIST_STYLE}
       ItemSeparatorComponent={Divider}

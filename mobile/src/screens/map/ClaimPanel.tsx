@@ -8,9 +8,10 @@ import { translate } from '../../translations/translate';
 import { ClaimList } from './ClaimList';
 import { ClaimListHeader } from './ClaimListHeader';
 import { LocationNotice } from './LocationNotice';
-import { createRegionSelector, sortClaims, type ClaimSortOrder, type MapClaim } from './mapClaims';
+import { sortClaims, type ClaimSortOrder, type MapClaim } from './mapClaims';
 import { TEXAS_REGION } from './texas';
 import type { MapState } from './useMapState';
+import { useRegionClaims } from './useRegionClaims';
 
 interface ClaimPanelProps {
   /** The claims that match the filter, newest first. */
@@ -47,11 +48,14 @@ export function ClaimPanel({
   const { visibleRegion, viewport } = state.camera;
   const { userPosition, problem } = locator;
   const sortOrder = selectedOrder === 'nearest' && !userPosition ? 'newest' : selectedOrder;
-  const selectClaims = useMemo(
-    () => createRegionSelector(sortClaims(claims, sortOrder, userPosition)),
+  const sortedClaims = useMemo(
+    () => sortClaims(claims, sortOrder, userPosition),
     [claims, sortOrder, userPosition],
   );
-  const visibleClaims = useMemo(() => selectClaims(visibleRegion), [selectClaims, visibleRegion]);
+  const { claimCount, firstClaims, listKey, showMore } = useRegionClaims(
+    sortedClaims,
+    visibleRegion,
+  );
 
   function selectSortOrder(order: ClaimSortOrder): void {
     setSelectedOrder(order);
@@ -73,7 +77,7 @@ export function ClaimPanel({
       borderTopWidth={1}
     >
       <ClaimListHeader
-        claimCount={visibleClaims.length}
+        claimCount={claimCount}
         asOfDate={asOfDate}
         sortOrder={sortOrder}
         onSort={selectSortOrder}
@@ -81,10 +85,11 @@ export function ClaimPanel({
         onToggleExpanded={() => state.setOverlay(isExpanded ? null : { type: 'list' })}
       />
       <ClaimList
-        claims={visibleClaims}
+        claims={firstClaims}
+        onEndReached={showMore}
         asOfDate={asOfDate}
         userPosition={userPosition}
-        resetKey={[sortOrder, problem, visibleClaims.length, visibleClaims[0]?.index].join()}
+        resetKey={[listKey, problem].join()}
         emptyAction={getEmptyAction(state, claims.length)}
       >
         {problem && <LocationNotice problem={problem} onDismiss={locator.dismissProblem} />}

@@ -4,10 +4,7 @@ import { compareNewestFirst } from '@prizetally/domain/claimLists';
 import type { IsoDate } from '@prizetally/domain/dates';
 import { getRecentClaimsStartDate } from '@prizetally/domain/recentClaims';
 import type { Position, Store } from '@prizetally/domain/store';
-import type { Region } from '../../services/mapView';
 import { sortByDistance } from './distance';
-import { getRegionBounds, isInBounds } from './regions';
-import { isTexasInBounds } from './texas';
 
 export const CLAIM_SORT_ORDERS = ['newest', 'largest', 'nearest'] as const;
 export type ClaimSortOrder = (typeof CLAIM_SORT_ORDERS)[number];
@@ -16,8 +13,6 @@ export interface MapClaim extends Omit<ClaimSummary, 'storeId'> {
   /** The claim's index in ClaimData.claims. */
   index: number;
   store: Store;
-  /** The store's position, which every region change reads. */
-  position: Position | null;
 }
 
 export interface ClaimFilter {
@@ -34,7 +29,7 @@ export function buildMapClaims({ stores, claims }: ClaimData, asOfDate: IsoDate)
   claims.forEach(({ gameId, storeId, amount, claimDate }, index) => {
     const store = storeId === null ? undefined : storesById.get(storeId);
     if (store && claimDate >= startDate && claimDate <= asOfDate) {
-      mapClaims.push({ index, gameId, amount, claimDate, store, position: store.position });
+      mapClaims.push({ index, gameId, amount, claimDate, store });
     }
   });
   return mapClaims.sort(compareNewestFirst);
@@ -60,21 +55,4 @@ export function sortClaims(
   }
   if (sortOrder === 'nearest' && userPosition) return sortByDistance(claims, userPosition);
   return claims;
-}
-
-/**
- * Returns a function that selects the claims in a region, testing each position only once.
- * A store with no position is somewhere in Texas, so it is in any region that shows the state.
- */
-export function createRegionSelector(claims: readonly MapClaim[]): (region: Region) => MapClaim[] {
-  const positions = [...new Set(claims.map((claim) => claim.position))];
-  return (region) => {
-    const bounds = getRegionBounds(region);
-    const visiblePositions = new Set(
-      positions.filter((position) =>
-        position ? isInBounds(position, bounds) : isTexasInBounds(bounds),
-      ),
-    );
-    return claims.filter((claim) => visiblePositions.has(claim.position));
-  };
 }

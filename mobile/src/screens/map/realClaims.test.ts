@@ -2,7 +2,8 @@ import { packClaimPages, unpackClaimPages } from '@prizetally/domain/claimPages'
 import { loadSourceDirectory } from '../../../../functions/src/import/loadSourceDirectory';
 import { describeWithLotteryData, getLotteryDataPath } from '../../../../tests/support/lotteryData';
 import { buildClusterIndex, findMapPoints, listPinStores } from './claimClusters';
-import { buildMapClaims, createRegionSelector, filterClaims } from './mapClaims';
+import { buildMapClaims, filterClaims } from './mapClaims';
+import { createRegionSelector } from './regionClaims';
 import { TEXAS_REGION } from './texas';
 
 const WORLD_BOUNDS = [-180, -85, 180, 85];
@@ -24,7 +25,7 @@ describeWithLotteryData('the claims of 2027-01-01', () => {
   });
 
   test('lists 17,590 claims at 9,876 stores for all of Texas', () => {
-    const listedClaims = createRegionSelector(claims)(TEXAS_REGION);
+    const listedClaims = createRegionSelector(claims)(TEXAS_REGION, Infinity).firstClaims;
 
     expect(listedClaims.length).toBe(17_590);
     expect(new Set(listedClaims.map((claim) => claim.store.id)).size).toBe(9_876);
