@@ -1,23 +1,23 @@
 import { createAlertRule } from '../../functions/src/alerts/alertRuleHandlers';
 import { buildScoreConditions, createSubscriber, listUserDocuments } from '../support/alertData';
 import { buildTopPrizeGame } from '../support/buildTopPrizeGame';
-import { createFunctionCaller } from '../support/createFunctionCaller';
+import { callFunction } from '../support/callFunction';
 import { resetEmulators } from '../support/emulators';
 import { seedGameData } from '../support/seedGameData';
 
 const NEW_GAME = { type: 'newGame' };
 const ruleId = 'newGame-any';
 
-async function createCaller(options = {}) {
+async function createRuleOwner(options = {}) {
   const account = await createSubscriber(options);
   return {
-    callFunction: await createFunctionCaller(account),
+    callAsUser: (name, data) => callFunction(name, data, account),
     listRules: () => listUserDocuments(account.userId, 'alertRules'),
   };
 }
 
-function expectErrorCode(call, code) {
-  return expect(call).rejects.toMatchObject({ code: `functions/${code}` });
+function expectErrorStatus(call, status) {
+  return expect(call).rejects.toMatchObject({ status });
 }
 
 beforeAll(async () => {
@@ -37,15 +37,15 @@ test.each([
   { type: 'scoreAbove', gameId: '1001', threshold: 80 },
   NEW_GAME,
 ])('creates, deactivates and deletes the rule %j', async (condition) => {
-  const { callFunction, listRules } = await createCaller();
+  const { callAsUser, listRules } = await createRuleOwner();
 
-  const { id } = await callFunction('createAlertRule', condition);
+  const { id } = await callAsUser('createAlertRule', condition);
   expect(await listRules()).toMatchObject([{ ...condition, id, active: true }]);
 
-  await callFunction('setAlertRuleActive', { ruleId: id, active: false });
+  await callAsUser('setAlertRuleActive', { ruleId: id, active: false });
   expect(await listRules()).toMatchObject([{ active: false }]);
 
-  await callFunction('deleteAlertRule', { ruleId: id });
+  await callAsUser('deleteAlertRule', { ruleId: id });
   expect(await listRules()).toEqual([]);
 });
 
@@ -64,11 +64,11 @@ test('accepts exactly 25 of 30 concurrent requests', async () => {
 
 test('a repeated condition activates the existing rule and keeps its lastFiredDate', async () => {
   const lastFiredDate = '2026-06-01';
-  const { callFunction, listRules } = await createCaller({
+  const { callAsUser, listRules } = await createRuleOwner({
     rules: [{ ...NEW_GAME, active: false, lastFiredDate }],
   });
 
-  await callFunction('createAlertRule', NEW_GAME);
+  await callAsUser('createAlertRule', NEW_GAME);
 
   expect(await listRules()).toMatchObject([{ active: true, lastFiredDate }]);
 });
@@ -76,14 +76,14 @@ test('a repeated condition activates the existing rule and keeps its lastFiredDa
 test.each([{ tier: 'gold' }, { tier: 'platinum', isExpired: true }])(
   'a caller with %j can delete a rule but not create or activate one',
   async (entitlement) => {
-    const { callFunction, listRules } = await createCaller({ ...entitlement, rules: [NEW_GAME] });
+    const { callAsUser, listRules } = await createRuleOwner({ ...entitlement, rules: [NEW_GAME] });
 
-    await expectErrorCode(callFunction('createAlertRule', NEW_GAME), 'permission-denied');
-    await expectErrorCode(
-      callFunction('setAlertRuleActive', { ruleId, active: true }),
-      'permission-denied',
+    await expectErrorStatus(callAsUser('createAlertRule', NEW_GAME), 'PERMISSION_DENIED');
+    await expectErrorStatus(
+      callAsUser('setAlertRuleActive', { ruleId, active: true }),
+      'PERMISSION_DENIED',
     );
-    await callFunction('deleteAlertRule', { ruleId });
+    await callAsUser('deleteAlertRule', { ruleId });
 
     expect(await listRules()).toEqual([]);
   },
@@ -92,36 +92,34 @@ test.each([{ tier: 'gold' }, { tier: 'platinum', isExpired: true }])(
 test.each(['createAlertRule', 'setAlertRuleActive', 'deleteAlertRule'])(
   '%s rejects a signed-out caller',
   async (name) => {
-    const callFunction = await createFunctionCaller();
-
-    await expectErrorCode(
+    await expectErrorStatus(
       callFunction(name, { ...NEW_GAME, ruleId, active: true }),
-      'unauthenticated',
+      'UNAUTHENTICATED',
     );
   },
 );
 
 test.each([
-  ['createAlertRule', null, 'invalid-argument'],
-  ['createAlertRule', { type: 'scoreAbove', threshold: 100 }, 'invalid-argument'],
-  ['createAlertRule', { type: 'lastTopPrize', gameId: '9999' }, 'not-found'],
-  ['createAlertRule', { type: 'lastTopPrize', gameId: '1002' }, 'failed-precondition'],
-  ['createAlertRule', { type: 'lastTopPrize', gameId: '1003' }, 'failed-precondition'],
-  ['setAlertRuleActive', { ruleId, active: true }, 'not-found'],
-  ['deleteAlertRule', { ruleId: 'a/b/c' }, 'invalid-argument'],
-])('%s rejects %j with %s', async (name, data, code) => {
-  const { callFunction, listRules } = await createCaller();
+  ['createAlertRule', null, 'INVALID_ARGUMENT'],
+  ['createAlertRule', { type: 'scoreAbove', threshold: 100 }, 'INVALID_ARGUMENT'],
+  ['createAlertRule', { type: 'lastTopPrize', gameId: '9999' }, 'NOT_FOUND'],
+  ['createAlertRule', { type: 'lastTopPrize', gameId: '1002' }, 'FAILED_PRECONDITION'],
+  ['createAlertRule', { type: 'lastTopPrize', gameId: '1003' }, 'FAILED_PRECONDITION'],
+  ['setAlertRuleActive', { ruleId, active: true }, 'NOT_FOUND'],
+  ['deleteAlertRule', { ruleId: 'a/b/c' }, 'INVALID_ARGUMENT'],
+])('%s rejects %j with %s', async (name, data, status) => {
+  const { callAsUser, listRules } = await createRuleOwner();
 
-  await expectErrorCode(callFunction(name, data), code);
+  await expectErrorStatus(callAsUser(name, data), status);
 
   expect(await listRules()).toEqual([]);
 });
 
 test("deleting a rule leaves another user's rule of the same id", async () => {
-  const owner = await createCaller({ rules: [NEW_GAME] });
-  const other = await createCaller();
+  const owner = await createRuleOwner({ rules: [NEW_GAME] });
+  const other = await createRuleOwner();
 
-  await other.callFunction('deleteAlertRule', { ruleId });
+  await other.callAsUser('deleteAlertRule', { ruleId });
 
   expect(await owner.listRules()).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { alertConditionSchema, getAlertRuleId } from '@prizetally/domain/alertRu
 import { setTimeout } from 'node:timers/promises';
 import type { AccountOptions } from '../../dev/emulators/seedAccount';
 import { FAKE_PUSH_COLLECTION } from '../../dev/fakes/fakePushRecord';
-import { createTestAccount } from './createTestAccount';
+import { createCaller } from './callFunction';
 import { adminFirestore } from './emulators';
 
 const POLL_INTERVAL_MS = 100;
@@ -34,7 +34,7 @@ export async function createSubscriber({
   tokens = ['token-1'],
   ...accountOptions
 }: SubscriberOptions = {}) {
-  const account = await createTestAccount({ tier: 'platinum', ...accountOptions });
+  const account = await createCaller({ tier: 'platinum', ...accountOptions });
   const { userId } = account;
   const setDocument = (path, data) => adminFirestore.doc(`users/${userId}/${path}`).set(data);
   await Promise.all([

@@ -1,11 +1,14 @@
 import { applyPrizeReport } from '../../functions/src/import/games/applyPrizeReport';
 import { buildGame } from './buildGame';
 
-/** Returns the default game with the given counts in its $500 top tier. */
-export function buildGameWithTopPrizes(remaining: number, { total = 2, ...overrides } = {}) {
+/** Returns the default game with the given counts in its top tier. */
+export function buildGameWithTopPrizes(
+  remaining: number,
+  { amount = 500, total = 2, ...overrides } = {},
+) {
   const [, ...lowerTiers] = buildGame().prizeTiers;
   return buildGame({
-    prizeTiers: [{ amount: 500, total, remaining }, ...lowerTiers],
+    prizeTiers: [{ amount, total, remaining }, ...lowerTiers],
     ...overrides,
   });
 }

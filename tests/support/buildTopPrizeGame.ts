@@ -1,9 +1,11 @@
 import type { Game } from '@prizetally/domain/game';
-import { buildGame } from './buildGame';
+import { buildGameWithTopPrizes } from './applyReports';
 
 /** Returns buildGame's game with `remaining` of its 4 top prizes left. */
 export function buildTopPrizeGame(remaining: number, overrides: Partial<Game> = {}): Game {
-  const [topTier, ...lowerTiers] = buildGame().prizeTiers;
-  const amount = overrides.topPrizeAmount ?? topTier.amount;
-  return buildGame({ prizeTiers: [{ amount, total: 4, remaining }, ...lowerTiers], ...overrides });
+  return buildGameWithTopPrizes(remaining, {
+    total: 4,
+    amount: overrides.topPrizeAmount,
+    ...overrides,
+  });
 }

@@ -44,9 +44,13 @@ export const scenes: Scene[] = [
   {
     name: 'snapshots-launch',
     login: 'gold',
-    run: (context) => browseToSnapshot(context, (day) => day.launchedGameIds.length > 0),
+    async run(context) {
+      await browseToSnapshot(context, (day) => day.launchedGameIds.length > 0);
+      await context.page.getByText('Launched').first().scrollIntoViewIfNeeded();
+    },
   },
   {
+    // A source without a missing report shows its first day.
     name: 'snapshots-missing-day',
     login: 'gold',
     async run(context) {

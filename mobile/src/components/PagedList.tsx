@@ -61,7 +61,7 @@ export function PagedList<Row>({
       onEndReached={query.isFetchNextPageError ? undefined : fetchNextPage}
       ListHeaderComponent={
         <Box gap="s">
-          <DataBanners hasFailed={query.data?.isFallback} />
+          {query.data && <DataBanners hasFailed={query.data.isFallback} />}
           {header}
         </Box>
       }

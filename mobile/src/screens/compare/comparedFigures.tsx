@@ -19,8 +19,8 @@ import {
 import type { Game } from '@prizetally/domain/game';
 import { MAX_SCORE } from '@prizetally/domain/score';
 import type { ReactElement } from 'react';
+import { ProgressBar } from '../../components/ProgressBar';
 import { ScoreBar } from '../../components/ScoreBar';
-import { TopPrizeBar } from '../../components/TopPrizeBar';
 import { describeCurrentOdds, describeFigure } from '../../translations/describeData';
 import { translate, type TranslationKey } from '../../translations/translate';
 
@@ -47,11 +47,11 @@ export const COMPARED_FIGURES: readonly ComparedFigure[] = [
         part: formatCount(game.topPrizesRemaining),
         total: formatCount(game.topPrizesTotal),
       }),
-    renderBar: (game) => <TopPrizeBar game={game} />,
   },
   {
     labelKey: 'compare.topPrizeShare',
     describeValue: (game) => formatPercent(calculatePercentTopPrizesRemaining(game)),
+    renderBar: (game) => <ProgressBar percent={calculatePercentTopPrizesRemaining(game)} />,
   },
   {
     labelKey: 'compare.topPrizeOdds',
