@@ -107,7 +107,7 @@ export const scenes: Scene[] = [
   buildPressScene(
     'settings-deleted',
     'gold',
-    ['Settings', 'Delete account', 'Delete my account'],
+    ['Settings', 'Delete account', 'Delete my account', 'Hide'],
     'Your account is deleted',
   ),
 ];
