@@ -5,7 +5,7 @@ import { createTestAccount } from '../support/createTestAccount';
 import { resetEmulators } from '../support/emulators';
 import { renderApp } from '../support/renderApp';
 import { buildClaimRow, seedGameData } from '../support/seedGameData';
-import { openGame, pressButton } from '../support/userActions';
+import { enterText, openGame, pressButton } from '../support/userActions';
 
 const CLAIM_COUNT = 12;
 const [, ...LOWER_TIERS] = buildGame().prizeTiers;
@@ -38,8 +38,9 @@ beforeAll(async () => {
     }),
   );
   const launchedGame = buildGame({ gameNumber: 1005, name: 'First Day' });
+  const closingGame = buildGame({ gameNumber: 1006, name: 'Sundown', closeDate: '2026-06-01' });
   await resetEmulators();
-  await seedGameData({ asOfDate: '2026-05-31', games: GAMES, claims });
+  await seedGameData({ asOfDate: '2026-05-31', games: [...GAMES, closingGame], claims });
   await seedGameData({ asOfDate: '2026-06-01', games: [...GAMES, launchedGame], claims });
 });
 
@@ -161,4 +162,21 @@ test('shows the stored figures while offline', async () => {
 
   await screen.findByText(/Could not load the history/);
   expect(screen.getByTestId('prize-tier-500')).toHaveTextContent(/1 in 252/);
+});
+
+describe('a closed game', () => {
+  beforeEach(async () => {
+    await renderApp({ account: await createTestAccount({ tier: 'gold' }) });
+    await enterText('Search name or number', '1006');
+    await openGame('Sundown');
+    await screen.findByText('Game facts');
+  });
+
+  test('shows the date of its last counts', () => {
+    expect(screen.getByText(/^Counts stop at May 31, 2026/)).toBeVisible();
+  });
+
+  test('does not label its odds as current', () => {
+    expect(screen.getByTestId('amount-odds-card')).toHaveTextContent(/Last odds/);
+  });
 });

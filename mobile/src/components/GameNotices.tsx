@@ -1,8 +1,8 @@
 import { formatDate, formatDollars } from '@prizetally/domain/format';
-import { getClaimDeadline, type Game } from '@prizetally/domain/game';
+import { getClaimDeadline, isOpenGame, type Game } from '@prizetally/domain/game';
 import type { IsoDate } from '@prizetally/domain/dates';
 import type { ReactElement } from 'react';
-import { useGameData } from '../hooks/useGameData';
+import { useOlderCountsText } from '../hooks/useOlderCountsText';
 import { useToday } from '../hooks/useToday';
 import { translate } from '../translations/translate';
 import { Notice } from './Notice';
@@ -14,15 +14,15 @@ function describeClosing(game: Game, today: IsoDate): string {
 
   const dates = { closeDate: formatDate(game.closeDate), claimDeadline: formatDate(claimDeadline) };
   if (today > claimDeadline) return translate('game.notices.expired', dates);
-  const isClosed = game.status === 'closed' || today > game.closeDate;
-  return translate(isClosed ? 'game.notices.closed' : 'game.notices.closing', dates);
+  if (today > game.closeDate) return translate('game.notices.closed', dates);
+  return translate(isOpenGame(game) ? 'game.notices.closing' : 'game.notices.delisted', dates);
 }
 
 /** What a player must know before reading the figures of `game`. */
 export function GameNotices({ game }: { game: Game }): ReactElement {
-  const { catalog } = useGameData();
+  const olderCountsText = useOlderCountsText(game);
   const today = useToday();
-  const hasOlderCounts = catalog !== null && game.asOfDate < catalog.asOfDate;
+
   return (
     <>
       {game.topPrizesRemaining === 0 && (
@@ -37,12 +37,8 @@ export function GameNotices({ game }: { game: Game }): ReactElement {
         <Notice tone="warning" icon="calendar-alert" message={describeClosing(game, today)} />
       )}
       {game.isPromotional && <Notice tone="neutral" message={translate('game.promotional')} />}
-      {hasOlderCounts && (
-        <Notice
-          tone="neutral"
-          icon="history"
-          message={translate('game.notices.olderCounts', { date: formatDate(game.asOfDate) })}
-        />
+      {olderCountsText !== null && (
+        <Notice tone="neutral" icon="history" message={olderCountsText} />
       )}
     </>
   );

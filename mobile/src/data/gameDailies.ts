@@ -4,7 +4,7 @@ import { doc } from 'firebase/firestore';
 import type { FirebaseClient } from '../../firebase';
 import { fetchDocument } from './server';
 
-/** Omits the days after game.asOfDate, which an import in progress can already have written. */
+/** Omits the days after game.asOfDate, which a newer import can already have written. */
 export async function fetchGameDailies(
   { firestore }: FirebaseClient,
   game: Game,

@@ -1,10 +1,17 @@
 import { userSchema, type User } from '@prizetally/domain/user';
 import { onAuthStateChanged } from 'firebase/auth';
-import { doc, onSnapshot, type Firestore, type Unsubscribe } from 'firebase/firestore';
+import {
+  doc,
+  onSnapshot,
+  type DocumentSnapshot,
+  type Firestore,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import type { FirebaseClient } from '../../firebase';
 import { readStoredValue, writeOptionalValue } from './storage';
 
 const SIGNED_IN_USER_KEY = 'device/signedInUser';
+const RESUBSCRIBE_DELAY_MILLISECONDS = 5000;
 
 type UserListener = (user: User | null) => void;
 
@@ -18,17 +25,31 @@ function watchUserDocument(
   userId: string,
   onChange: UserListener,
 ): Unsubscribe {
-  return onSnapshot(
-    doc(firestore, 'users', userId),
-    { includeMetadataChanges: true },
-    (snapshot) => {
-      if (snapshot.exists()) onChange(userSchema.parse(snapshot.data()));
-      // While offline, the empty memory cache also reports a missing document.
-      else if (!snapshot.metadata.fromCache) onChange(null);
-    },
-    // The rules refuse this read only when the credential is no longer valid.
-    () => onChange(null),
-  );
+  let unsubscribe: Unsubscribe;
+
+  function reportSnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.exists()) onChange(userSchema.parse(snapshot.data()));
+    // While offline, the empty memory cache also reports a missing document.
+    else if (!snapshot.metadata.fromCache) onChange(null);
+  }
+
+  // An error ends the listener but not the session: Auth reports an invalid credential itself.
+  function scheduleSubscription(): void {
+    const timeout = setTimeout(subscribe, RESUBSCRIBE_DELAY_MILLISECONDS);
+    unsubscribe = () => clearTimeout(timeout);
+  }
+
+  function subscribe(): void {
+    unsubscribe = onSnapshot(
+      doc(firestore, 'users', userId),
+      { includeMetadataChanges: true },
+      reportSnapshot,
+      scheduleSubscription,
+    );
+  }
+
+  subscribe();
+  return () => unsubscribe();
 }
 
 /** Reports the signed-in user's account, or null when there is no such user or account. */

@@ -8,18 +8,13 @@ import { useServices } from './useServices';
 export function useGameClaims(game: Game): UseInfiniteQueryResult<Claim[]> {
   const { firebase } = useServices();
   const { importQueryKey } = useGameData();
-  const claimedCount = game.topPrizesTotal - game.topPrizesRemaining;
 
   return useInfiniteQuery({
     queryKey: [...importQueryKey, 'gameClaims', game.id],
     queryFn: ({ pageParam }: { pageParam: Claim | null }) =>
       fetchGameClaims(firebase, game, pageParam),
     initialPageParam: null,
-    getNextPageParam: (lastPage, pages) => {
-      const hasMore =
-        lastPage.length === GAME_CLAIMS_PAGE_SIZE && pages.flat().length < claimedCount;
-      return hasMore ? lastPage.at(-1) : null;
-    },
+    getNextPageParam: (lastPage) => lastPage[GAME_CLAIMS_PAGE_SIZE - 1],
     select: ({ pages }) => pages.flat(),
   });
 }

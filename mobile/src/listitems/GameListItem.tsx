@@ -9,6 +9,7 @@ import { PriceTile } from '../components/PriceTile';
 import { Text } from '../components/Text';
 import { TopPrizeBar } from '../components/TopPrizeBar';
 import { Touchable } from '../components/Touchable';
+import { useOlderCountsText } from '../hooks/useOlderCountsText';
 import { useStackNavigation } from '../navigation/routes';
 import { formatGameNumber, joinDetails } from '../translations/describeData';
 import { translate } from '../translations/translate';
@@ -48,6 +49,7 @@ export const GameListItem = memo(function GameListItem({
   detail,
 }: GameListItemProps): ReactElement {
   const navigation = useStackNavigation();
+  const olderCountsText = useOlderCountsText(game);
   return (
     <Box {...CARD_SURFACE} testID={`game-${game.id}`}>
       <Touchable
@@ -87,6 +89,7 @@ export const GameListItem = memo(function GameListItem({
         </Box>
         <TopPrizeBar game={game} />
         {detail !== undefined && <Text variant="captionStrong">{detail}</Text>}
+        {olderCountsText !== null && <Text variant="caption">{olderCountsText}</Text>}
         {game.isPromotional && <Text variant="caption">{translate('game.promotional')}</Text>}
       </Touchable>
       {/* A sibling of the Touchable, because screen readers cannot reach a nested button. */}

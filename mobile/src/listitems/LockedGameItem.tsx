@@ -1,7 +1,8 @@
-import type { CatalogGame } from '@prizetally/domain/game';
+import { isOpenGame, type CatalogGame } from '@prizetally/domain/game';
 import { memo, type ReactElement } from 'react';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
+import { joinDetails } from '../translations/describeData';
 import { translate } from '../translations/translate';
 import { GameLinkItem } from './GameLinkItem';
 
@@ -15,7 +16,11 @@ export const LockedGameItem = memo(function LockedGameItem({
     <Card testID={`game-${game.id}`} paddingHorizontal="m" paddingVertical="xs">
       <GameLinkItem
         game={game}
-        detail={translate('games.locked')}
+        detail={joinDetails(
+          !isOpenGame(game) && translate('game.badges.closed'),
+          game.isPromotional && translate('game.promotional'),
+          translate('games.locked'),
+        )}
         isMuted
         trailing={<Icon name="lock-outline" color="textMuted" size={20} />}
       />

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { StartDeletionContext } from '../hooks/useAccountDeletion';
 import { useDeviceValue } from '../hooks/useDeviceValue';
 import { useSignedInUser } from '../hooks/useSignedInUser';
-import { useStorageCleanup } from '../hooks/useStorageCleanup';
 import { QueryProvider } from '../providers/QueryProvider';
 import { AgeBlockScreen } from '../screens/ageGate/AgeBlockScreen';
 import { LaunchScreen } from '../screens/LaunchScreen';
@@ -15,7 +14,6 @@ function RouteGroup(): ReactElement {
   const user = useSignedInUser();
   const ageBlock = useDeviceValue('device/isAgeBlocked', z.boolean());
   const deletion = useDeviceValue('device/deletingUserId', z.string());
-  useStorageCleanup(user);
 
   if ([user, ageBlock.value, deletion.value].includes(undefined)) return <LaunchScreen />;
   if (ageBlock.value) return <AgeBlockScreen />;

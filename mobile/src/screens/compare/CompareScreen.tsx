@@ -10,7 +10,7 @@ import { useGameData } from '../../hooks/useGameData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { describeAsOfDate } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
-import { MethodologyCard } from '../gameDetail/MethodologyCard';
+import { MethodologyCard } from '../../components/MethodologyCard';
 import { COMPARED_FIGURES } from './comparedFigures';
 import { ComparisonHeader } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { StatTiles } from '../../components/StatTiles';
 import { describeCurrentOdds } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
+import { getOddsLabel } from './oddsLabel';
 
 const DEFAULT_MINIMUM_AMOUNT = 100;
 
@@ -25,7 +26,7 @@ export function AmountOddsCard({ game }: { game: Game }): ReactElement {
       <StatTiles
         stats={[
           {
-            label: translate('gameDetail.prizeTable.odds'),
+            label: getOddsLabel(game),
             value: describeCurrentOdds(game, estimateOddsOfAtLeast(game, minimumAmount)),
           },
           {

@@ -1,4 +1,5 @@
-import { formatDollars, formatMonthAndDay } from '@prizetally/domain/format';
+import type { IsoDate } from '@prizetally/domain/dates';
+import { formatDollars, formatShortDate } from '@prizetally/domain/format';
 import { isGameOnSale, type CatalogGame, type Game } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -12,23 +13,24 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { UpgradePrompt } from '../../components/UpgradePrompt';
 import { useGameData } from '../../hooks/useGameData';
+import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/routes';
 import { formatGameNumber, joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
 import { AmountOddsCard } from './AmountOddsCard';
 import { GameFactsCard } from './GameFactsCard';
 import { HistoryCard } from './HistoryCard';
-import { MethodologyCard } from './MethodologyCard';
+import { MethodologyCard } from '../../components/MethodologyCard';
 import { PrizeTable } from './PrizeTable';
 import { ScoreCard } from './ScoreCard';
 import { TopPrizeCard } from './TopPrizeCard';
 import { WinningStoresCard } from './WinningStoresCard';
 
-function describeGame(catalogGame: CatalogGame, game: Game | undefined): string {
+function describeGame(catalogGame: CatalogGame, game: Game | undefined, today: IsoDate): string {
   return joinDetails(
     formatGameNumber(catalogGame),
     formatDollars(catalogGame.price),
-    game && translate('gameDetail.asOf', { date: formatMonthAndDay(game.asOfDate) }),
+    game && translate('gameDetail.asOf', { date: formatShortDate(game.asOfDate, today) }),
   );
 }
 
@@ -43,7 +45,7 @@ function GameCards({ game }: { game: Game }): ReactElement {
       <AmountOddsCard game={game} />
       {isGameOnSale(game) && <ScoreCard game={game} />}
       <GameFactsCard game={game} />
-      <MethodologyCard />
+      <MethodologyCard asOfDate={game.asOfDate} />
       <WinningStoresCard game={game} />
     </>
   );
@@ -54,6 +56,7 @@ export function GameDetailScreen({
   route,
 }: StackScreenProps<'GameDetail'>): ReactElement {
   const { gameId } = route.params;
+  const today = useToday();
   const { catalogGamesById, gamesById } = useGameData();
   const catalogGame = catalogGamesById.get(gameId);
   const game = gamesById.get(gameId);
@@ -61,7 +64,7 @@ export function GameDetailScreen({
   return (
     <Screen
       title={catalogGame?.name ?? translate('gameDetail.title')}
-      subtitle={catalogGame && describeGame(catalogGame, game)}
+      subtitle={catalogGame && describeGame(catalogGame, game, today)}
       actions={
         game && (
           <>

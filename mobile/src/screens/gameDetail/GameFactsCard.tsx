@@ -5,7 +5,7 @@ import {
 } from '@prizetally/domain/figures';
 import type { IsoDate } from '@prizetally/domain/dates';
 import { formatCount, formatDate, formatDollars, formatPercent } from '@prizetally/domain/format';
-import { getClaimDeadline, type Game } from '@prizetally/domain/game';
+import { getClaimDeadline, isOpenGame, type Game } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Divider';
@@ -29,10 +29,11 @@ export function GameFactsCard({ game }: { game: Game }): ReactElement {
     ['packSize', describeFigure(game.packSize, formatCount)],
     ['packGuarantee', describeFigure(game.packGuarantee, formatDollars)],
   ] as const;
+  const shownFacts = facts.filter(([name]) => name !== 'remainingTickets' || isOpenGame(game));
   return (
     <Card title={translate('gameDetail.facts.title')} paddingBottom="s">
       <DividedList>
-        {facts.map(([name, value]) => (
+        {shownFacts.map(([name, value]) => (
           <FactRow key={name} label={translate(`gameDetail.facts.${name}`)} value={value} />
         ))}
       </DividedList>

@@ -8,6 +8,7 @@ import { DividedList } from '../../components/Divider';
 import { TABULAR_FIGURES, Text } from '../../components/Text';
 import { describeCurrentOdds } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
+import { getOddsLabel } from './oddsLabel';
 
 /** A cell grows past its minimum width, and then wraps whole, so that no figure breaks mid-number. */
 const ROW_LAYOUT = {
@@ -66,7 +67,9 @@ export function PrizeTable({ game }: { game: Game }): ReactElement {
       <Box {...ROW_LAYOUT} backgroundColor="subtleBackground">
         {COLUMN_NAMES.map((name) => (
           <Box key={name} {...COLUMN_LAYOUTS[name]}>
-            <Text variant="captionStrong">{translate(`gameDetail.prizeTable.${name}`)}</Text>
+            <Text variant="captionStrong">
+              {name === 'odds' ? getOddsLabel(game) : translate(`gameDetail.prizeTable.${name}`)}
+            </Text>
           </Box>
         ))}
       </Box>

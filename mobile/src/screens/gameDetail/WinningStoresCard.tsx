@@ -1,6 +1,7 @@
 import type { Claim } from '@prizetally/domain/claim';
 import { formatCompactDollars, formatDate } from '@prizetally/domain/format';
 import type { Game } from '@prizetally/domain/game';
+import { getRecentClaimsStartDate } from '@prizetally/domain/recentClaims';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Text } from '../../components/Text';
 import { useGameClaims } from '../../hooks/useGameClaims';
+import { useGameData } from '../../hooks/useGameData';
 import { ListItem } from '../../listitems/ListItem';
 import { StoreLinkItem } from '../../listitems/StoreLinkItem';
 import { useStackNavigation } from '../../navigation/routes';
@@ -36,6 +38,10 @@ function ClaimRow({ claim }: { claim: Claim }): ReactElement {
 function ClaimList({ game }: { game: Game }): ReactElement {
   const navigation = useStackNavigation();
   const query = useGameClaims(game);
+  const mapStartDate = getRecentClaimsStartDate(useGameData().catalog?.asOfDate ?? game.asOfDate);
+  const hasMapPin = query.data?.some(
+    (claim) => claim.storeId !== null && claim.claimDate >= mapStartDate,
+  );
 
   if (!query.data)
     return <QueryPlaceholder query={query} errorMessage={translate('gameDetail.stores.failed')} />;
@@ -68,12 +74,14 @@ function ClaimList({ game }: { game: Game }): ReactElement {
           onPress={query.fetchNextPage}
         />
       )}
-      <Button
-        variant="secondary"
-        icon="map-marker-radius-outline"
-        label={translate('gameDetail.stores.seeOnMap')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { gameId: game.id } })}
-      />
+      {hasMapPin && (
+        <Button
+          variant="secondary"
+          icon="map-marker-radius-outline"
+          label={translate('gameDetail.stores.seeOnMap')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { gameId: game.id } })}
+        />
+      )}
     </>
   );
 }

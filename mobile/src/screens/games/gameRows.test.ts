@@ -103,3 +103,9 @@ test('inserts an ad after every eighth game row', () => {
 
   expect(adRowIndexes).toEqual([8, 17]);
 });
+
+test('lists an unlocked promotional game after the locked games on sale', () => {
+  const games = [buildGame({ gameNumber: 1, isPromotional: true })];
+
+  expect(listRowKeys({ games, lockedGames: [buildGame({ gameNumber: 2 })] })).toEqual(['2', '1']);
+});

@@ -1,4 +1,4 @@
-import { isOpenGame, type CatalogGame, type Game } from '@prizetally/domain/game';
+import { isGameOnSale, isOpenGame, type CatalogGame, type Game } from '@prizetally/domain/game';
 import { searchGames } from '@prizetally/domain/gameSearch';
 import { parseSearchTerms } from '@prizetally/domain/text';
 import type { GameDataState } from '../../hooks/useGameData';
@@ -14,13 +14,12 @@ export type GameRow =
 
 type GameIndexes = Pick<GameDataState, 'catalogGamesById' | 'gamesById' | 'scoresByGameId'>;
 
-/** Games on sale come first, then closed games, then promotional games. */
-function compareAvailability(first: CatalogGame, second: CatalogGame): number {
-  return (
-    Number(first.isPromotional) - Number(second.isPromotional) ||
-    Number(isOpenGame(second)) - Number(isOpenGame(first))
-  );
-}
+/** In list order: games on sale, closed games, promotional games. */
+const AVAILABILITY_GROUPS: ((game: CatalogGame) => boolean)[] = [
+  isGameOnSale,
+  (game) => !isOpenGame(game) && !game.isPromotional,
+  (game) => game.isPromotional,
+];
 
 function sortUnlockedGames(
   games: Game[],
@@ -37,13 +36,11 @@ function sortUnlockedGames(
 
   return [...games].sort(
     (first, second) =>
-      compareAvailability(first, second) ||
-      getSortKey(first) - getSortKey(second) ||
-      first.gameNumber - second.gameNumber,
+      getSortKey(first) - getSortKey(second) || first.gameNumber - second.gameNumber,
   );
 }
 
-/** Returns the unlocked games, then the locked ones. Only a search finds closed games. */
+/** In each group, unlocked games precede locked ones. Only a search finds closed games. */
 export function buildGameRows(
   indexes: GameIndexes,
   filters: GameFilters,
@@ -60,16 +57,15 @@ export function buildGameRows(
   // The top prizes of a locked game are unknown, so it cannot pass that filter.
   const lockedGames = matches
     .filter((game) => !filters.requiresTopPrizes && !indexes.gamesById.has(game.id))
-    .sort((first, second) => compareAvailability(first, second) || first.price - second.price);
+    .sort((first, second) => first.price - second.price);
 
-  return [
-    ...sortUnlockedGames(unlockedGames, filters, indexes).map((game): GameRow => ({
-      type: 'unlocked',
-      key: game.id,
-      game,
-    })),
-    ...lockedGames.map((game): GameRow => ({ type: 'locked', key: game.id, game })),
+  const rows = [
+    ...sortUnlockedGames(unlockedGames, filters, indexes).map(
+      (game) => ({ type: 'unlocked', key: game.id, game }) as const,
+    ),
+    ...lockedGames.map((game) => ({ type: 'locked', key: game.id, game }) as const),
   ];
+  return AVAILABILITY_GROUPS.flatMap((isInGroup) => rows.filter((row) => isInGroup(row.game)));
 }
 
 export function insertAdRows(gameRows: readonly GameRow[]): GameRow[] {

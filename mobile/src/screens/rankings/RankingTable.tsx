@@ -10,7 +10,7 @@ import { useGameData } from '../../hooks/useGameData';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { translate } from '../../translations/translate';
-import { MethodologyCard } from '../gameDetail/MethodologyCard';
+import { MethodologyCard } from '../../components/MethodologyCard';
 import { rankGames, type RankedGame, type RankingColumn } from './rankGames';
 import { RankingHeader } from './RankingHeader';
 import { RankingRow } from './RankingRow';

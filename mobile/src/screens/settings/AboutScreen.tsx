@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Text } from '../../components/Text';
 import { translate } from '../../translations/translate';
-import { MethodologyCard } from '../gameDetail/MethodologyCard';
+import { MethodologyCard } from '../../components/MethodologyCard';
 import { ExternalLinkItem } from './ExternalLinkItem';
 
 const SOURCES = [

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { AccountErrorNotice } from '../../components/AccountErrorNotice';
 import { Box } from '../../components/Box';
 import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
 import { ProgressMessage } from '../../components/ProgressMessage';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { usePlatformSignIn } from '../../hooks/useSignIn';
 import { translate } from '../../translations/translate';
-import { GoogleLogo } from './GoogleLogo';
 import { ProviderButton } from './ProviderButton';
 
 function AlternativeDivider(): ReactElement {
@@ -38,7 +38,7 @@ export function PlatformButtons({ birthDate }: { birthDate: IsoDate }): ReactEle
         <Box gap="s">
           {AppleButton && <AppleButton onPress={() => signIn.mutate('apple.com')} />}
           <ProviderButton
-            logo={<GoogleLogo />}
+            logo={<Icon name="google" size={20} />}
             label={translate('signIn.google')}
             onPress={() => signIn.mutate('google.com')}
           />
