@@ -18,7 +18,7 @@ import { getDocumentPath, type PlayerChange, type PlayerData } from './playerCha
 
 const WRITE_TIMEOUT_MILLISECONDS = 10_000;
 /** Each page has its own read timeout, so a long log also loads on a slow connection. */
-const TICKET_PAGE_SIZE = 1000;
+const TICKET_PAGE_SIZE = 500;
 
 export interface PlayerServer {
   fetchPlayerData(): Promise<PlayerData>;
