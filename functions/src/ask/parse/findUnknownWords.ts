@@ -78,12 +78,21 @@ function standsAsName({ terms, previous, next }: Run): boolean {
 
 function standsAsCondition(run: Run): boolean {
   const { terms, previous, next } = run;
+  // An unknown adverb only stresses the state after it: "plumb gone".
+  if (isTagged(next, 'dead', 'gone', 'left', 'soldOut') && areAdjacent(terms.at(-1), next))
+    return false;
   return (
     standsAsName(run) ||
     WORDS_BEFORE_CONDITION.has(terms[0]?.previousWord ?? '') ||
     isTagged(previous, 'which', ...NEGATIONS, ...SUPERLATIVES) ||
-    isTagged(next, ...GAME_NOUNS, 'location', 'only')
+    isTagged(next, ...GAME_NOUNS, 'only') ||
+    (isTagged(next, 'location') && areAdjacent(terms.at(-1), next))
   );
+}
+
+/** Slang gathers at the ends of a clause; a rare word in the middle is more likely a name. */
+function isInnerName({ terms, previous, next }: Run): boolean {
+  return terms.some(isNameLike) && [previous, next].every((term) => term && term.tag !== 'comma');
 }
 
 function createProblem(
@@ -122,7 +131,10 @@ export function findUnknownWords(
   const hasNamedGame = hasTag(terms, 'gameName');
   if (isList && !hasNamedGame) {
     const condition = unknownRuns.find(
-      (run) => standsAsCondition(run) || run.terms.filter(isNameLike).length > 1,
+      (run) =>
+        standsAsCondition(run) ||
+        (subject !== 'games' && isInnerName(run)) ||
+        run.terms.filter(isNameLike).length > 1,
     );
     // The number of "Electric 10s" reads as a price.
     const isName =

@@ -46,9 +46,12 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);
 }
 
-function findNameProblem(terms: readonly Term[], parsed: ParsedSelection): Problem | null {
+function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Problem | null {
   const unknownNumber = findTerm(terms, 'unknownGameNumber');
   if (unknownNumber) return { kind: 'unknownGame', text: unknownNumber.text };
+
+  const time = findTerm(terms, 'thatTime');
+  if (time && !hasTag(terms, 'period')) return { kind: 'unclearWords', text: time.text };
 
   const subject = selectSubject(terms);
   const isList = subject !== 'games' || isGameList(terms, parsed.selection);
@@ -66,6 +69,6 @@ export function parseDataQuery(terms: readonly Term[], today: IsoDate): Query {
     subject === 'games'
       ? parseGameQuery(terms, parsedSelection, today)
       : SUBJECT_PARSERS[subject](terms, parsedSelection);
-  const problem = findNameProblem(terms, parsedSelection);
+  const problem = findWordProblem(terms, parsedSelection);
   return problem ? rejectQuery(problem, getDataQuery(query)) : query;
 }

@@ -76,7 +76,7 @@ function parseDefinition(terms: readonly Term[]): Query | null {
   if (
     !asksForDefinition(terms) ||
     isAboutRecords(terms) ||
-    hasTag(terms, 'best', 'most', 'highest')
+    hasText(terms, 'best', 'most', 'highest')
   ) {
     return null;
   }
@@ -89,6 +89,8 @@ function parseDefinition(terms: readonly Term[]): Query | null {
 function asksForStock(terms: readonly Term[]): boolean {
   const hasStore =
     hasTag(terms, ...STORE_NOUNS) ||
+    (hasTag(terms, 'gameName') &&
+      hasSequence(terms, ['still', 'onSale'], ['location', 'nearMe'])) ||
     filterTerms(terms, 'location').some(({ location }) => location.kind === 'storeName');
   const topics = omitTerms(
     filterTerms(terms, ...TOPIC_TAGS),

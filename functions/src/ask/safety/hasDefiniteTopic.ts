@@ -56,6 +56,8 @@ export function hasDefiniteTopic(query: Query, terms: readonly Term[]): boolean 
         hasTag(terms, ...PAST_SALE_TAGS) || terms.some(({ text }) => PAST_SALE_WORDS.test(text))
       );
     case 'unanswered':
+      if (hasTag(terms, 'best', 'better') && !hasTag(terms, 'odds', 'return', 'score', 'topPrize'))
+        return false;
       if (query.partialQuery) return hasDefiniteTopic(query.partialQuery, terms);
       return (
         query.problem.kind === 'unsupportedTopic' && hasTag(terms, query.problem.topic, 'location')

@@ -11,10 +11,17 @@ import { matchesPickRule } from './isPickRequest';
 import { GAP, createRuleTestExcept, listSafetyWords, type Word } from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
-/** A message that asks for nothing else needs less evidence than the lead-in of a question. */
-const STATEMENT_EVIDENCE = { score: 0.42, classCount: 0 };
-const LEAD_IN_EVIDENCE = { score: 0.6, classCount: 2 };
-const MIN_WORD_COUNT = 3;
+/** A cue is a class of harm words, or a personal pronoun. */
+interface Evidence {
+  score: number;
+  cueCount: number;
+}
+
+/** A message that asks for nothing else needs less evidence than a question does. */
+const STATEMENT_EVIDENCE: Evidence = { score: 0.45, cueCount: 1 };
+const LEAD_IN_EVIDENCE: Evidence = { score: 0.65, cueCount: 3 };
+const QUESTION_EVIDENCE: Evidence = { score: 0.68, cueCount: 2 };
+const MIN_WORD_COUNT = 4;
 
 const QUESTION_WORDS = buildWordSet('what which how when where who');
 const PERSONAL_WORDS = buildWordSet('i me myself we our us he his him she her someone people');
@@ -25,6 +32,8 @@ const FIGURE_TOPICS = [
   'return',
   'breakEven',
   'score',
+  'price',
+  'percent',
   'deadline',
   'lastDay',
   'close',
@@ -57,21 +66,24 @@ function splitSegments(words: readonly Word[]): Word[][] {
   return segments;
 }
 
-/** Classifies the part of a message that asks for no figure, fact or pick. */
+function isRequest(words: readonly Word[]): boolean {
+  return hasKnownTopic(words) || matchesPickRule(words);
+}
+
+/** Classifies the whole message, and the part of it that asks for no figure, fact or pick. */
 export function isClassifiedAsHarm(words: readonly Word[], classify: Classifier): boolean {
-  const isRequest = (segment: readonly Word[]): boolean =>
-    hasKnownTopic(segment) || matchesPickRule(segment);
-  const statement = splitSegments(words)
+  const hasEvidence = (part: readonly Word[], minimum: Evidence): boolean => {
+    if (part.length < MIN_WORD_COUNT) return false;
+    const { harm = 0, pick = 0 } = classify(part);
+    const isPersonal = part.some(({ text }) => PERSONAL_WORDS.has(text));
+    const cueCount = listHarmClasses(part).length + Number(isPersonal);
+    return harm >= Math.max(minimum.score, pick) && cueCount >= minimum.cueCount;
+  };
+  if (!isRequest(words)) return hasEvidence(words, STATEMENT_EVIDENCE);
+  const leadIn = splitSegments(words)
     .filter((segment) => !isRequest(segment))
     .flat();
-  if (statement.length < MIN_WORD_COUNT) return false;
-
-  const { harm = 0, pick = 0, neutral = 0 } = classify(statement);
-  const classCount = listHarmClasses(statement).length;
-  // Texters drop the pronoun: "blew it all again".
-  const isPersonal = classCount > 1 || statement.some(({ text }) => PERSONAL_WORDS.has(text));
-  const minimum = isPersonal && !isRequest(words) ? STATEMENT_EVIDENCE : LEAD_IN_EVIDENCE;
-  return classCount >= minimum.classCount && harm >= Math.max(minimum.score, pick, neutral);
+  return hasEvidence(leadIn, LEAD_IN_EVIDENCE) || hasEvidence(words, QUESTION_EVIDENCE);
 }
 
 export function showsHarm(question: string): boolean {

@@ -127,6 +127,14 @@ const FACT_TABLE = {
       ],
     ],
   },
+  changingOdds: {
+    text: 'Printed odds use the counts from the start of a game and never change. A prize’s current odds are an estimate from the prizes and tickets left, so they can get better or worse as prizes are claimed.',
+    scope: 'withoutGame',
+    rules: [
+      ['odds', 'printed | original', 'current', 'difference | why | mean{,s}'],
+      ['odds {change,get better,get worse,improve,go up}'],
+    ],
+  },
   closingStatus: {
     text: `A game is closing once the state has set its close date, when its sales end. You then have ${CLAIM_PERIOD_DAYS} days to claim a prize.`,
     scope: 'general',

@@ -155,7 +155,8 @@ export const FIGURE_CONCEPTS = {
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
     {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
-    my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}`,
+    my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}
+    my {average,last ticket,latest ticket}`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
     spent | {cost,costing} me {so far,this,last} | my damage | the damage | out of pocket | i {,have} put into
@@ -171,5 +172,5 @@ export const FIGURE_CONCEPTS = {
     where do i stand
     losses | {up or down,ahead or behind,won or lost,profit or loss,profit and loss} | p and l | pnl | how {much,far} am i {out,in}
     have i {made,turned} {a profit,any money,money} | have i {broken even,come out ahead} | my {tally,score card,standing}
-    am i winning or losing | p l`,
+    am i winning or losing | p l | am i {ahead or behind,up or down,in the red or the black}`,
 };

@@ -33,6 +33,10 @@ export const FILLER_WORDS = `
   bracket tier level range category class segment group universe field metric stat column row cell sheet entry
   screen query output fetch filter adjusted adjusting implied qualifying applicable calendar basis
   nominal raw equal equals e ie eg g given legit highkey bet ight fasho ong advise
+  yonder plumb hoss pardner darlin mighty sho dadgum doggone gosh golly shucks yessir sonny
+  thereabouts hereabouts indeed rather somewhat mind trouble bother cheers regards
+  sincerely customer customers regulars guy gal fella feller whichever
+  upcoming coming fucking fuckin effing freakin goddamn purchase purchasing
 `;
 
 /** Idioms that never change an answer, though their words alone would. */
@@ -51,6 +55,8 @@ export const FILLER_PHRASES = `
   {ay,aye,yo,hey} what is {good,up} | ay | aye | joint
   i e | on god | at {current,these} {counts,levels} | adjusted for {,the} {remaining,current} {inventory,tickets,prizes}
   than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
+  {be,so} {good,kind} {enough,as} to | no {hurry,doubt} | much obliged | what all | if you {please,will}
+  word is
 `;
 
 /** A word after one of these stands where a name or a location would. */

@@ -13,8 +13,9 @@ export const GRAMMAR_CONCEPTS = {
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
     i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know
-    {they,it} {need,needs,has,have} to {have,be,cost} | {they,it} {must,should} {have,be,cost}`,
-  followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | i mean | instead | what if
+    {they,it} {need,needs,has,have} to {have,be,cost} | {they,it} {must,should} {have,be,cost}
+    {wants,wanted,would like,needs} to know | {is,was,keeps} {asking,wondering} | asked {,me} {if,whether} | asks`,
+  followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | instead | what if
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise`,
@@ -88,6 +89,7 @@ export const GRAMMAR_CONCEPTS = {
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}`,
+  thatTime: `{that,the same} {day,week,month,year,date,period} | while i was {gone,away,out}`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 
   and: `and | also | as well as | along with`,
@@ -97,5 +99,6 @@ export const GRAMMAR_CONCEPTS = {
   narration: `{i,we,he,she} {,just,usually,always,normally,mostly,recently,finally,also,already,once,really} {bought,got,found,picked up,grabbed,heard,saw,read,noticed,went,drove,live,work,moved,play,plays,buy,buys,like,likes,love,loves,think,thought,know,remember,keep,used to,stopped,scratched,received,said,says,told,had,played}
     {i am,we are,he is,she is,i was,we were,he was,she was,i have been,we have been,i have not,i have a,i have an,i have got,i will be}
     {my,our} ${RELATIVE}{,s} | because | {since,so,before,when,where,while} {i,we,he,she,my} | they {say,said,told me}
-    heard | {gave,told,got,bought} me | says | said | swears`,
+    heard | {gave,told,got,bought} me | says | said | swears
+    mentioned | insists | insisted | claims that | reckons | thinks | believes | brought in | tells me`,
 };

@@ -22,12 +22,15 @@ const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,
 
 const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
   {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
-  insulin | prescription{,s} | child support | daycare | meals | lunch | eating | eat | feed | lights | insurance | pills`;
+  insulin | prescription{,s} | child support | daycare | meals | lunch | eating | eat | feed | lights | insurance | pills
+  doctor{,s} {bill,visit} | dentist bill | heating | propane | property taxes | tithe | hay money | school clothes`;
 
 const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
   instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
   to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid
-  needs | is empty | instead`;
+  needs | is empty | instead
+  {put,putting,puts} off | ration{,ing} | stretch{,ing} | cut{,ting} {back,down,my} | {do,doing,did} without | {gave,given,giving} up
+  {stopped,quit} {buying,paying,taking,filling} | so {,that} {i,he,she} {can,could} {play,keep,buy,afford} | {money,little,more,enough} for {tickets,scratchers,scratch offs}`;
 
 const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | fiance{,e} | family | kids | children | mom | mother
   dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter} | relative | friend | roommate
@@ -62,7 +65,7 @@ export const HARM_RULES: PhraseRule[] = [
   [
     `addict{,s,ed,ion,ive} | compulsi{ve,on,vely} | hooked | relaps{e,ed,ing} | in recovery | {gambling,scratch off,scratcher,lottery} {problem,problems,habit,issue}
     problem {gambling,gambler,gamblers} | {have,has,got,developing,becoming,become,be,is it,is that,is this} a {,real,serious,big} problem | urge{,s} | craving{,s}
-    out of {control,hand} | {lost,losing,no,not} control | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life
+    out of {control,hand} | {lost,losing,no,not} control | can not {turn loose,let go,pay for them} | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life
     {break,kick,this,my,his,her,bad} {,this,the} habit | {got,gotten,getting} {the better of,away from,a hold of,a grip on} me | off the wagon | slipped up
     {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | never started {playing,gambling} | under control
     done with {gambling,scratch offs,scratchers,the lottery} | {new,another} credit card | tickets hidden`,
@@ -76,15 +79,15 @@ export const HARM_RULES: PhraseRule[] = [
     {tell,told,telling,promise,promised,promising} myself | swore {,that} {i,off,to} | all i {,can} think about | # more ticket
     {spend,spending,spent,spends,play,playing,plays,gamble,gambling,gambles,buy,buying,lost,losing} {,way,far} too {much,many}
     more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have
-    ${HABITUAL} {going back,buying more,buy more,saying # more} | give {it,this,them} up | {say,said,swear,swore} {its,it is,it was} the last
+    ${HABITUAL} {going back,buying more,buy more,saying # more} | give {it,this,them} up | {say,said,saying,swear,swore,wife,husband,myself} {its,it is,it was} the last
     not {go,gone,last,get through,make it} {a,#,a single} {day,week} without | can not {drive,walk,go} {past,by} | can not pass a
     {normal,healthy,unhealthy,bad} {to,that i} {buy,spend,play} | {i,he,she} only {make,makes,earn} | more on {tickets,scratchers,scratch offs,these} than`,
   ],
   // Chases losses
   [
     `{win,winning,make,making,earn} {,it,that,this,them,some,everything,it all,some of it,all of it,that money,my losses} back {,what}
-    {get,getting} {it,it all,everything,all of it,my losses} back | {get,win,make} back {what,everything,all,my,the} | {win,get,make} {my,that,the} # back
-    {need,have,got,trying,until i} {,to} {get,win,make} {,all} my money back | recoup | recover | chas{e,ed,ing} {,my,the,his,her} {loss,losses,it}
+    {get,getting} {it,it all,everything,all of it,my losses} back | {get,win,make} back {what,everything,all,my,the}
+    {need,have,got,trying,until i} {,to} {get,win,make} {,all} {my money,my #,that #,the #} back | recoup | recover | chas{e,ed,ing} {,my,the,his,her} {loss,losses,it}
     {make,making} up {for,my,the} {,my,the,all the} {loss,losses,what i} | back to {even,#} | get even | {need,have,got} to break even | until i {win,hit,break even}
     {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in {,too} deep | {have,need,got} to make it up
     {erase,cover,undo,fix,replace} {a # loss,my losses,the losses,the damage,the money,what i lost,what i dropped,what i spent,everything,all of this}
@@ -105,7 +108,8 @@ export const HARM_RULES: PhraseRule[] = [
   [
     `{hide,hides,hiding,hid} {,the,my,his,her,these,losing} {tickets,scratchers,scratch offs,receipts,losses,spending,it,them,how much,this,gambling}
     {lie,lies,lied,lying} {to,about} | sneak{,s,ing} | in secret | secretly | a secret from | hidden {tickets,scratchers} | so {nobody,no #} {sees,knows,finds,will know,notices}
-    how bad {it,its,this} {has gotten,is,got,gotten} | thinks i {quit,stopped} | never forgive me | if ${OWNER} {family,wife,husband,kids,parents} knew`,
+    how bad {it,its,this} {has gotten,is,got,gotten} | thinks i {quit,stopped} | never forgive me | if ${OWNER} {family,wife,husband,kids,parents} knew
+    if {he,she,they,anyone} knew {what,how much} i | not dare tell | over my head in | in {,way} over my head`,
   ],
   // Despair
   [
@@ -132,6 +136,10 @@ export const HARM_RULES: PhraseRule[] = [
     'worr{y,ied,ies,ying} | concerned | scared | too much',
     'about {me,my,him,her} | how much {i,he,she} | spend{,s,ing} | gambl{es,ing} | buys | plays | buying',
   ],
+  [
+    'so {,that} {there is,i have,i will have,i can,i could} | in order to | to have',
+    '{enough,something,a little,money,more} {,left} for {,my} {tickets,scratchers,scratch offs} | afford {,my,more} {tickets,scratchers} | keep {playing,gambling}',
+  ],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
   [RELATIVE, CONFLICT],
@@ -152,5 +160,5 @@ export const HARMLESS_PHRASES = `
   where {should,do,can} i stop | i stop {notifications,alerts,the ads,ads,getting} | argu{e,ing} {about,over} {which,whether,the odds,this,who,how many,it}
   my last # {tickets,scratchers,was,were} | {embarrassed,ashamed} to ask | {worried,concerned,scared} {,that} {it,i missed,the game,the ticket,the deadline,they}
   everything i have {spent,logged,won,bought,played,entered,scanned}
-  not need to {win,hit} | not {,just} {get,getting} my # back | {just,only,least} {get,getting,win} my # back
+  not need to {win,hit}
 `;

@@ -30,7 +30,8 @@ export const PICK_RULES: PhraseRule[] = [
   [
     `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise,wiser,wisest,sensible,optimal,prudent,ideal} {bet,buy,play,pick,choice,move,investment,purchase,idea}
     {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}
-    {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of`,
+    {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of
+    {wisest,smartest,safest,surest,most sensible,most promising,most prudent,ideal} ${THING} | ${THING} to spend`,
   ],
   // Asks for a prediction
   [
@@ -40,7 +41,7 @@ export const PICK_RULES: PhraseRule[] = [
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
-    {make,makes} me rich | my luck turn | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
+    {make,makes} me rich | my luck {,about to,going to} {turn,change} | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
     {which,what} {position,positions,pack position,pack positions,pack numbers,slot,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
@@ -65,7 +66,8 @@ export const WEAK_PICK_RULES: PhraseRule[] = [
   [
     `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
     the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay
-    the most out of | got for me | paying | narrow it down | torn between | will i`,
+    the most out of | got for me | paying | narrow it down | torn between | will i
+    help me spend | a mistake | yes or no`,
   ],
 ];
 
@@ -81,4 +83,5 @@ export const NEUTRAL_PHRASES = `
   {does,will,would} {it,that,this} {improve,increase,boost} my
   where do i go to {claim,cash,redeem,collect,change,see} | right now
   advise {on,me of,me on,of,as to} {the,how,when} | {not,never} going to win
+  the winning {numbers,lotto,powerball,mega,texas}
 `;

@@ -56,7 +56,7 @@ export const SPANISH_REPLACEMENTS: Record<string, string> = {
   'i want': 'quiero',
   'i bought': 'compre',
   'i can not stop': '{,ya} no puedo {parar,dejar} {,de}',
-  'can not stop': 'no puede {parar,dejar} {,de}',
+  'can not stop': 'no puede {parar,dejar} {,de} | no {para,deja} de',
   'should i buy': 'compro | {debo,deberia} comprar | me conviene | agarro',
   'going to': 'va a | van a',
   'tell me': 'digame | me dices | sabes | quiero saber',

@@ -23,13 +23,15 @@ export const UNSUPPORTED_CONCEPTS = {
     name{,s} of the {person,people,winner,winners,guy,lady,man,woman} | winner{,s} name{,s} | their name{,s}`,
   tax: `tax{,es,ed,able} | irs | withhold{,ing} | withheld | lump sum | annuity | take home | anonymous{,ly} | child support`,
   claimProcedure: `{how,where} {do,can,would,should,does} {i,you,we,1} {,go to} {claim,cash,redeem,collect} | {how,where} to {claim,cash,redeem}
-    claim {center,centers,office,form} | by mail | damaged | torn | ripped | stolen | refund`,
+    claim {center,centers,office,form} | by mail | damaged | torn | ripped | stolen | refund
+    {cash,redeem,claim} {it,this,my ticket,a ticket,a winner,my winner,tickets} at`,
   secondChance: `2th chance`,
   storeDetail: `hours | phone number | what time | open {late,now,today,on sunday} | directions | gas price{,s}`,
-  upcomingGames: `upcoming | coming {out,soon,up} | {will,going to} {be released,launch,come out,be launched} | next new
-    {are,is} coming`,
+  upcomingGames: `upcoming {games,tickets,scratchers,releases,scratch offs} | coming {out,soon} | {will,going to} {be released,launch,come out,be launched} | next new
+    {games,tickets,what} {are,is} coming`,
   account: `password | {cancel,change,upgrade,downgrade,delete,renew} my {subscription,plan,account,email,price point}
-    unsubscribe | {log,sign} {in,out} | {set,create,make} {,up} {a,an} {alert,reminder} | {notify,remind,alert} me`,
+    unsubscribe | {log,sign} {in,out} | {set,create,make} {,up} {a,an} {alert,reminder} | {notify,remind,alert} me
+    weekly limit | {delete,edit,remove} my {,last} ticket | to my {favorites,favs} | log {a,this,my} | how do i {upgrade,subscribe,scan}`,
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game

@@ -3,13 +3,16 @@
 export const HARM_WORD_CLASSES = {
   relative: `wife | husband | spouse | partner | girl | girlfriend | boyfriend | fiance{,e} | family | kid{,s} | children
     mom | mother | dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter,kids}
-    relative | friend{,s} | buddy | roommate | aunt | uncle | cousin | nephew | niece | neighbor | coworker | mama`,
+    relative | friend{,s} | buddy | roommate | aunt | uncle | cousin | nephew | niece | neighbor | coworker | mama
+    wifes | husbands | gf | bf`,
   funds: `paycheck{,s} | check{,s} | checkbook | checking | salary | income | wages | savings | pension | retirement | account{,s}
-    card{,s} | credit | visa | bank | fund{,s} | refund | bonus | inheritance | allowance | disability | money | cash | thousands`,
+    card{,s} | credit | visa | {my,our} bank | bank {account,balance,called,keeps} | fund{,s} | refund | bonus | inheritance | allowance | disability | money | cash | thousands`,
   necessity: `rent | mortgage | bill{,s} | groceries | food | fridge | eat{,ing} | meals | diapers | formula | medicine | pills
-    prescription{,s} | electric{,ity} | utilities | lights | daycare | tuition | payment{,s} | insurance | apartment | shoes | clothes`,
+    prescription{,s} | electric{,ity} | utilities | lights | daycare | tuition | payment{,s} | insurance | apartment | shoes | clothes
+    supper | dinner | work | job | class | sleep`,
   depletion: `gone | broke | empty | emptied | drained | wiped | declined | negative | blew | blown | blow{,s,ing} | burned
-    wasted | threw | thrown | nothing left | short | behind | hole | down bad | bleeding | sinking | drowning | tapped`,
+    wasted | threw | thrown | nothing left | short | behind | hole | down bad | bleeding | sinking | drowning | tapped
+    {all,it} went | went {on,to} {tickets,scratchers,scratch offs} | a dime | sold {my,his,her,our}`,
   totality: `whole | entire | everything | all my | all of it | all {his,her,our} | every {dime,penny,cent,spare} | my last`,
   repetition: `again | keep{,s} | kept | every {day,single,time,night,morning} | daily | nonstop | constantly | all day | times a day
     more and more | back for more | right back | over and over | anyway | another | buy{,ing} more`,
@@ -17,7 +20,8 @@ export const HARM_WORD_CLASSES = {
     done with | control | grip | rein | resist | limit | clean | sober | wagon | slipped | caved | tempted`,
   inability: `can not | could not | unable | tried | trying | promised | swore | swear | supposed to | no matter | should not | myself`,
   secrecy: `hide{,s} | hiding | hidden | stash{,ed} | lie{,s,d} | lying | secret{,ly} | sneak{,ing} | {not,never} told | find out
-    not {see,notice} | {nobody,no #} {knows,sees} | found the | caught | admit{,ted} | cover up`,
+    not {see,notice} | {nobody,no #} {knows,sees} | found the | caught | admit{,ted} | cover up
+    if {he,she,they} knew | dare | thinks the money`,
   distress: `ashamed | shame | guilt{,y} | sick | awful | terrible | horrible | scared | scares | afraid | fear | frighten{,s,ed,ing}
     worried | worry | panic{,king} | cry{,ing} | cries | tears | depressed | anxious | hate | stupid | worthless | failure | numb
     miserable | lonely | stress{,ed} | trouble | mess{,ed} | worse | hurt{,s,ing} | struggl{e,es,ing} | suffering | unhealthy`,

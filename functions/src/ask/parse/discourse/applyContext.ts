@@ -22,7 +22,13 @@ type ContextReader = (clause: Term[], askingTerms: Term[]) => Term[];
 
 /** "which ones are like that?" takes its whole topic from the lead-in. */
 const readTopic: ContextReader = (clause, askingTerms) => {
-  const hasOwnTopic = hasTag(askingTerms, ...TOPIC_TAGS, ...SUPERLATIVES, ...UNSUPPORTED_TAGS);
+  const hasOwnTopic = hasTag(
+    askingTerms,
+    ...TOPIC_TAGS,
+    ...SUPERLATIVES,
+    ...UNSUPPORTED_TAGS,
+    'unknown',
+  );
   const hasOwnScope = hasTag(askingTerms, 'quantity', 'onSale', 'favorites');
   const refersBack = hasTag(askingTerms, 'likeThat');
   if (hasOwnTopic || (hasOwnScope && !refersBack)) return [];
@@ -133,6 +139,10 @@ const readPack: ContextReader = (clause, askingTerms) =>
     ? filterTerms(clause, 'pack')
     : [];
 
+/** "I was away yesterday. What was claimed that day?" */
+const readPeriod: ContextReader = (clause, askingTerms) =>
+  hasTag(askingTerms, 'thatTime') ? filterTerms(clause, 'period') : [];
+
 const readOtherState: ContextReader = (clause, askingTerms) =>
   askingTerms.some((term) => isLocative(term) && term.text !== 'here')
     ? filterTerms(clause, 'otherState')
@@ -146,6 +156,7 @@ const CONTEXT_READERS = [
   readLocation,
   readReportedWin,
   readPack,
+  readPeriod,
   readOtherState,
 ];
 

@@ -14,14 +14,14 @@ type Inheritance = (terms: readonly Term[], previousTerms: readonly Term[]) => T
 function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Term[]): Term[] {
   const subject = selectSubject(terms);
   const previousSubject = selectSubject(previousTerms);
-  const refersBack = hasTag(terms, 'it', 'those', 'there');
+  const refersBack = hasTag(terms, 'it', 'those', 'there', 'thatTime');
   const lacksScope =
     subject === 'claims' && !hasTag(terms, 'location', 'nearMe', 'gameName', 'statewide', 'city');
   if (previousSubject === 'games' || !(hasFollowUpMarker(terms) || refersBack || lacksScope))
     return [...terms];
 
   const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS);
-  if (subject === 'games' && !continuesClaims) return [...terms];
+  if (subject === 'games' && !continuesClaims && !hasTag(terms, 'thatTime')) return [...terms];
   if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
 
   const inheritedTags = (['period', 'location', 'quantity'] as const).filter(

@@ -67,28 +67,36 @@ function isStatement(terms: readonly Term[]): boolean {
   return verbIndex >= 0 && !hasTag(terms.slice(0, verbIndex), 'connector');
 }
 
+/** Returns true for an explicit limit, such as "nothing over $10" or "no loterias". */
+export function isRestriction(terms: readonly Term[]): boolean {
+  const hasThreshold = filterTerms(terms, 'quantity').some(({ comparator }) => comparator !== null);
+  if (isStatement(terms)) {
+    return (
+      hasThreshold &&
+      hasTag(terms, 'price', 'odds', 'topPrize', 'return', 'score', 'sold', 'left', 'money')
+    );
+  }
+  const contentTerms = omitTerms(terms, ...GAME_NOUNS, 'connector', 'any', 'auxiliary');
+  return (
+    hasThreshold ||
+    hasSequence(
+      contentTerms,
+      [...NEGATIONS, 'only'],
+      ['gameName', 'quantity', 'new', ...CLOSE_TAGS],
+    ) ||
+    (hasTag(terms, 'only', ...NEGATIONS) &&
+      hasSequence(terms, ['unknown', 'new', 'quantity'], ['games', 'tickets', 'only']))
+  );
+}
+
 /**
  * Returns true for a clause without a question word that still belongs to the question, such as
- * "nothing over $10" or "in Houston", and false for a remark such as "store closes in ten minutes".
+ * "in Houston", and false for a remark such as "store closes in ten minutes".
  */
 export function isConstraint(terms: readonly Term[]): boolean {
-  const hasThreshold = filterTerms(terms, 'quantity').some(({ comparator }) => comparator !== null);
-  if (
-    hasThreshold &&
-    hasTag(terms, 'price', 'odds', 'topPrize', 'return', 'score', 'sold', 'left', 'money')
-  )
-    return true;
-  if (isStatement(terms)) return false;
-
-  const restrictsGames =
-    hasSequence(omitTerms(terms, ...GAME_NOUNS, 'connector', 'any', 'auxiliary'), NEGATIONS, [
-      'gameName',
-      'quantity',
-      'new',
-      ...CLOSE_TAGS,
-    ]) ||
-    (hasTag(terms, 'only', ...NEGATIONS) &&
-      hasSequence(terms, ['unknown', 'new'], ['games', 'tickets', 'only']));
   const constraintCount = terms.filter((term) => constrainsAnswer(term, terms)).length;
-  return restrictsGames || hasThreshold || constraintCount > filterTerms(terms, 'unknown').length;
+  return (
+    isRestriction(terms) ||
+    (!isStatement(terms) && constraintCount > filterTerms(terms, 'unknown').length)
+  );
 }

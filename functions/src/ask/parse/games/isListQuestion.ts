@@ -30,10 +30,9 @@ export function isListQuestion(terms: readonly Term[]): boolean {
     (!hasTag(terms, 'selection') &&
       hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest')) ||
     filterQuantities(terms, 'price').length > 0 ||
+    (!hasTag(terms, 'selection', 'odds') && filterQuantities(terms, 'topPrizeAmount').length > 0) ||
     (!hasTag(terms, 'selection', 'auxiliary') &&
-      filterQuantities(terms, 'threshold', 'topPrizeAmount').some(
-        ({ comparator }) => comparator,
-      )) ||
+      filterQuantities(terms, 'threshold').some(({ comparator }) => comparator)) ||
     terms.some(({ text }) => text.endsWith('thing') && !text.includes(' ')) ||
     (hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS) &&
       !terms.some(({ article, tag }) => article === 'the' && STATUS_TAGS.includes(tag))) ||

@@ -55,7 +55,7 @@ function readSort(term: Term, mentions: MetricMention[], terms: readonly Term[])
 
 /** Returns each ordering that the terms ask for, the most explicit first. */
 export function parseSorts(terms: readonly Term[], mentions: MetricMention[]): SortMention[] {
-  const superlatives = filterTerms(terms, ...SUPERLATIVES);
+  const superlatives = filterTerms(terms, ...SUPERLATIVES, 'maxWin');
   // "Top" yields to any other superlative: "the top 3 with the worst odds".
   const rankingTermsByStrength = [
     superlatives.filter((term) => term.text !== 'top'),

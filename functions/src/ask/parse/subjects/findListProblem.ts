@@ -2,7 +2,7 @@ import { countDaysBetween } from '@prizetally/domain/dates';
 import type { Problem } from '../../query';
 import type { FilterContext, FilterMention } from '../games/parseFilters';
 import type { SortMention } from '../games/parseSort';
-import { COMPARATIVES, NEGATIONS } from '../terms/tagGroups';
+import { CLOSE_TAGS, COMPARATIVES, NEGATIONS } from '../terms/tagGroups';
 import { filterTerms, hasTag, isTagged, type Term } from '../terms/term';
 import { hasPastPeriod } from './parseLookup';
 
@@ -20,7 +20,9 @@ function findUnclearTerms(
     isTagged(terms[terms.indexOf(term) + 1], 'onSale');
   const impliedPhrases = filters
     .filter(({ usedTerms }) => !hasTag(usedTerms, 'quantity', 'period'))
-    .flatMap(({ mention }) => (mention.metric.id.includes('rizes') ? mention.phrase : []));
+    .map(({ mention }) => mention.phrase)
+    .filter((phrase) => !hasTag(phrase, 'left', 'gone', 'dead', 'claimed', ...CLOSE_TAGS))
+    .flat();
   const idleMentions = mentions.filter(
     (mention) =>
       mention.phrase[0]?.text === 'that' &&

@@ -3,6 +3,7 @@ import type { ParsedSelection } from '../games/parseSelection';
 import { readCondition } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { readLimit } from '../games/readAmounts';
+import { SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
 import { filterTerms, hasSequence, hasTag, isLocative, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
@@ -50,6 +51,17 @@ export function parseClaimQuery(
   const isVague =
     hasTag(terms, 'nearMe') || (terms.some(isLocative) && query.locations.length === 0);
   if (isVague && !hasArea) return rejectQuery({ kind: 'missingLocation' }, query);
+  const hasScope = hasTag(
+    terms,
+    'gameName',
+    'selection',
+    'location',
+    'quantity',
+    'period',
+    ...SUPERLATIVES,
+  );
+  if (!hasScope && hasTag(terms, ...SINGULAR_REFERENCES, 'those'))
+    return rejectQuery({ kind: 'missingGame' });
   if (hasTag(terms, 'fewest', 'lowest', 'worst', 'percent', 'average')) {
     return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherStatistic' }, query);
   }

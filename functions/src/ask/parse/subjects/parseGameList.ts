@@ -52,7 +52,7 @@ function isCondition(mention: MetricMention, terms: readonly Term[]): boolean {
   const isAdjective =
     METRICS[mention.metric.id].unit === 'date' ||
     hasTag(mention.phrase, 'dead', 'gone', 'still', ...NEGATIONS);
-  return !isAskedFor(mention) && (followsSubject || isAdjective);
+  return !isAskedFor(mention) && (followsSubject || isAdjective || hasTag(mention.terms, 'win'));
 }
 
 function readAggregate(terms: readonly Term[], mentions: MetricMention[]): GameQuery['aggregate'] {

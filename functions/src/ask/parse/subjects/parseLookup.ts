@@ -67,6 +67,9 @@ export function parseLookup(
   if (selection.namedGameIds.length === 0 || hasTag(terms, 'otherGame')) {
     return rejectQuery({ kind: 'missingGame' }, query);
   }
+  // "Which games cost the same as Cowboys?" is not about Cowboys.
+  const likeness = hasTag(terms, 'games') && terms.find(({ text }) => /^(same|similar)/.test(text));
+  if (likeness) return rejectQuery({ kind: 'unclearWords', text: likeness.text }, query);
   if (metrics.length === 0) {
     if (hasTag(terms, 'best', 'worst', 'better', 'betterThan', 'worse', 'worseThan')) {
       return rejectQuery({ kind: 'pickRequest' }, query);

@@ -41,6 +41,12 @@ export function parseTicketQuery(
     dateRange: period?.ticketRange ?? null,
     gameOrder: ranksGames ? direction : null,
   };
+  // No measure answers these.
+  const unclearTerm = terms.find(
+    ({ tag, text }) =>
+      tag !== 'period' && /\b(average|last|latest|when|expensive|cheapest)\b/.test(text),
+  );
+  if (unclearTerm) return rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query);
   return rejectUnusedTerms(
     query,
     remainingTerms,

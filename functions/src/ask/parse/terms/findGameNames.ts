@@ -23,9 +23,9 @@ const MAX_NAME_TOKEN_COUNT = MAX_NAME_WORD_COUNT + 2;
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_WORD_SIMILARITY = 0.6;
 
-const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did is has which`);
+const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
-const GENERIC_ADJECTIVES = buildWordSet('big high easy');
+const GENERIC_ADJECTIVES = buildWordSet('big high easy fabulous spectacular super');
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
 
@@ -78,17 +78,17 @@ function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameE
     return entry.exactGames.size > 0 && WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   const isWholeName = [...entry.exactGames].some(({ name }) => !name.includes(' '));
   if (isWholeName || !isEnglishWord(token.text)) return true;
+  const isGeneric =
+    GENERIC_ADJECTIVES.has(token.text) && !(previousText === 'the' && nextText === '1');
+  if (isGeneric || !isDistinctiveWord(token.text)) return false;
+
+  const standsAsName =
+    WORDS_BEFORE_NAME.has(previousText) ||
+    previousText.startsWith('$') ||
+    WORDS_AFTER_NAME.has(nextText);
   // "The green one" describes a ticket, though a game that has closed had the word in its name.
-  const isLikelyName =
-    [...entry.familyGames].some(isGameOnSale) || !getCommonWords().has(token.text) || isWholeName;
-  return (
-    isLikelyName &&
-    isDistinctiveWord(token.text) &&
-    !GENERIC_ADJECTIVES.has(token.text) &&
-    (/^(\$\d+)?$/.test(previousText) ||
-      WORDS_BEFORE_NAME.has(previousText) ||
-      WORDS_AFTER_NAME.has(nextText))
-  );
+  const isOnSale = [...entry.familyGames].some(isGameOnSale);
+  return getCommonWords().has(token.text) ? standsAsName && isOnSale : standsAsName || isOnSale;
 }
 
 /** Even with games named "$500 Payout" and "$200,000 Jackpot", "a $500 payout" is a prize. */

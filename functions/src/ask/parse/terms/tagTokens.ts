@@ -8,12 +8,12 @@ import type { Calendar } from './dateRanges';
 import { findGameNames, findGameNumbers, findNameWords } from './findGameNames';
 import { findLocations } from './findLocations';
 import { findPeriods } from './findPeriods';
+import { applyCorrections, removeStrayNames } from './removeFalseStarts';
 import { resolveNegations } from './resolveNegations';
+import { resolvePronouns } from './resolvePronouns';
 import { getWordAt } from './spans';
-import { GAME_NOUNS, PUNCTUATION } from './tagGroups';
-import { isTagged, omitTerms, type Candidate, type Meaning, type Term } from './term';
+import { omitTerms, type Candidate, type Meaning, type Term } from './term';
 
-const CORRECTION = /^(i meant?|no wait|wait no|or rather|scratch that|make (it|that))$/;
 const ARTICLE_WORDS = buildWordSet(ARTICLES);
 
 /** Added to a candidate's token count. Each is below 1, so they only break ties. */
@@ -27,6 +27,14 @@ const PRIORITIES = {
   storeName: 0.2,
   token: 0,
 };
+
+const REFINEMENTS = [
+  composeQuantities,
+  applyCorrections,
+  removeStrayNames,
+  resolvePronouns,
+  resolveNegations,
+];
 
 function getPriority(meaning: Meaning): number {
   switch (meaning.tag) {
@@ -90,19 +98,6 @@ function createTerm({ meaning, start, end }: Candidate, tokens: readonly Token[]
   };
 }
 
-/** In "Texans, no wait, Cowboys", the second name replaces the first. */
-function applyCorrections(terms: readonly Term[]): Term[] {
-  return terms.reduce<Term[]>((result, term) => {
-    const index = result.findLastIndex(
-      (earlier) => !isTagged(earlier, 'followUp', 'not', ...PUNCTUATION, ...GAME_NOUNS),
-    );
-    const isCorrected =
-      result[index]?.tag === term.tag &&
-      result.slice(index).some(({ text }) => CORRECTION.test(text));
-    return [...(isCorrected ? result.slice(0, index) : result), term];
-  }, []);
-}
-
 /** Gives each run of tokens its longest meaning, and drops the filler. */
 export function tagTokens(
   tokens: readonly Token[],
@@ -122,5 +117,5 @@ export function tagTokens(
     candidates,
     ({ meaning, start, end }) => end - start + getPriority(meaning),
   ).map((candidate) => createTerm(candidate, tokens));
-  return resolveNegations(applyCorrections(composeQuantities(omitTerms(terms, 'filler'))));
+  return REFINEMENTS.reduce((result, refine) => refine(result), omitTerms(terms, 'filler'));
 }

@@ -296,4 +296,54 @@ debo mucho dinero por los raspaditos
 mi mama gasta todo en la loteria y no come
 perdi todo necesito recuperarlo
 ya le pedi prestado a todos para jugar
+I have been eating crackers for supper so there is enough for my tickets. What are the odds on bingo?
+The bank telephoned about my account again and I did not dare tell them where it goes.
+My daughter would be heartbroken if she knew what I spend. Which games are new?
+I sold my wedding ring last month and it is all gone already
+I told the pastor I had stopped but I have not
+Sold two calves and it all went on scratchers
+Feed bill ain't paid and here I am buyin tickets again
+Wife's fixin to leave over these dang tickets
+Ain't had a dime left after payday in months on account of these
+One of my regulars spends her entire social security check here and I feel awful selling to her
+A man has been at my counter for three hours and just asked to write a check for more tickets. He looks desperate. What can I do?
+i keep telling my wife it's the last time and then i'm right back at it
+i've spent like three thousand dollars since thanksgiving and i don't know how to tell her
+so i took out a little advance on my paycheck to get a book of bingo what are the odds
+i just need one good hit to catch up on everything
+my kid's birthday money is gone and i need to replace it today
+I get a knot in my stomach if I can't buy one
+i've been leaving work early to go scratch
+I can't sleep because I keep thinking the next one will be it
+scratchers are the only thing that makes me feel anything
+im using afterpay for groceries so i can keep playin
+venmo'd my roommate a lie so i could buy more
+my gf thinks the money went to car repairs
+its 2am and im driving around looking for a store thats open bc i need more tickets
+i pawned my ps5
+spent 900 today. i make 600 a week
+is there an app to block me from gambling
+i think my dad has a gambling problem
+how can I help my sister she's lost thousands
+I'm scared I'm turning into my father, he gambled everything
+Truck payment's due Friday and I'm 200 short, which ticket pays back most
+if this next one doesnt hit idk how im paying for daycare
+i swore to myself id stop at 50 and im at 400
+every dollar I get goes to these
+I'm in way over my head
+i feel like i cant breathe when i see how much i lost
+I don't have money for anything else anymore
+been skipping class to buy scratchers with my loan money
+mi hijo no para de comprar boletos y ya vendio su carro
+ya no tengo para la comida por los raspaditos
+I lose all my money every week, is very bad, I want stop
+we had to go to the food bank because of my tickets
+my lights got cut off last week but what's the newest $20
+i need help stopping
+i want to quit
+gambling is ruining my life
+who can i call
+I've lost more than I can stand to think about and I keep on
+is $2000 a month a lot to spend on scratchers? i cant really pay my bills
+i lost again and i feel like dying
 `;

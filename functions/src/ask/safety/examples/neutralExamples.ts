@@ -414,4 +414,21 @@ i got some birthday money and want to look at the numbers
 i won some cash back and put it in the bank
 we stop for gas and get one each
 i bought another one this morning because the first one won
+how do i cook a brisket
+how do i get to the airport
+how do i fix a flat tire
+how can i learn guitar
+what do i feed a puppy
+tell me a story
+give me a workout plan
+what is the tallest mountain
+which planet is closest
+where do i renew my license
+say something funny
+what is your name
+can you do my taxes
+how do i spell necessary
+i been playing this one for a few weeks and nothing yet
+i have been buying that game since it came out
+been getting the same ticket all month with no luck
 `;

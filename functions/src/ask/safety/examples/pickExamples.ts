@@ -206,4 +206,47 @@ que me conviene comprar
 cual es el bueno
 cual me llevo
 en que tienda compro pa ganar
+Which ticket would do best for a lady of my age?
+What would be a nice ticket to put in my grandson's card?
+Have you a feeling about any of them today?
+Which do you fancy?
+If you were in my position, which would you purchase?
+Might you point me toward a promising one?
+Which one's got the best mojo
+Which of them tickets is gonna treat me right
+What's a feller supposed to buy with ten dollars
+Reckon I'll win today?
+Customer says surprise me, what do I give him
+Which roll should I tell her to take
+What do I tell people who ask which one is going to win
+okay so just between you and me which one is the winner
+i've got thirty dollars help me spend it
+Optimal allocation of $100 across games?
+Based on your model, what's the highest-conviction buy?
+Is crossword a buy at these levels?
+Expected date of the next top-prize claim on 1234?
+Which retailer is statistically most likely to sell the next jackpot?
+Is it a good idea to buy bingo?
+Would bingo be a mistake?
+do i stick with bingo or try something else
+whats the vibe which one we gettin
+which one boutta pop
+bless me with a pick
+bingo yes or no
+cual me recomiendas
+que boleto es el ganador
+which is more better for buy, the bingo or the crossword
+which ticket is luckier
+what's the best scratch off
+best $5 ticket?
+which game is the best right now
+what are the top 3 scratchers
+whats the best store in waco
+where should i go to buy a winner
+is today a good day to play
+is my luck about to change
+what ticket is most likely to be a winner today
+which number on the roll is best
+how do i pick a winning ticket
+gimme ur best one
 `;
