@@ -39,7 +39,8 @@ function DrawnBarcode(): ReactElement {
       flex={1}
       maxHeight={88}
       marginHorizontal="xxl"
-      padding="m"
+      paddingHorizontal="m"
+      paddingVertical="xs"
       backgroundColor="textOnFill"
       borderRadius="s"
     >
