@@ -1,4 +1,4 @@
-import { emailSchema, extractCodeDigits } from './signIn';
+import { emailSchema, parseTypedCode } from './signIn';
 
 test.each([
   [' Maria@Example.COM\n', 'maria@example.com'],
@@ -26,6 +26,14 @@ test('refuses an address of 255 characters', () => {
 test.each(['012345', ' 012 345 ', '012-345', 'Your code is 012345. It works for 10 minutes.'])(
   'reads the code in %j',
   (text) => {
-    expect(extractCodeDigits(text)).toBe('012345');
+    expect(parseTypedCode(text, '')).toBe('012345');
   },
 );
+
+test.each(['99', '012', '999999'])('a code that is pasted after %s replaces it', (previousCode) => {
+  expect(parseTypedCode(`${previousCode}012345`, previousCode)).toBe('012345');
+});
+
+test('ignores a seventh digit', () => {
+  expect(parseTypedCode('0123456', '012345')).toBe('012345');
+});

@@ -21,7 +21,16 @@ export const codeSubmissionSchema = codeRequestSchema.extend({
 });
 export type CodeSubmission = z.infer<typeof codeSubmissionSchema>;
 
-/** Returns the digits of a typed or pasted code: "Your code is 123 456." → "123456" */
-export function extractCodeDigits(text: string): string {
+function extractCodeDigits(text: string): string {
   return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/**
+ * Returns the digits of a typed or pasted code: "Your code is 123 456." → "123456".
+ * Paste and autofill append to the field, so a whole code after previousCode replaces it.
+ */
+export function parseTypedCode(text: string, previousCode: string): string {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const appendedDigits = extractCodeDigits(appendedText);
+  return appendedDigits.length === SIGN_IN_CODE_LENGTH ? appendedDigits : extractCodeDigits(text);
 }

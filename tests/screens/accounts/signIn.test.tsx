@@ -40,6 +40,29 @@ test('opens Games for an account with a plan, after one wrong code', async () =>
   expect(await screen.findByLabelText('Games tab')).toBeOnTheScreen();
 });
 
+test('empties the field after a wrong code', async () => {
+  await renderApp();
+  await requestCode(EMAIL);
+
+  await enterText('6-digit code', inbox.getWrongCode());
+
+  await screen.findByText(/That code is not right/);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('keeps the code for a retry when the server is unreachable', async () => {
+  const app = await renderApp();
+  await requestCode(EMAIL);
+  app.setServerState('down');
+  await enterText('6-digit code', inbox.getLastCode());
+  await screen.findByText('Could not sign in. Try again.');
+
+  app.setServerState('up');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Choose your plan')).toBeOnTheScreen();
+});
+
 test('refuses two addresses at the field', async () => {
   await renderApp();
   await submitBirthDate();

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getAccountRefusal } from '@prizetally/domain/accountRefusal';
 import {
   codeSubmissionSchema,
-  extractCodeDigits,
+  parseTypedCode,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
   type CodeRequest,
@@ -44,12 +45,18 @@ export function SignInCodeScreen({ request, onBack }: SignInCodeScreenProps): Re
     }),
     defaultValues: { ...request, code: '' },
   });
-  const submitCode = handleSubmit((submission) => signIn.mutate(submission));
+  const submitCode = handleSubmit((submission) =>
+    signIn.mutate(submission, { onError: clearRefusedCode }),
+  );
+
+  /** A second submission of a refused code would use another attempt. */
+  function clearRefusedCode(error: Error): void {
+    if (getAccountRefusal(error)) setValue('code', '');
+  }
 
   function changeCode(text: string): void {
-    const code = extractCodeDigits(text);
-    // A surplus digit must not spend another attempt on the same code.
-    if (isBusy || code === getValues('code')) return;
+    if (isBusy) return;
+    const code = parseTypedCode(text, getValues('code'));
     setValue('code', code);
     clearErrors();
     signIn.reset();
