@@ -15,7 +15,7 @@ const RESUBSCRIBE_DELAY_MILLISECONDS = 5000;
 
 type UserListener = (user: User | null) => void;
 
-/** Returns the account of the previous launch. Firebase Auth waits for the network to report it. */
+/** Returns the last reported account. At launch, Firebase Auth waits for the network to report it. */
 export function readStoredUser(): Promise<User | null> {
   return readStoredValue(SIGNED_IN_USER_KEY, userSchema.nullable());
 }

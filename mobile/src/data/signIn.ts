@@ -1,11 +1,17 @@
-import { getAccountRefusal } from '@prizetally/domain/accountRefusal';
 import type { IsoDate } from '@prizetally/domain/dates';
 import type { CodeRequest, CodeSubmission, PlatformProviderId } from '@prizetally/domain/signIn';
-import { OAuthProvider, signInWithCredential, signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  AuthErrorCodes,
+  OAuthProvider,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
 import { z } from 'zod';
 import type { FirebaseClient } from '../../firebase';
 import type { Services } from '../services/services';
-import { callFunction } from './server';
+import { callFunction, getFirebaseErrorCode } from './server';
+import { readStoredUser } from './session';
 
 const verificationSchema = z.object({ customToken: z.string() });
 
@@ -36,10 +42,16 @@ export async function signInWithPlatform(
   try {
     await callFunction(firebase, 'createPlatformAccount', { birthDate }, z.null());
   } catch (error) {
-    // The server has deleted the Auth user of a refused sign-in.
-    if (getAccountRefusal(error)) await signOut(firebase.auth);
+    // Unless the account has loaded, the user sees a failure, and a leftover session could later
+    // open their account for the phone's next user.
+    if ((await readStoredUser()) === null) await signOut(firebase.auth);
     throw error;
   }
+}
+
+/** Firebase links a provider to an existing account only when it trusts that provider's address. */
+export function isUnlinkedProviderError(error: unknown): boolean {
+  return getFirebaseErrorCode(error) === AuthErrorCodes.NEED_CONFIRMATION;
 }
 
 export async function readAccountEmail({ auth }: FirebaseClient): Promise<string | null> {

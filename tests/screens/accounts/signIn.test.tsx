@@ -1,3 +1,4 @@
+import * as server from '@prizetally/mobile/src/data/server';
 import { screen, waitFor } from '@testing-library/react-native';
 import { requestCode, submitBirthDate, submitEmail } from '../../support/accountActions';
 import { listAuthUsers } from '../../support/accountData';
@@ -120,4 +121,27 @@ test("shows a failure of the provider's dialog, but not a cancellation", async (
 
   await screen.findByLabelText('Continue with Google');
   expect(screen.queryByText(/Could not sign in/)).toBeNull();
+});
+
+test('leaves no session when the account could not be created', async () => {
+  const app = await renderApp();
+  await submitBirthDate();
+  jest.spyOn(server, 'callFunction').mockRejectedValueOnce(new Error('Timeout'));
+
+  await pressButton('Continue with Google');
+
+  await screen.findByText('Could not sign in. Try again.');
+  expect(app.services.firebase.auth.currentUser).toBeNull();
+});
+
+test("points to the e-mailed code when Firebase will not link the provider's address", async () => {
+  await createTestAccount({ email: EMAIL });
+  const idToken = JSON.stringify({ sub: 'maria', email: EMAIL, email_verified: false });
+  const requestCredential = async () => ({ idToken });
+  await renderApp({ services: { platformSignIn: { AppleButton: null, requestCredential } } });
+  await submitBirthDate();
+
+  await pressButton('Continue with Google');
+
+  expect(await screen.findByText(/Enter it above to sign in with a code/)).toBeOnTheScreen();
 });
