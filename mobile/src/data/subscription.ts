@@ -34,11 +34,15 @@ function redeemEarlierPurchase(
   });
 }
 
+/** False after the expiry, when the server must select among the user's other entitlements. */
+function isEntitlementInEffect({ tier, expiresAt }: PurchasedEntitlement, user: User): boolean {
+  return tier === user.tier && expiresAt === user.entitlementExpiresAt && expiresAt > Date.now();
+}
+
 /** Sends the server a renewal, a change made in the app store or an interrupted purchase. */
 export async function syncEntitlement({ firebase, billing }: Services, user: User): Promise<void> {
   const entitlement = await billing.currentEntitlement();
-  if (entitlement === null) return;
-  if (entitlement.tier === user.tier && entitlement.expiresAt === user.entitlementExpiresAt) return;
+  if (entitlement === null || isEntitlementInEffect(entitlement, user)) return;
   try {
     await redeemEarlierPurchase(firebase, user, entitlement);
   } catch (error) {

@@ -1,5 +1,6 @@
 import { unavailableBilling } from '@prizetally/mobile/src/adapters/unavailableBilling';
 import { readStoredGameData } from '@prizetally/mobile/src/data/games';
+import { readStoredUser } from '@prizetally/mobile/src/data/session';
 import { screen, waitFor } from '@testing-library/react-native';
 import { grantTier } from '../../../functions/src/accounts/grantTier';
 import { openSetting } from '../../support/accountActions';
@@ -7,7 +8,7 @@ import { buildReceipt, readUser } from '../../support/accountData';
 import { buildGame } from '../../support/buildGame';
 import { callFunction, createCaller } from '../../support/callFunction';
 import { createTestAccount } from '../../support/createTestAccount';
-import { resetEmulators } from '../../support/emulators';
+import { adminFirestore, resetEmulators } from '../../support/emulators';
 import { renderApp } from '../../support/renderApp';
 import { seedGameData } from '../../support/seedGameData';
 import { pressButton, selectOption } from '../../support/userActions';
@@ -130,6 +131,21 @@ test('locks the games and empties the cache when the subscription expires', asyn
 
   expect(await screen.findByText('Included in every plan')).toBeOnTheScreen();
   await expectUnlockedPrices(userId, []);
+});
+
+test('falls back to an unexpired grant when a higher subscription expires', async () => {
+  const { userId, email, app, billing } = await launchApp();
+  await grantTier({ email, tier: 'silver', pricePoint: 5, dayCount: 30 });
+  const expiresAt = Date.now();
+  await adminFirestore
+    .doc(`users/${userId}`)
+    .update({ tier: 'gold', entitlementExpiresAt: new Date(expiresAt) });
+  await waitFor(async () => expect(await readStoredUser()).toMatchObject({ tier: 'gold' }));
+  billing.setSubscription({ tier: 'gold', expiresAt });
+
+  await app.returnToForeground();
+
+  await waitFor(async () => expect((await readUser(userId)).tier).toBe('silver'));
 });
 
 test("offers no purchase without a vendor, and follows an operator's grant", async () => {
