@@ -1,8 +1,8 @@
 import { resolveAccess, type Access } from '@prizetally/domain/access';
-import { userSchema, type User } from '@prizetally/domain/user';
-import { getFirestore } from 'firebase-admin/firestore';
+import type { User } from '@prizetally/domain/user';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
+import { getUserReference, parseUserSnapshot } from './accounts/userDocuments';
 
 export interface Caller {
   userId: string;
@@ -26,10 +26,6 @@ export function requireUserId(request: CallableRequest): string {
 /** Throws failed-precondition when the signed-in caller has no account. */
 export async function loadCaller(request: CallableRequest): Promise<Caller> {
   const userId = requireUserId(request);
-  const snapshot = await getFirestore().collection('users').doc(userId).get();
-  if (!snapshot.exists) {
-    throw new HttpsError('failed-precondition', `users/${userId} does not exist`);
-  }
-  const user = userSchema.parse(snapshot.data());
+  const user = parseUserSnapshot(await getUserReference(userId).get());
   return { userId, user, access: resolveAccess(user, Date.now()) };
 }

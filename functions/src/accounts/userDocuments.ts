@@ -4,6 +4,7 @@ import {
   getFirestore,
   Timestamp,
   type DocumentReference,
+  type DocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
@@ -13,10 +14,13 @@ export function getUserReference(userId: string): DocumentReference {
 }
 
 /** Throws failed-precondition when the account does not exist. */
-export async function readUser(transaction: Transaction, userId: string): Promise<User> {
-  const snapshot = await transaction.get(getUserReference(userId));
+export function parseUserSnapshot(snapshot: DocumentSnapshot): User {
   if (snapshot.exists) return userSchema.parse(snapshot.data());
   throw new HttpsError('failed-precondition', `${snapshot.ref.path} does not exist`);
+}
+
+export async function readUser(transaction: Transaction, userId: string): Promise<User> {
+  return parseUserSnapshot(await transaction.get(getUserReference(userId)));
 }
 
 /** Returns null, or the instant until which the user's previous price point stays in effect. */

@@ -3,8 +3,8 @@ import type { IsoDate } from '@prizetally/domain/dates';
 import type { CodeRequest, CodeSubmission, PlatformProviderId } from '@prizetally/domain/signIn';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { requestSignInCode, signInWithCode, signInWithPlatform } from '../data/signIn';
-import { SIGNED_OUT_USER_ID } from '../data/signOut';
 import { getUserStorageKey } from '../data/storage';
+import { SIGNED_OUT_USER_ID } from '../data/storageCleanup';
 import { useDeviceValue, type DeviceValue } from './useDeviceValue';
 import { useServices } from './useServices';
 

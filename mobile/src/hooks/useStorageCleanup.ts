@@ -1,6 +1,6 @@
 import type { User } from '@prizetally/domain/user';
 import { useEffect } from 'react';
-import { clearOtherUsersStorage, SIGNED_OUT_USER_ID } from '../data/signOut';
+import { clearOtherUsersStorage, SIGNED_OUT_USER_ID } from '../data/storageCleanup';
 
 /**
  * Removes the previous user's stored data once their screens have unmounted, so it also covers a
