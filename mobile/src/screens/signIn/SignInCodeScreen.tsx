@@ -54,12 +54,18 @@ export function SignInCodeScreen({ request, onBack }: SignInCodeScreenProps): Re
     if (getAccountRefusal(error)) setValue('code', '');
   }
 
-  function changeCode(text: string): void {
-    if (isBusy) return;
-    const code = parseTypedCode(text, getValues('code'));
+  function setCode(code: string): void {
     setValue('code', code);
     clearErrors();
     signIn.reset();
+  }
+
+  function changeText(text: string): void {
+    const previousCode = getValues('code');
+    const code = parseTypedCode(text, previousCode);
+    // A surplus digit must not submit the same code again.
+    if (isBusy || code === previousCode) return;
+    setCode(code);
     if (code.length === SIGN_IN_CODE_LENGTH) void submitCode();
   }
 
@@ -81,11 +87,11 @@ export function SignInCodeScreen({ request, onBack }: SignInCodeScreenProps): Re
         autoComplete="one-time-code"
         maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={CODE_STYLE}
-        onChangeText={changeCode}
+        onChangeText={changeText}
       />
       <AccountErrorNotice error={signIn.error} fallbackMessage={translate('signIn.failed')} />
       <Button label={translate('signInCode.submit')} isBusy={isBusy} onPress={submitCode} />
-      <ResendButton request={request} onSent={() => changeCode('')} />
+      <ResendButton request={request} onSent={() => setCode('')} />
     </BrandScreen>
   );
 }
