@@ -76,6 +76,8 @@ export function TicketFormScreen({
             label={translate('ticketForm.note')}
             placeholder={translate('ticketForm.notePlaceholder')}
             multiline
+            // iOS leaves a multiline field under the keyboard when the field scrolls by itself.
+            scrollEnabled={false}
           />
         </Box>
       </ScrollPage>
