@@ -60,6 +60,25 @@ test('keeps the typed limit when saving fails offline', async () => {
   expect(screen.getByLabelText('Dollars per week')).toHaveDisplayValue('50');
 });
 
+test('asks before an unsaved weekly limit is discarded', async () => {
+  await launchSetting('Responsible play');
+  await enterText('Dollars per week', '50');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closes without a question after the same limit is saved in another format', async () => {
+  await launchSetting('Responsible play', { weeklyLimit: 50 });
+  await saveWeeklyLimit('50.00');
+  await screen.findByText('Your weekly limit is $50.');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Helpline and your $50 weekly limit')).toBeOnTheScreen();
+});
+
 test('lets a user without a plan call the helpline', async () => {
   await renderApp({ account: await createTestAccount() });
   await pressButton('Not now');

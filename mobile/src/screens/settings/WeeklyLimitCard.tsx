@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { AccountErrorNotice } from '../../components/AccountErrorNotice';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -26,17 +27,23 @@ function describeSavedLimit(weeklyLimit: number | null): string {
   return translate('limitForm.saved', { amount: formatDollars(weeklyLimit) });
 }
 
+function buildFormInput(weeklyLimit: number | null): { weeklyLimit: string } {
+  return { weeklyLimit: weeklyLimit === null ? '' : formatTypedDollars(weeklyLimit) };
+}
+
 export function WeeklyLimitCard(): ReactElement {
   const { weeklyLimit } = useAccount().user;
   const update = useUpdateSettings();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver,
-    values: { weeklyLimit: weeklyLimit === null ? '' : formatTypedDollars(weeklyLimit) },
+    values: buildFormInput(weeklyLimit),
   });
-  const saveLimit = handleSubmit((settings) => {
+  const submitForm = handleSubmit((values) => saveLimit(values.weeklyLimit));
+
+  function saveLimit(newLimit: number | null): void {
     Keyboard.dismiss();
-    update.mutate(settings);
-  });
+    update.mutate({ weeklyLimit: newLimit }, { onSuccess: () => reset(buildFormInput(newLimit)) });
+  }
 
   return (
     <Card title={translate('limitForm.title')} gap="m">
@@ -48,21 +55,22 @@ export function WeeklyLimitCard(): ReactElement {
         placeholder={translate('limitForm.placeholder')}
         leading={<Icon name="currency-usd" color="textMuted" size={20} />}
         keyboardType="decimal-pad"
-        onSubmitEditing={saveLimit}
+        onSubmitEditing={submitForm}
       />
       <AccountErrorNotice error={update.error} fallbackMessage={translate('account.saveFailed')} />
       {!formState.errors.weeklyLimit && update.isSuccess && (
         <Notice tone="success" message={describeSavedLimit(update.variables.weeklyLimit ?? null)} />
       )}
-      <Button label={translate('limitForm.save')} isBusy={update.isPending} onPress={saveLimit} />
+      <Button label={translate('limitForm.save')} isBusy={update.isPending} onPress={submitForm} />
       {weeklyLimit !== null && (
         <Button
           variant="secondary"
           label={translate('limitForm.remove')}
           isDisabled={update.isPending}
-          onPress={() => update.mutate({ weeklyLimit: null })}
+          onPress={() => saveLimit(null)}
         />
       )}
+      <DiscardGuard isEnabled={formState.isDirty} />
     </Card>
   );
 }

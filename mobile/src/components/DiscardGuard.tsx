@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmModal } from '../../modals/ConfirmModal';
-import { translate } from '../../translations/translate';
+import { ConfirmModal } from '../modals/ConfirmModal';
+import { translate } from '../translations/translate';
 
 /** While isEnabled, asks before the back button or gesture closes the screen. */
 export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement | null {
@@ -12,12 +12,12 @@ export function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElemen
 
   return (
     <ConfirmModal
-      title={translate('ticketForm.discard.title')}
-      message={translate('ticketForm.discard.message')}
-      cancelLabel={translate('ticketForm.discard.cancel')}
+      title={translate('discardGuard.title')}
+      message={translate('discardGuard.message')}
+      cancelLabel={translate('discardGuard.cancel')}
       confirmAction={{
         variant: 'destructive',
-        label: translate('ticketForm.discard.confirm'),
+        label: translate('discardGuard.confirm'),
         onPress: () => navigation.dispatch(blockedAction),
       }}
       onClose={() => setBlockedAction(null)}
