@@ -1,4 +1,4 @@
-import { calculateTicketTotals, filterTicketsByDate, getWeekRange } from './ticketTotals';
+import { calculateTicketTotals, filterTicketsByPeriod, getWeekRange } from './ticketTotals';
 
 test('the totals of no tickets are 0', () => {
   expect(calculateTicketTotals([])).toEqual({ spent: 0, won: 0, net: 0, ticketCount: 0 });
@@ -24,10 +24,12 @@ test.each([
   expect(getWeekRange(date)).toEqual({ startDate, endDate });
 });
 
-test('a date range includes its first and last date', () => {
-  const tickets = ['2027-01-03', '2027-01-04', '2027-01-10', '2027-01-11'].map((purchasedAt) => ({
-    purchasedAt,
-  }));
+test.each([
+  ['week', ['2027-02-07', '2027-02-08', '2027-02-14', '2027-02-15']],
+  ['month', ['2027-01-31', '2027-02-01', '2027-02-28', '2027-03-01']],
+  ['year', ['2026-12-31', '2027-01-01', '2027-12-31', '2028-01-01']],
+] as const)('a %s includes its first and last date, and no adjacent date', (period, dates) => {
+  const tickets = dates.map((purchasedAt) => ({ purchasedAt }));
 
-  expect(filterTicketsByDate(tickets, getWeekRange('2027-01-08'))).toEqual(tickets.slice(1, 3));
+  expect(filterTicketsByPeriod(tickets, period, '2027-02-10')).toEqual(tickets.slice(1, 3));
 });

@@ -4,6 +4,9 @@ import { addDays, toIsoDate, type IsoDate } from './dates';
 import { toCents, toDollars } from './money';
 import type { LoggedTicket } from './ticket';
 
+export const TICKET_PERIODS = ['all', 'week', 'month', 'year'] as const;
+export type TicketPeriod = (typeof TICKET_PERIODS)[number];
+
 /** spent, won and net are in dollars. */
 export interface TicketTotals {
   spent: number;
@@ -38,9 +41,17 @@ export function getWeekRange(date: IsoDate): DateRange {
   return { startDate, endDate: addDays(startDate, 6) };
 }
 
-export function filterTicketsByDate<Ticket extends Pick<LoggedTicket, 'purchasedAt'>>(
+/** Returns the tickets that were purchased in the calendar `period` that contains `today`. */
+export function filterTicketsByPeriod<Ticket extends Pick<LoggedTicket, 'purchasedAt'>>(
   tickets: readonly Ticket[],
-  { startDate, endDate }: DateRange,
-): Ticket[] {
-  return tickets.filter(({ purchasedAt }) => purchasedAt >= startDate && purchasedAt <= endDate);
+  period: TicketPeriod,
+  today: IsoDate,
+): readonly Ticket[] {
+  if (period === 'all') return tickets;
+  if (period === 'week') {
+    const { startDate, endDate } = getWeekRange(today);
+    return tickets.filter(({ purchasedAt }) => purchasedAt >= startDate && purchasedAt <= endDate);
+  }
+  const datePrefix = today.slice(0, period === 'month' ? 'YYYY-MM'.length : 'YYYY'.length);
+  return tickets.filter(({ purchasedAt }) => purchasedAt.startsWith(datePrefix));
 }

@@ -1,8 +1,4 @@
-import {
-  calculateTicketTotals,
-  filterTicketsByDate,
-  getWeekRange,
-} from '@prizetally/domain/ticketTotals';
+import { calculateTicketTotals, filterTicketsByPeriod } from '@prizetally/domain/ticketTotals';
 import { useAccount } from './useAccount';
 import { usePlayerData } from './usePlayerData';
 import { useToday } from './useToday';
@@ -17,6 +13,6 @@ interface WeeklySpending {
 export function useWeeklySpending(): WeeklySpending {
   const { weeklyLimit } = useAccount().user;
   const { tickets } = usePlayerData();
-  const { spent } = calculateTicketTotals(filterTicketsByDate(tickets, getWeekRange(useToday())));
+  const { spent } = calculateTicketTotals(filterTicketsByPeriod(tickets, 'week', useToday()));
   return { spent, weeklyLimit, isLimitReached: weeklyLimit !== null && spent >= weeklyLimit };
 }

@@ -1,10 +1,9 @@
-import type { IsoDate } from '@prizetally/domain/dates';
 import { formatCount, formatDollarsAndCents } from '@prizetally/domain/format';
-import type { LoggedTicket } from '@prizetally/domain/ticket';
 import {
   calculateTicketTotals,
-  filterTicketsByDate,
-  getWeekRange,
+  filterTicketsByPeriod,
+  TICKET_PERIODS,
+  type TicketPeriod,
 } from '@prizetally/domain/ticketTotals';
 import { useState, type ReactElement } from 'react';
 import { Box } from '../../components/Box';
@@ -17,24 +16,10 @@ import { useToday } from '../../hooks/useToday';
 import { OptionsModal } from '../../modals/OptionsModal';
 import { translate } from '../../translations/translate';
 
-const PERIODS = ['all', 'week', 'month', 'year'] as const;
-type Period = (typeof PERIODS)[number];
-
-function filterTicketsByPeriod(
-  tickets: readonly LoggedTicket[],
-  period: Period,
-  today: IsoDate,
-): readonly LoggedTicket[] {
-  if (period === 'all') return tickets;
-  if (period === 'week') return filterTicketsByDate(tickets, getWeekRange(today));
-  const datePrefix = today.slice(0, period === 'month' ? 'YYYY-MM'.length : 'YYYY'.length);
-  return tickets.filter(({ purchasedAt }) => purchasedAt.startsWith(datePrefix));
-}
-
 export function TotalsCard(): ReactElement {
   const { tickets } = usePlayerData();
   const today = useToday();
-  const [period, setPeriod] = useState<Period>('all');
+  const [period, setPeriod] = useState<TicketPeriod>('all');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const totals = calculateTicketTotals(filterTicketsByPeriod(tickets, period, today));
 
@@ -74,7 +59,10 @@ export function TotalsCard(): ReactElement {
       {isPickerOpen && (
         <OptionsModal
           title={translate('hub.totals.period')}
-          options={PERIODS.map((value) => ({ value, label: translate(`hub.periods.${value}`) }))}
+          options={TICKET_PERIODS.map((value) => ({
+            value,
+            label: translate(`hub.periods.${value}`),
+          }))}
           selectedValue={period}
           onSelect={setPeriod}
           onClose={() => setIsPickerOpen(false)}
