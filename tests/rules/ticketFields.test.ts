@@ -1,3 +1,4 @@
+import { MAX_PRIZE_AMOUNT } from '@prizetally/domain/ticket';
 import { buildTicket } from './buildTicket';
 import { CALLER_ID, createClient, isAllowed } from './rulesEnvironment';
 
@@ -16,7 +17,8 @@ test.each([
   { cost: 100 },
   { result: 'loss' },
   { result: 'win', prizeAmount: 1.15 },
-  { result: 'win', prizeAmount: 19_999_999.99 },
+  { result: 'win', prizeAmount: 99_999_999.99 },
+  { result: 'win', prizeAmount: MAX_PRIZE_AMOUNT },
 ])('accepts a ticket with %j', async (fields) => {
   const reference = await createTicketReference();
 
@@ -49,6 +51,7 @@ test.each([
   { result: 'win', prizeAmount: -1 },
   { result: 'win', prizeAmount: 5.005 },
   { result: 'win', prizeAmount: '5' },
+  { result: 'win', prizeAmount: MAX_PRIZE_AMOUNT + 1 },
   { result: 'win', prizeAmount: Infinity },
   { result: 'loss', prizeAmount: 5 },
   { result: 'pending', prizeAmount: 5 },
