@@ -2,7 +2,12 @@ import { birthDateSchema } from '@prizetally/domain/age';
 import type { IsoDate } from '@prizetally/domain/dates';
 import type { CodeRequest, CodeSubmission, PlatformProviderId } from '@prizetally/domain/signIn';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { requestSignInCode, signInWithCode, signInWithPlatform } from '../data/signIn';
+import {
+  isUnlinkedProviderError,
+  requestSignInCode,
+  signInWithCode,
+  signInWithPlatform,
+} from '../data/signIn';
 import { getUserStorageKey } from '../data/storage';
 import { SIGNED_OUT_USER_ID } from '../data/storageCleanup';
 import { useDeviceValue, type DeviceValue } from './useDeviceValue';
@@ -25,9 +30,11 @@ export function useCodeSignIn(): UseMutationResult<void, Error, CodeSubmission> 
 
 export function usePlatformSignIn(
   birthDate: IsoDate,
-): UseMutationResult<void, Error, PlatformProviderId> {
+): UseMutationResult<void, Error, PlatformProviderId> & { isProviderUnlinked: boolean } {
   const services = useServices();
-  return useMutation({
-    mutationFn: (providerId) => signInWithPlatform(services, providerId, birthDate),
+  const signIn = useMutation({
+    mutationFn: (providerId: PlatformProviderId) =>
+      signInWithPlatform(services, providerId, birthDate),
   });
+  return { ...signIn, isProviderUnlinked: isUnlinkedProviderError(signIn.error) };
 }

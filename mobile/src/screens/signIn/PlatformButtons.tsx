@@ -6,7 +6,6 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ProgressMessage } from '../../components/ProgressMessage';
 import { Text } from '../../components/Text';
-import { isUnlinkedProviderError } from '../../data/signIn';
 import { useServices } from '../../hooks/useServices';
 import { usePlatformSignIn } from '../../hooks/useSignIn';
 import { translate } from '../../translations/translate';
@@ -29,7 +28,7 @@ function AlternativeDivider(): ReactElement {
 export function PlatformButtons({ birthDate }: { birthDate: IsoDate }): ReactElement {
   const { AppleButton } = useServices().platformSignIn;
   const signIn = usePlatformSignIn(birthDate);
-  const failureKey = isUnlinkedProviderError(signIn.error) ? 'signIn.useCode' : 'signIn.failed';
+  const failureKey = signIn.isProviderUnlinked ? 'signIn.useCode' : 'signIn.failed';
   return (
     <>
       <AlternativeDivider />
