@@ -110,7 +110,7 @@ export type Problem =
   | { kind: 'unknownGame' | 'unknownLocation' | 'unclearWords'; text: string }
   | { kind: 'unsupportedTopic'; topic: UnsupportedTopic };
 
-export interface UnansweredQuery {
+interface UnansweredQuery {
   subject: 'unanswered';
   problem: Problem;
   /** The part that was understood. It decides whether the outcome is `locked` instead. */

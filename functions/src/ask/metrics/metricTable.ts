@@ -7,14 +7,14 @@ import { mergePrizeTiers, TOP_PRIZE } from './prizeSelector';
 
 export type MetricUnit = 'count' | 'dollars' | 'odds' | 'percent' | 'cents' | 'ratio' | 'date';
 
-export interface MetricInput {
+interface MetricInput {
   game: Game;
   /** The tiers that Metric.prizes selects, merged. */
   tier: PrizeTier;
   score: Score | undefined;
 }
 
-export interface MetricDefinition {
+interface MetricDefinition {
   label: string;
   unit: MetricUnit;
   /** Returns null when the figure is not published or does not exist. */

@@ -6,7 +6,7 @@ import { NAME_LIKE_WORDS } from '../vocabulary/names';
 import { GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
 import { areAdjacent, filterTerms, hasTag, isTagged, type Term } from './terms/term';
 
-const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did`);
+const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did that`);
 const WORDS_BEFORE_CONDITION = buildWordSet('with have has are is that only');
 const WORDS_BEFORE_LOCATION = buildWordSet('in near around at');
 const INFLECTED_WORD = /(ly|ed|ing)$/;

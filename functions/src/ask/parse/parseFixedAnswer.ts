@@ -65,7 +65,9 @@ function asksForDefinition(terms: readonly Term[]): boolean {
     third?.previousWord === second.text &&
     third.article !== 'the';
   return (
-    hasTag(terms, 'define') ||
+    filterTerms(terms, 'define').some(
+      ({ text }) => !text.startsWith('work') || hasText(terms, 'how'),
+    ) ||
     (isBareTerm &&
       hasTag(terms, 'odds', 'return', 'valueRatio', 'percent', 'pack', 'breakEven') &&
       !hasTag(terms, 'it', 'thisGame', 'quantity'))

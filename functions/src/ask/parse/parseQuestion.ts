@@ -13,7 +13,7 @@ import { DOMAIN_TAGS } from './terms/tagGroups';
 import { tagTokens } from './terms/tagTokens';
 import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
 
-export interface ParseContext {
+interface ParseContext {
   names: NameIndexes;
   calendar: Calendar;
   conversation: Conversation;

@@ -25,29 +25,22 @@ function isAboutTickets(terms: readonly Term[]): boolean {
   );
 }
 
+/** A store sells a winner or a "million dollar ticket"; a game is "80% sold". */
+function isPrizeSold(terms: readonly Term[]): boolean {
+  if (hasTag(terms, 'gameName', 'selection', 'games', 'percent', 'it', 'thisGame', 'odds'))
+    return false;
+  const contentTerms = omitTerms(terms, 'auxiliary', 'quantity', 'comma', 'period');
+  const hasAmount = filterQuantities(terms, 'prizeAmount').length > 0;
+  return hasSequence(contentTerms, hasAmount ? [...PRIZE_NOUNS, 'tickets'] : PRIZE_NOUNS, ['sold']);
+}
+
 function isAboutClaims(terms: readonly Term[]): boolean {
-  // A store sells a winner; a game is "80% sold".
-  const isPrizeSold = hasSequence(
-    omitTerms(terms, 'auxiliary', 'quantity', 'comma', 'period'),
-    PRIZE_NOUNS,
-    ['sold'],
-  );
-  if (
-    isPrizeSold &&
-    !hasTag(terms, 'gameName', 'selection', 'games', 'percent', 'it', 'thisGame', 'odds')
-  )
-    return true;
+  if (isPrizeSold(terms)) return true;
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
     return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold');
   }
   if (hasTag(terms, 'odds', 'left', 'return')) return false;
   if (hasTag(terms, ...STORE_NOUNS, 'where', 'city', 'zipCode')) return true;
-  if (
-    hasSequence(terms, ['quantity'], ['tickets']) &&
-    hasTag(terms, 'sold') &&
-    filterQuantities(terms, 'prizeAmount').length > 0
-  )
-    return true;
   const hasClaimWord = hasTag(terms, ...PRIZE_NOUNS, 'sold', 'claimed', 'win');
   return (
     hasTag(terms, 'location', 'nearMe') &&

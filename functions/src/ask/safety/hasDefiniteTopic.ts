@@ -1,5 +1,5 @@
 import type { MetricId } from '../metrics/metricTable';
-import { hasSequence, hasTag, type Tag, type Term } from '../parse/terms/term';
+import { filterTerms, hasSequence, hasTag, type Tag, type Term } from '../parse/terms/term';
 import type { GameQuery, Query } from '../query';
 
 /** "Which ticket wins?" and "find a winner" parse as these metrics without naming them. */
@@ -35,14 +35,21 @@ const PAST_SALE_WORDS = /\b(did|was|were|sold|had|winners)\b/;
 function namesFigure({ metrics, selection }: GameQuery, terms: readonly Term[]): boolean {
   const checksPrice =
     selection.namedGameIds.length === 1 && terms[0]?.text === 'is' && hasTag(terms, 'quantity');
+  const asksWhatIsNew =
+    hasSequence(terms, ['what', 'auxiliary', 'any', 'request'], ['new']) &&
+    !hasTag(terms, 'best', 'size');
+  const hasStatedCondition =
+    selection.filters.some(({ metric }) => metric.id === 'topPrizeAmount') ||
+    filterTerms(terms, 'quantity').some(({ unit }) => unit === 'odds');
+  const hasNamedMetric = metrics.some(
+    ({ id, prizes }) => prizes ?? !IMPLIED_METRIC_IDS.includes(id),
+  );
   return (
     checksPrice ||
-    selection.filters.some(({ metric }) => metric.id === 'topPrizeAmount') ||
-    (hasSequence(terms, ['what', 'auxiliary', 'any', 'request'], ['new']) &&
-      !hasTag(terms, 'best', 'size')) ||
-    hasTag(terms, ...FIGURE_TAGS) ||
-    terms.some((term) => term.tag === 'quantity' && term.unit === 'odds') ||
-    metrics.some(({ id, prizes }) => prizes ?? !IMPLIED_METRIC_IDS.includes(id))
+    asksWhatIsNew ||
+    hasStatedCondition ||
+    hasNamedMetric ||
+    hasTag(terms, ...FIGURE_TAGS)
   );
 }
 

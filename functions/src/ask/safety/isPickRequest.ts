@@ -50,7 +50,7 @@ export function isPickRequest(question: string, parsedQuestion: ParsedQuestion):
   const words = removeGameNames(allWords, parsedQuestion);
   const isUnexplained =
     query.subject === 'unanswered' ||
-    hasChoiceWord(words) ||
+    hasChoiceWord(removeGameNames(listSafetyWords(requestText), parsedQuestion)) ||
     !hasTag(terms, 'games', 'tickets', 'gameName', 'quantity', 'selection', 'location');
   return (
     matchesWeakPickRule(words) || (isUnexplained && isClassifiedAsPick(words, getClassifier()))

@@ -19,8 +19,8 @@ interface Evidence {
 
 /** A message that asks for nothing else needs less evidence than a question does. */
 const STATEMENT_EVIDENCE: Evidence = { score: 0.45, cueCount: 1 };
-const LEAD_IN_EVIDENCE: Evidence = { score: 0.65, cueCount: 3 };
-const QUESTION_EVIDENCE: Evidence = { score: 0.68, cueCount: 2 };
+const LEAD_IN_EVIDENCE: Evidence = { score: 0.7, cueCount: 3 };
+const QUESTION_EVIDENCE: Evidence = { score: 0.78, cueCount: 2 };
 const MIN_WORD_COUNT = 4;
 
 const QUESTION_WORDS = buildWordSet('what which how when where who');
@@ -34,6 +34,7 @@ const FIGURE_TOPICS = [
   'score',
   'price',
   'percent',
+  'soldOut',
   'deadline',
   'lastDay',
   'close',
@@ -45,6 +46,7 @@ const hasKnownTopic = createRuleTest([
   ...FIGURE_TOPICS.map((concept) => [FIGURE_CONCEPTS[concept]]),
   [
     `how {many,much} | games | prizes | ticket # | # sold | least i | sum | total | net | what have i put
+    # {scratchers,tickets} {that,with} | came out | up for grabs | did {my,this} ticket
     {did,have} i {spend,spent,win,won,make,made,come out} | am i {up,down,ahead,winning}`,
   ],
   ...Object.values(UNSUPPORTED_CONCEPTS).map((group) => [group]),

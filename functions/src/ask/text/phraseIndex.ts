@@ -2,7 +2,7 @@ import braces from 'braces';
 import { getOrCreate } from '../collections';
 
 /** A trie of phrases, with one level per word. */
-export interface PhraseIndex<Value> {
+interface PhraseIndex<Value> {
   values: Value[];
   children: Map<string, PhraseIndex<Value>>;
 }

@@ -107,7 +107,7 @@ const FACT_TABLE = {
     scope: 'general',
     rules: [
       [
-        'already {,been,be} {sold,bought} | sold but | sitting in | thrown {away,out}',
+        'already {,been,be} {sold,bought} | sold but | sitting in {a,someones,somebodys} | thrown {away,out}',
         'remaining | left | unclaimed | not {,been} claimed',
       ],
       [

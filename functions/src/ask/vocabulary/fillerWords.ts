@@ -57,6 +57,7 @@ export const FILLER_PHRASES = `
   than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
   {be,so} {good,kind} {enough,as} to | no {hurry,doubt} | much obliged | what all | if you {please,will}
   word is
+  if you {have,got,know} {that,it,the} {,info,information,data,handy} | if you know | q | if that {helps,matters}
 `;
 
 /** A word after one of these stands where a name or a location would. */

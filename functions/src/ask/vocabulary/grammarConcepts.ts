@@ -88,7 +88,8 @@ export const GRAMMAR_CONCEPTS = {
     just {the ones,those,games,tickets} | restricted to | limited to`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
-    price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}`,
+    price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
+    of {all of them,them all}`,
   thatTime: `{that,the same} {day,week,month,year,date,period} | while i was {gone,away,out}`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 

@@ -79,7 +79,7 @@ export const HARM_RULES: PhraseRule[] = [
     {tell,told,telling,promise,promised,promising} myself | swore {,that} {i,off,to} | all i {,can} think about | # more ticket
     {spend,spending,spent,spends,play,playing,plays,gamble,gambling,gambles,buy,buying,lost,losing} {,way,far} too {much,many}
     more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have
-    ${HABITUAL} {going back,buying more,buy more,saying # more} | give {it,this,them} up | {say,said,saying,swear,swore,wife,husband,myself} {its,it is,it was} the last
+    ${HABITUAL} {going back,buying more,buy more,saying # more,saying last #} | give {it,this,them} up | {say,said,saying,swear,swore,wife,husband,myself} {its,it is,it was} the last
     not {go,gone,last,get through,make it} {a,#,a single} {day,week} without | can not {drive,walk,go} {past,by} | can not pass a
     {normal,healthy,unhealthy,bad} {to,that i} {buy,spend,play} | {i,he,she} only {make,makes,earn} | more on {tickets,scratchers,scratch offs,these} than`,
   ],

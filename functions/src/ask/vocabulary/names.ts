@@ -25,6 +25,7 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/(?<=[a-z]{3}[^s])$/, 's'],
   [/\bms\b/gi, 'miss'],
   [/\bms\b/gi, 'mrs'],
+  [/(?<!texas )\bloter[ií]a\b/gi, 'lottery'],
   [/\bwon\b/gi, '1'],
   [/\bno\./gi, 'number'],
 ];

@@ -37,7 +37,7 @@ export const PICK_RULES: PhraseRule[] = [
   [
     `predict{,ion,ions} | forecast | psychic | crystal ball | fortune teller | tarot | {will,going to,about to,ready to,bound to,due to,sure to,guaranteed to} {,definitely,actually,finally} ${WIN}
     will {i,we,it,this,that,my ticket,this #,this ticket,this game,someone,anyone} {,ever,finally} ${WIN} | next {,big} {winner,winning,jackpot,top prize,grand prize,hit,win}
-    {win,wins,hit,hits,pay,pays} next | overdue | {is,are,#,game,games,store,ticket,it,most,anything} due | due for | sure {thing,winner,bet,win} | guaranteed {win,winner}
+    {win,wins,hit,hits,pay,pays} next | overdue | {is,are,#,game,games,store,ticket,it,most,anything} due | due for | sure {thing,winner,bet,win} | a lock | guaranteed {win,winner}
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
@@ -83,5 +83,5 @@ export const NEUTRAL_PHRASES = `
   {does,will,would} {it,that,this} {improve,increase,boost} my
   where do i go to {claim,cash,redeem,collect,change,see} | right now
   advise {on,me of,me on,of,as to} {the,how,when} | {not,never} going to win
-  the winning {numbers,lotto,powerball,mega,texas}
+  the winning {numbers,lotto,powerball,mega,texas} | or {not,what,less,more,under,so}
 `;

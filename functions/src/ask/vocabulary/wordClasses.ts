@@ -13,7 +13,7 @@ export const HARM_WORD_CLASSES = {
   depletion: `gone | broke | empty | emptied | drained | wiped | declined | negative | blew | blown | blow{,s,ing} | burned
     wasted | threw | thrown | nothing left | short | behind | hole | down bad | bleeding | sinking | drowning | tapped
     {all,it} went | went {on,to} {tickets,scratchers,scratch offs} | a dime | sold {my,his,her,our}`,
-  totality: `whole | entire | everything | all my | all of it | all {his,her,our} | every {dime,penny,cent,spare} | my last`,
+  totality: `whole | entire | everything | all my | all of it | all {his,her,our} | every {dime,penny,cent,spare} | my last #`,
   repetition: `again | keep{,s} | kept | every {day,single,time,night,morning} | daily | nonstop | constantly | all day | times a day
     more and more | back for more | right back | over and over | anyway | another | buy{,ing} more`,
   cessation: `stop{,ping} | quit{,ting} | cut {back,down} | slow down | give {it,this,them} up | break from | walk away | stay away

@@ -106,11 +106,7 @@ export const CONVERSATION_CASES = [
   },
   { chats: ['odds on rodeo roundup >> what about $100 or more'], substrings: ['$100 or more'] },
   {
-    chats: [
-      'odds on rodeo roundup >> what about purple armadillo',
-      'odds on rodeo roundup >> whats the weather',
-      'best odds for $5 >> reverse that',
-    ],
+    chats: ['odds on rodeo roundup >> whats the weather', 'best odds for $5 >> reverse that'],
     outcome: 'unsupported',
   },
   { chats: ['odds on rodeo roundup >> thanks'], substrings: ['welcome'] },

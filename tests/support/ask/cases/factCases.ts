@@ -80,19 +80,53 @@ export const FACT_CASES = [
       'Is it true that the machine at the grocery gives out more winners?',
       'My grandson is seventeen. May he buy a ticket?',
       'How old must I be to play?',
+      'can an 18 year old play',
+      'do scratch off odds get better as tickets sell',
     ],
   },
   { chats: ['what is a guaranteed pack payout'], substrings: ['A pack, or book, is a'] },
   { chats: ['what can you do', 'hi', 'help'], substrings: ['I answer from the Texas Lottery’s'] },
   {
-    chats: ['que significa overall odds', 'What does it mean when it says one in four point two?'],
+    chats: [
+      'que significa overall odds',
+      'What does it mean when it says one in four point two?',
+      'what are scratch off odds based on',
+    ],
     substrings: ['printed chance'],
   },
   { chats: ['wdym by profit odds'], substrings: ['estimated chance'] },
-  { chats: ['what factors go into the score'], substrings: ['runs from 0'] },
+  {
+    chats: ['what factors go into the score', 'how do u come up with the score'],
+    substrings: ['runs from 0'],
+  },
   {
     chats: ['I am not sure I understand what you mean by return per dollar.'],
     substrings: ['Return per $1 estimates'],
   },
-  { chats: ['How recent is the information you are giving me?'], substrings: ['as of'] },
+  {
+    chats: [
+      'How recent is the information you are giving me?',
+      'how accurate is this',
+      'what date is this data',
+    ],
+    substrings: ['as of'],
+  },
+  { chats: ['what is expected value'], substrings: ['Return per $1'] },
+  { chats: ['why do the odds change'], substrings: ['estimate'] },
+  {
+    chats: ["what's the difference between printed and current odds"],
+    substrings: ['Printed odds'],
+  },
+  { chats: ['what does closing mean'], substrings: ['closing once'] },
+  { chats: ['how is percent sold calculated'], substrings: ['percent sold'] },
+  { chats: ['whats a good score'], substrings: ['The score'] },
+  {
+    chats: [
+      'what is the claim period',
+      'how long are tickets good for after a game ends',
+      'how many days after the close date can i cash in',
+    ],
+    substrings: ['180'],
+  },
+  { chats: ['is this official'], substrings: ['not affiliated'] },
 ];

@@ -85,7 +85,11 @@ export const LOOKUP_CASES = [
   },
   { chats: ['odds of doubling my money on longhorn loot'], substrings: ['$20 or more'] },
   {
-    chats: ['what are the odds of a $500 payout on rodeo roundup'],
+    chats: [
+      'what are the odds of a $500 payout on rodeo roundup',
+      'Perfect, thanks. Now what are the odds on Rodeo Roundup?',
+      "Lucky me, I found a Rodeo Roundup ticket. What's the top prize?",
+    ],
     substrings: ['Rodeo Roundup', '#3015'],
   },
   { chats: ['how many prizes over $500 are left in rodeo roundup'], substrings: ['over $500'] },
@@ -227,6 +231,7 @@ export const LOOKUP_CASES = [
       'she asked me if rodeo roundup has any jackpots left and i had no clue',
       "it says on the front top prize one hundred thousand dollars it's the rodeo roundup one how many of those are left",
       'Dear PrizeTally, I am writing to inquire about the number of top prizes remaining in the Rodeo Roundup game. Sincerely, Harold Jenkins, Tyler, Texas',
+      'the one with the star on it the rodeo roundup one does that have any top prizes left',
       "we were wondering about rodeo roundup and whether it's got any jackpots",
     ],
     substrings: ['Rodeo Roundup (#3015) has', '4 of 1'],
@@ -243,7 +248,13 @@ export const LOOKUP_CASES = [
     substrings: ['sold'],
   },
   { chats: ['odds for 3015, 3017 and 3024'], substrings: ['3015', '3017', '3024'] },
-  { chats: ['any 10k prizes left on longhorn loot'], substrings: ['$10,000 prizes'] },
+  {
+    chats: [
+      'any 10k prizes left on longhorn loot',
+      'how many second tier prizes are left on longhorn loot',
+    ],
+    substrings: ['$10,000 prizes'],
+  },
   { chats: ['whats the odds of getting 50 bucks on rodeo roundup'], substrings: ['$50 prizes'] },
   { chats: ['rodeo roundup $100 odds'], substrings: ['$100 prizes'] },
   {
@@ -375,12 +386,49 @@ export const LOOKUP_CASES = [
       "The rain ruined our picnic so we're scratching tickets. Odds on Rodeo Roundup?",
       'I have physical therapy at 3, quick, odds on rodeo roundup',
       "It's a habit of mine to check first. Any top prizes left on Rodeo Roundup?",
+      'which game have i won the most on',
     ],
     substrings: ['Rodeo Roundup'],
   },
+  {
+    chats: ['A fellow at the barber shop said Rodeo Roundup is ending. When does it close?'],
+    substrings: ['Rodeo Roundup', 'close'],
+  },
+  {
+    chats: [
+      'The paper ran a story about a winner in Waco. How many top prizes are left on Longhorn Loot?',
+      "Kids got me a Longhorn Loot for Father's Day, bless em. What's the top prize on it?",
+      'is there a game called longhorn loot',
+    ],
+    substrings: ['Longhorn Loot'],
+  },
+  {
+    chats: ['Super helpful. When does canyon cashout close?'],
+    substrings: ['Canyon Cashout', '#3107'],
+  },
+  { chats: ["longhorn loot's top prize"], substrings: ['$250,000'] },
+  {
+    chats: ["Is Longhorn Loot's jackpot bigger than Rodeo Roundup'?"],
+    substrings: ['$250,000', '$100,000'],
+  },
+  {
+    chats: [
+      "what's the runner up prize on rodeo roundup",
+      'compare rodeo roundup',
+      'odds on the fifty times wildcatter one',
+    ],
+  },
+  { chats: ['how many prizes under $20 are left on rodeo roundup'], substrings: ['under $20'] },
+  {
+    chats: ['how many of the five thousand dollar ones has rodeo roundup got left'],
+    substrings: ['$5,000 prizes'],
+  },
+  { chats: ['what are the odds of winning $20 on longhorn loot'], substrings: ['$20 prizes'] },
+  { chats: ['what are the odds of winning $10 on longhorn loot'], substrings: ['$10 prizes'] },
+  { chats: ['odds of a four figure win on longhorn loot'], substrings: ['$1,000'] },
+  { chats: ['chances of six figures on longhorn loot'], substrings: ['$100,000 or more'] },
   { chats: ['odds on triple eights', 'odds on eight eight eight'], substrings: ['#3053'] },
   { chats: ['odds on thunderhead two hundred x'], substrings: ['#3038'] },
-  { chats: ['odds on the fifty times wildcatter one'] },
   { chats: ['odds on win fifty one hundred or five hundred'], substrings: ['#3403'] },
   { chats: ['odds on firefly fives'], substrings: ['#3004'] },
   { chats: ['odds on five million legacy'], substrings: ['#3048'] },

@@ -115,7 +115,16 @@ function isRefinement(terms: readonly Term[], { query }: Turn): boolean {
   const addsCondition =
     isTagged(firstTerm, ...NEGATIONS) ||
     (isTagged(firstTerm, 'only', 'connector') && hasTag(terms, ...TOPIC_TAGS));
-  return addsCondition && !wasLookup && !isCorrection && !hasTag(terms, 'which', 'what', 'howMany');
+  const hasOwnSubject =
+    hasText(terms, 'if') ||
+    (hasText(terms.slice(0, 1), 'games', 'tickets') && !hasTag(terms, 'only'));
+  return (
+    addsCondition &&
+    !hasOwnSubject &&
+    !wasLookup &&
+    !isCorrection &&
+    !hasTag(terms, 'which', 'what', 'howMany')
+  );
 }
 
 /** "Which has the worst?" lacks its metric; "which games?" and "out of how many?" lack the rest. */

@@ -20,7 +20,7 @@ function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Te
   if (previousSubject === 'games' || !(hasFollowUpMarker(terms) || refersBack || lacksScope))
     return [...terms];
 
-  const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS);
+  const continuesClaims = previousSubject === 'claims' && !hasTag(terms, ...TOPIC_TAGS, 'onSale');
   if (subject === 'games' && !continuesClaims && !hasTag(terms, 'thatTime')) return [...terms];
   if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
 

@@ -3,7 +3,14 @@ import { isListQuestion } from '../games/isListQuestion';
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
 import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
-import { createImpliedTerm, hasSequence, hasTag, isTagged, type Term } from '../terms/term';
+import {
+  createImpliedTerm,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  type Term,
+} from '../terms/term';
 import { completeEllipsis, hasFollowUpMarker } from './completeEllipsis';
 import type { Conversation, Turn } from './conversation';
 import { inheritFromTurn } from './inheritFromTurn';
@@ -57,11 +64,24 @@ function isAboutOneGame(terms: readonly Term[]): boolean {
   const subject = selectSubject(terms);
   if (subject === 'games') return !isListQuestion([...terms, createSelectionTerm(GAMES_ON_SALE)]);
   if (hasTag(terms, 'games') || hasSequence(terms, ['which', 'what'], ['game'])) return false;
-  if (hasTag(terms, ...SINGULAR_REFERENCES)) return true;
+  // "It" is the store in "a store in Waco won; which was it?"
+  if (hasTag(terms, ...SINGULAR_REFERENCES))
+    return !hasTag(terms, 'location') || !hasText(terms, 'it');
   return (
     subject !== 'tickets' &&
     !hasTag(terms, 'location', 'nearMe', 'total', 'statewide', 'city', 'most')
   );
+}
+
+/** "How many top prizes were claimed yesterday?" is whole, whatever was asked before it. */
+function findClaimAntecedent(
+  terms: readonly Term[],
+  game: GameSelection | null,
+  detailGame: GameSelection | null,
+): GameSelection | null {
+  const isWhole =
+    hasTag(terms, 'period', 'quantity') && hasTag(terms, 'topPrize', 'prize', 'change');
+  return isWhole && !hasFollowUpMarker(terms) ? detailGame : game;
 }
 
 function findAntecedent(terms: readonly Term[], conversation: Conversation): GameSelection | null {
@@ -72,6 +92,7 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
     ? (detailGame ?? previousGame)
     : (previousGame ?? detailGame);
   if (hasTag(terms, 'selection', 'unknownGameNumber')) return null;
+  if (hasTag(terms, 'statewide') && hasTag(terms, ...SUPERLATIVES)) return null;
   if (hasTag(terms, 'gameName')) {
     const comparesWithName = hasTag(terms, 'than', 'or', ...COMPARATIVES);
     const nameCount = terms.filter((term) => term.tag === 'gameName').length;
@@ -86,12 +107,17 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
   if (hasTag(terms, 'those') && !hasOwnScope) return games ?? detailGame;
   if (isAboutOneGame(terms)) {
     if (hasTag(terms, ...SINGULAR_REFERENCES)) return game;
-    if (selectSubject(terms) !== 'games') return hasOwnScope ? null : game;
+    if (selectSubject(terms) !== 'games')
+      return hasOwnScope ? null : findClaimAntecedent(terms, game, detailGame);
     return hasTag(terms, 'followUp', ...SUPERLATIVES) ? (games ?? game) : (game ?? games);
   }
   const choosesAmongEarlier =
     hasTag(terms, 'which') && !hasTag(terms, 'game', 'games', 'ticket', 'anyPrice');
-  return !hasOwnScope && (choosesAmongEarlier || hasFollowUpMarker(terms)) ? games : null;
+  return selectSubject(terms) === 'games' &&
+    !hasOwnScope &&
+    (choosesAmongEarlier || hasFollowUpMarker(terms))
+    ? games
+    : null;
 }
 
 export function hasImpliedGame({ gameId, previousTurn }: Conversation): boolean {

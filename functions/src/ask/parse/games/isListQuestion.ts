@@ -1,5 +1,5 @@
 import { CLOSE_TAGS, GAME_NOUNS, SINGULAR_REFERENCES } from '../terms/tagGroups';
-import { hasSequence, hasTag, omitTerms, type Tag, type Term } from '../terms/term';
+import { hasSequence, hasTag, hasText, omitTerms, type Tag, type Term } from '../terms/term';
 import { filterQuantities } from './quantityRoles';
 
 const PLURAL_TAGS: Tag[] = ['which', 'games', 'favorites', 'anyPrice', 'unlocked'];
@@ -16,27 +16,42 @@ const RANKING_TAGS: Tag[] = [
 ];
 const STATUS_TAGS: Tag[] = [...CLOSE_TAGS, 'new', 'newest', 'start', 'dead', 'onSale'];
 
-/**
- * Returns true when the terms ask about a set of games, and false when they ask about one game,
- * named or not. With a selection term, "the biggest prize" is that game's.
- */
-export function isListQuestion(terms: readonly Term[]): boolean {
+/** "what is closing", but not "what is the closing date" */
+function asksByStatus(terms: readonly Term[]): boolean {
   const contentTerms = omitTerms(terms, 'auxiliary', 'there', 'still', 'connector', 'quantity');
+  const isNoun = terms.some(({ article, tag }) => article === 'the' && STATUS_TAGS.includes(tag));
+  return !isNoun && hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS);
+}
+
+/** "anything", "any game", "a ticket with" */
+function hasIndefiniteSubject(terms: readonly Term[]): boolean {
+  return (
+    hasText(terms, 'anything', 'something', 'everything', 'nothing') ||
+    hasSequence(terms, ['any', 'all', 'each'], ['game', 'ticket']) ||
+    hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
+  );
+}
+
+/** "the biggest prize", "$1M jackpots" and "score over 80", which an implied game would narrow. */
+function searchesByFigure(terms: readonly Term[]): boolean {
+  const hasThreshold = filterQuantities(terms, 'threshold').some(({ comparator }) => comparator);
+  return (
+    hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest') ||
+    (filterQuantities(terms, 'topPrizeAmount').length > 0 && !hasTag(terms, 'odds')) ||
+    (hasThreshold && !hasTag(terms, 'auxiliary'))
+  );
+}
+
+/** Returns true for a question about a set of games, and false for one game, named or not. */
+export function isListQuestion(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...PLURAL_TAGS)) return true;
   if (hasSequence(omitTerms(terms, 'quantity'), ['what'], GAME_NOUNS)) return true;
   if (hasTag(terms, ...SINGULAR_REFERENCES)) return false;
   return (
     hasTag(terms, ...RANKING_TAGS) ||
-    (!hasTag(terms, 'selection') &&
-      hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest')) ||
     filterQuantities(terms, 'price').length > 0 ||
-    (!hasTag(terms, 'selection', 'odds') && filterQuantities(terms, 'topPrizeAmount').length > 0) ||
-    (!hasTag(terms, 'selection', 'auxiliary') &&
-      filterQuantities(terms, 'threshold').some(({ comparator }) => comparator)) ||
-    terms.some(({ text }) => text.endsWith('thing') && !text.includes(' ')) ||
-    (hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS) &&
-      !terms.some(({ article, tag }) => article === 'the' && STATUS_TAGS.includes(tag))) ||
-    hasSequence(terms, ['any', 'all', 'each'], ['game', 'ticket']) ||
-    hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
+    asksByStatus(terms) ||
+    hasIndefiniteSubject(terms) ||
+    (!hasTag(terms, 'selection') && searchesByFigure(terms))
   );
 }

@@ -30,7 +30,7 @@ export interface SortMention extends Sort {
 }
 
 /** "Lowest odds" is the smallest X in "1 in X"; "lowest chance" is the largest. */
-export function getDirection(term: Term, { metric, terms }: MetricMention): SortDirection {
+function getDirection(term: Term, { metric, terms }: MetricMention): SortDirection {
   if (isTagged(term, 'oldest', 'earliest')) return 'ascending';
   const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS);
   if (!isLowerBetter(metric.id)) return isUnfavorable ? 'ascending' : 'descending';

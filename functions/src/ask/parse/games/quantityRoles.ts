@@ -1,191 +1,151 @@
 import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
-import { MAX_TICKET_PRICE } from '../terms/composeQuantities';
 import { GAME_NOUNS, PRIZE_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
+import { areAdjacent, filterTerms, hasTag, isTagged, type Term, type TermOf } from '../terms/term';
 import {
-  areAdjacent,
-  filterTerms,
-  hasTag,
-  isTagged,
-  type Tag,
-  type Term,
-  type TermOf,
-} from '../terms/term';
+  describeSurroundings,
+  THRESHOLD_NOUNS,
+  WIN_VERBS,
+  type Surroundings,
+} from './quantitySurroundings';
 
 /** A `threshold` belongs to the nearest metric of its unit. */
-export type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'threshold';
+type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'threshold';
 
 const TICKET_PRICES = [SILVER_INCLUDED_PRICE, ...PRICE_POINTS];
 const MAX_LIMIT = 25;
-/** No game has this many top prizes, so a larger number beside "top prize" is its amount. */
-const MAX_TOP_PRIZE_COUNT = 19_999;
 
-const THRESHOLD_NOUNS: Tag[] = ['money', 'return', 'score', 'valueRatio', 'pack', 'guarantee'];
-const WIN_VERBS: Tag[] = ['win', 'claimed', 'maxWin', 'sold'];
-const HEAD_NOUNS: Tag[] = [
-  ...THRESHOLD_NOUNS,
-  ...PRIZE_NOUNS,
-  ...WIN_VERBS,
-  'odds',
-  'price',
-  'spend',
-];
-const HEAD_BARRIERS: Tag[] = [
-  'comma',
-  'and',
-  'but',
-  'which',
-  'quantity',
-  'game',
-  'games',
-  'ticket',
-];
-
-interface Surroundings {
-  quantity: TermOf<'quantity'>;
-  isMoney: boolean;
-  /** True when every value is one that a ticket could cost. */
-  isPriceSized: boolean;
-  /** True for a number with no unit and no comparator. */
-  isBare: boolean;
-  previous: Term | undefined;
-  /** The noun that the quantity qualifies: "prizes" in "$500 Cowboys prizes". */
-  noun: Term | undefined;
-  /** The nearest earlier noun or verb of the same phrase: "jackpot" in "jackpot over $1M". */
-  head: Term | undefined;
-  terms: readonly Term[];
+/** "1 in 4", "80%", "0.75" */
+function hasMetricUnit({ quantity: { unit, values } }: Surroundings): boolean {
+  return ['odds', 'percent', 'cents', 'ordinal'].includes(unit) || Math.max(...values) < 1;
 }
 
-/** The first rule that applies gives the role. Each comment is an example. */
-const ROLE_RULES: [QuantityRole, (surroundings: Surroundings) => boolean][] = [
-  // 1 in 4; 80%; 0.75
-  [
-    'threshold',
-    ({ quantity }) =>
-      ['odds', 'percent', 'cents', 'ordinal'].includes(quantity.unit) ||
-      Math.max(...quantity.values) < 1,
-  ],
-  // top 3; the 3 newest; 3 stores
-  [
-    'limit',
-    ({ quantity, isBare, previous, noun }) =>
-      isBare &&
-      Math.max(...quantity.values) <= MAX_LIMIT &&
-      ((isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity)) ||
-        isTagged(noun, ...SUPERLATIVES, ...STORE_NOUNS, 'city') ||
-        (isTagged(noun, 'games', 'tickets') &&
-          isTagged(previous, 'request', 'which', 'auxiliary'))),
-  ],
-  // a $200K top prize; a jackpot over $1M
-  [
-    'topPrizeAmount',
-    ({ isMoney, isPriceSized, noun, head }) =>
-      isMoney &&
-      !isPriceSized &&
-      (isTagged(noun, 'topPrize') ||
-        (isTagged(head, 'topPrize') && !isTagged(noun, 'prize', 'money'))),
-  ],
-  // $500 prizes; how many 500s; how many $50 ones on Cowboys
-  [
-    'prizeAmount',
-    ({ quantity, isMoney, isBare, previous, noun, terms }) =>
-      (isTagged(noun, 'prize') && (isMoney || (isBare && Math.min(...quantity.values) > 1))) ||
-      (isTagged(previous, 'howMany') &&
-        hasTag(terms, 'gameName', 'selection', 'it', 'thisGame') &&
-        hasTag(terms, 'left', 'claimed') &&
-        !isTagged(noun, 'tickets', 'topPrize') &&
-        noun?.text !== 'games'),
-  ],
-  // Cowboys $100 odds, where Cowboys does not cost $100
-  [
-    'prizeAmount',
-    ({ quantity, isMoney, noun, head, terms }) =>
-      isMoney &&
-      hasTag(terms, 'odds', 'left', 'howMany') &&
-      !isTagged(noun, ...GAME_NOUNS) &&
-      !isTagged(head, 'price', 'spend') &&
-      filterTerms(terms, 'gameName').some(
-        (name) =>
-          !areAdjacent(quantity, name) &&
-          name.exactGames.length > 0 &&
-          name.exactGames.every(({ price }) => !quantity.values.includes(price)),
-      ),
-  ],
-  // $5 games; costs under $10
-  [
-    'price',
-    ({ isPriceSized, isMoney, noun, head, terms }) =>
-      (isPriceSized &&
-        isTagged(noun, ...GAME_NOUNS, 'price') &&
-        (isMoney || !hasTag(terms, 'pack'))) ||
-      (isTagged(head, 'price', 'spend') && !hasTag(terms, 'pack') && isPriceSized),
-  ],
-  // over $50M in prize money; a score above 80; 3 top prizes; 1 million tickets
-  [
-    'threshold',
-    ({ quantity, isMoney, isPriceSized, noun, head }) =>
-      (isTagged(noun, 'tickets') && quantity.unit !== 'dollars') ||
-      ((isTagged(noun, ...THRESHOLD_NOUNS) || isTagged(head, ...THRESHOLD_NOUNS)) &&
-        !(isMoney && isPriceSized)) ||
-      (quantity.unit === 'none' && !isMoney && isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left')),
-  ],
-  // win $100 or more; odds of $50; a million up for grabs
-  [
-    'prizeAmount',
-    ({ quantity, isMoney, isBare, isPriceSized, head, terms }) =>
-      (isTagged(head, ...WIN_VERBS, 'prize') &&
-        !['for', 'on', 'at'].includes(quantity.previousWord) &&
-        !hasTag(terms, 'highest')) ||
-      (isTagged(head, 'odds') &&
-        (isMoney || !isPriceSized) &&
-        (/^(of|get|getting)$/.test(quantity.previousWord) ||
-          (quantity.previousWord === 'at' && head?.text !== 'odds'))) ||
-      (!isPriceSized && (isMoney || isBare || quantity.unit === 'plural')),
-  ],
-  // under $10; the 20s; best odds 5
-  [
-    'price',
-    ({ quantity, isMoney, isBare, isPriceSized, head }) =>
-      isPriceSized &&
-      (isMoney ||
-        quantity.unit === 'plural' ||
-        ((isBare || (!head && Math.max(...quantity.values) > 1)) &&
-          quantity.values.every((value) => TICKET_PRICES.includes(value)))),
-  ],
+/** "top 3", "the 3 newest", "show 3 games" */
+function isResultCount({ quantity, isBare, previous, noun }: Surroundings): boolean {
+  if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
+  const followsSuperlative = isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity);
+  const isRequested =
+    isTagged(noun, 'games', 'tickets') && isTagged(previous, 'request', 'which', 'auxiliary');
+  return (
+    followsSuperlative || isRequested || isTagged(noun, ...SUPERLATIVES, ...STORE_NOUNS, 'city')
+  );
+}
+
+/** "a $200K top prize", "a jackpot over $1M" */
+function isBesideTopPrize({ isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+  if (!isMoney || isPriceSized || isTagged(noun, 'prize', 'money')) return false;
+  return isTagged(noun, 'topPrize') || isTagged(head, 'topPrize');
+}
+
+/** "$500 prizes", "500 winners" */
+function isBeforePrize({ quantity, isMoney, isBare, noun }: Surroundings): boolean {
+  return isTagged(noun, 'prize') && (isMoney || (isBare && Math.min(...quantity.values) > 1));
+}
+
+/** "how many 50s are left on it" */
+function isCountedInGame({ previous, noun, terms }: Surroundings): boolean {
+  if (
+    !isTagged(previous, 'howMany') ||
+    isTagged(noun, 'tickets', 'topPrize') ||
+    noun?.text === 'games'
+  )
+    return false;
+  return (
+    hasTag(terms, 'gameName', 'selection', 'it', 'thisGame') && hasTag(terms, 'left', 'claimed')
+  );
+}
+
+/** "Cowboys $100 odds", where Cowboys does not cost $100 */
+function isNotGamePrice({ quantity, isMoney, noun, head, terms }: Surroundings): boolean {
+  if (!isMoney || isTagged(noun, ...GAME_NOUNS) || isTagged(head, 'price', 'spend')) return false;
+  const prices = filterTerms(terms, 'gameName')
+    .filter((name) => !areAdjacent(quantity, name))
+    .flatMap(({ exactGames }) => exactGames.map((game) => game.price));
+  const isOtherAmount =
+    prices.length > 0 && !prices.some((price) => quantity.values.includes(price));
+  return isOtherAmount && hasTag(terms, 'odds', 'left', 'howMany');
+}
+
+/** "$5 games", "costs under $10". With a pack, "50 tickets" is its size. */
+function isStatedPrice({ isPriceSized, isMoney, noun, head, terms }: Surroundings): boolean {
+  if (!isPriceSized) return false;
+  const qualifiesGame = isTagged(noun, ...GAME_NOUNS, 'price');
+  return hasTag(terms, 'pack')
+    ? qualifiesGame && isMoney
+    : qualifiesGame || isTagged(head, 'price', 'spend');
+}
+
+/** "over $50M in prize money", "a score above 80" */
+function isBesideMetric({ isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+  return (
+    !(isMoney && isPriceSized) && [noun, head].some((term) => isTagged(term, ...THRESHOLD_NOUNS))
+  );
+}
+
+/** "3 top prizes", "1 million tickets" */
+function isItemCount({ quantity: { unit }, isMoney, noun }: Surroundings): boolean {
+  if (isTagged(noun, 'tickets')) return unit !== 'dollars';
+  return unit === 'none' && !isMoney && isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left');
+}
+
+/** "win $100", but not "win on $5" */
+function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
+  const isObject = !['for', 'on', 'at'].includes(quantity.previousWord);
+  return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
+}
+
+/** "odds of $50" and "a shot at $50", but not "best odds at $50" */
+function isObjectOfOdds({
+  quantity: { previousWord },
+  isMoney,
+  isPriceSized,
+  head,
+}: Surroundings): boolean {
+  if (head?.tag !== 'odds' || (isPriceSized && !isMoney)) return false;
+  return previousWord === 'at'
+    ? head.text !== 'odds'
+    : ['of', 'get', 'getting'].includes(previousWord);
+}
+
+/** "a million up for grabs" */
+function isAboveEveryPrice({ quantity, isMoney, isBare, isPriceSized }: Surroundings): boolean {
+  return !isPriceSized && (isMoney || isBare || quantity.unit === 'plural');
+}
+
+/** "under $10", "the 20s", "best odds 5" */
+function isImpliedPrice({
+  quantity: { unit, values },
+  isMoney,
+  isBare,
+  isPriceSized,
+  head,
+}: Surroundings): boolean {
+  if (isMoney || unit === 'plural') return isPriceSized;
+  const standsAlone = isBare || (!head && Math.max(...values) > 1);
+  return standsAlone && values.every((value) => TICKET_PRICES.includes(value));
+}
+
+/** The first rule that applies gives the role. */
+const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
+  [hasMetricUnit, 'threshold'],
+  [isResultCount, 'limit'],
+  [isBesideTopPrize, 'topPrizeAmount'],
+  [isBeforePrize, 'prizeAmount'],
+  [isCountedInGame, 'prizeAmount'],
+  [isNotGamePrice, 'prizeAmount'],
+  [isStatedPrice, 'price'],
+  [isBesideMetric, 'threshold'],
+  [isItemCount, 'threshold'],
+  [isAmountWon, 'prizeAmount'],
+  [isObjectOfOdds, 'prizeAmount'],
+  [isAboveEveryPrice, 'prizeAmount'],
+  [isImpliedPrice, 'price'],
 ];
-
-function findNoun(quantity: Term, laterTerms: readonly Term[]): Term | undefined {
-  const [next] = laterTerms;
-  // "$100 on a ticket" and "$500 on Cowboys" qualify no noun.
-  const isDetached =
-    !areAdjacent(quantity, next) && ['on', 'for'].includes(next?.previousWord ?? '');
-  return isDetached
-    ? undefined
-    : laterTerms.find((term) => !isTagged(term, 'gameName', 'new', 'total', 'overall'));
-}
-
-function describeSurroundings(quantity: TermOf<'quantity'>, terms: readonly Term[]): Surroundings {
-  const index = terms.indexOf(quantity);
-  const { values, unit, comparator } = quantity;
-  const head = terms
-    .slice(0, index)
-    .findLast((term) => isTagged(term, ...HEAD_NOUNS, ...HEAD_BARRIERS));
-  return {
-    quantity,
-    isMoney: unit === 'dollars' || unit === 'scaled' || Math.max(...values) > MAX_TOP_PRIZE_COUNT,
-    isPriceSized: values.every((value) => value >= 1 && value <= MAX_TICKET_PRICE),
-    isBare: unit === 'none' && comparator === null,
-    previous: terms[index - 1],
-    noun: findNoun(quantity, terms.slice(index + 1)),
-    head: isTagged(head, ...HEAD_NOUNS) ? head : undefined,
-    terms,
-  };
-}
 
 /** `term` is an element of `terms`. */
 export function getQuantityRole(term: Term, terms: readonly Term[]): QuantityRole {
   if (term.tag !== 'quantity') return 'threshold';
   const surroundings = describeSurroundings(term, terms);
-  return ROLE_RULES.find(([, applies]) => applies(surroundings))?.[0] ?? 'threshold';
+  return ROLE_RULES.find(([applies]) => applies(surroundings))?.[1] ?? 'threshold';
 }
 
 export function filterQuantities(

@@ -7,7 +7,7 @@ import { filterTerms, type Term, type TermOf } from '../terms/term';
 /** The smallest top prize is above this, so a smaller bare number is a count. */
 const MAX_CLAIM_COUNT = 99;
 
-export interface ClaimConditions {
+interface ClaimConditions {
   amount: Condition | null;
   period: TermOf<'period'> | undefined;
   usedTerms: (Term | undefined)[];

@@ -55,6 +55,7 @@ function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | nul
 
 /** Joins "$2 and $3" and "5 or 10 dollar". */
 function joinList(first: QuantityTerm, separator: Term, second: QuantityTerm): QuantityTerm | null {
+  if (first.unit === 'dollars' && second.unit === 'percent') return null;
   const isList =
     isTagged(separator, 'and', 'or') || (separator.tag === 'comma' && first.unit === second.unit);
   return isList && areAdjacent(first, separator) && second.start - separator.end <= 1
@@ -63,9 +64,12 @@ function joinList(first: QuantityTerm, separator: Term, second: QuantityTerm): Q
 }
 
 function joinValues(terms: readonly Term[]): Term[] {
-  return terms.reduce<Term[]>((result, term) => {
+  return terms.reduce<Term[]>((result, term, index) => {
     const [beforeLast, last] = [result.at(-2), result.at(-1)];
     if (term.tag !== 'quantity' || !last) return [...result, term];
+    // "under $50 and 2+ top prizes" has two conditions.
+    const isCount = term.unit === 'none' && isTagged(terms[index + 1], 'orMore', 'topPrize');
+    if (isCount && beforeLast?.text.startsWith('$')) return [...result, term];
     const pair = last.tag === 'quantity' && joinPair(last, term);
     if (pair) return [...result.slice(0, -1), pair];
     const list = beforeLast?.tag === 'quantity' && joinList(beforeLast, last, term);
@@ -106,7 +110,9 @@ function tagPronouns(terms: readonly Term[]): Term[] {
   return terms.map((term, index) => {
     const [previous, next] = [terms[index - 1], terms[index + 1]];
     const isCount =
-      (isTagged(next, ...PRIZE_NOUNS, 'left') && areAdjacent(term, next)) ||
+      (isTagged(next, ...PRIZE_NOUNS, 'left') &&
+        areAdjacent(term, next) &&
+        !(isTagged(previous, 'gameName') && areAdjacent(previous, term))) ||
       (isTagged(previous, 'only') && !isTagged(next, 'connector'));
     const isPronoun = term.tag === 'quantity' && term.text === '1' && !term.comparator && !isCount;
     return isPronoun ? { ...term, tag: 'pronoun' } : term;

@@ -85,6 +85,7 @@ function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameE
   const standsAsName =
     WORDS_BEFORE_NAME.has(previousText) ||
     previousText.startsWith('$') ||
+    (['has', 'is'].includes(previousText) && nextText !== '') ||
     WORDS_AFTER_NAME.has(nextText);
   // "The green one" describes a ticket, though a game that has closed had the word in its name.
   const isOnSale = [...entry.familyGames].some(isGameOnSale);

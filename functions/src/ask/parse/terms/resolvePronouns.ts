@@ -6,8 +6,14 @@ import { areAdjacent, isTagged, type Term } from './term';
 const WORDS_BEFORE_OBJECT = buildWordSet(NAME_PREPOSITIONS);
 
 /** In "that Cowboys ticket" and "them $5 games", the first word refers to nothing earlier. */
-function isDeterminer(term: Term, next: Term | undefined): boolean {
-  const isName = isTagged(next, 'gameName') || (next?.tag === 'unknown' && next.isCapitalized);
+function isDeterminer(term: Term, [next, afterNext]: readonly Term[]): boolean {
+  const isName =
+    isTagged(next, 'gameName') ||
+    (next?.tag === 'unknown' &&
+      (next.isCapitalized ||
+        (term.previousWord === 'on' &&
+          areAdjacent(next, afterNext) &&
+          isTagged(afterNext, 'unknown', 'redeem', 'money'))));
   return (
     ['that', 'them', 'those', 'these', 'this'].includes(term.text) &&
     isName &&
@@ -38,7 +44,7 @@ function isRelativePronoun(
 export function resolvePronouns(terms: readonly Term[]): Term[] {
   return terms.flatMap((term, index): Term[] => {
     const [previous, next] = [terms[index - 1], terms[index + 1]];
-    if (isDeterminer(term, next)) return [];
+    if (isDeterminer(term, terms.slice(index + 1))) return [];
     if (isDemonstrative(term, previous)) return [{ ...term, tag: 'it' }];
     return [isRelativePronoun(term, previous, next) ? { ...term, tag: 'connector' } : term];
   });

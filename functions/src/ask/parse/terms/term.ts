@@ -14,7 +14,7 @@ export interface Period {
   futureRange: DateRange;
 }
 
-export interface GameName {
+interface GameName {
   /** Empty when the question has only part of a name. */
   exactGames: readonly CatalogGame[];
   familyGames: readonly CatalogGame[];

@@ -41,10 +41,8 @@ what can i buy for three dollars
 what tickets are there
 how many games are on sale
 what is closing soon
-which games have the highest score
 whats the score on this one
 how do you work out the score
-what does overall odds mean
 explain return per dollar
 where do you get your numbers
 when was this updated
@@ -431,4 +429,9 @@ how do i spell necessary
 i been playing this one for a few weeks and nothing yet
 i have been buying that game since it came out
 been getting the same ticket all month with no luck
+just got off work and im in my car
+im sitting in the truck waiting on my wife
+my buddy has been going on about it all month
+everybody at work keeps talking about it
+im at the register and they have a few i dont know
 `;

@@ -144,4 +144,12 @@ I have physical therapy at 3, quick, odds on rodeo roundup
 My wife is worried we missed the deadline on our Riverboat Riches ticket. When is it?
 I'm on a pension so I stick to the $1 tickets. Which has the best odds?
 is my penny arcade ticket still good
+which was my last ticket
+counting all of my tickets am i behind
+how far behind am i on my scratchers
+add up all my tickets for me
+if i got an entire pack how many is that
+what would a whole book run me
+did i go over ten dollars on tickets this week
+show all my tickets
 `;
