@@ -32,6 +32,14 @@ test('asks again after a denial that is not permanent', async () => {
   await waitForCamera(camera);
 });
 
+test('points to the settings when a request shows that the denial is permanent', async () => {
+  await launchScanner({ permission: 'denied', requestPermission: async () => 'blocked' });
+
+  await pressButton('Use camera');
+
+  expect(await screen.findByText(/Turn it on in Settings/)).toBeOnTheScreen();
+});
+
 test('starts the camera on return from the settings', async () => {
   const { app, camera } = await launchScanner({ permission: 'blocked' });
   await pressButton('Open Settings');

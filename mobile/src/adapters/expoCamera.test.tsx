@@ -78,11 +78,26 @@ test.each([
   { status: 'undetermined', canAskAgain: true, expected: 'undetermined' },
   { status: 'granted', canAskAgain: true, expected: 'granted' },
   { status: 'denied', canAskAgain: true, expected: 'denied' },
-  { status: 'denied', canAskAgain: false, expected: 'blocked' },
 ])('$status with canAskAgain $canAskAgain is $expected', async ({ expected, ...response }) => {
   jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue(response);
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(response);
 
   expect(await expoCamera.getPermission()).toBe(expected);
   expect(await expoCamera.requestPermission()).toBe(expected);
+});
+
+describe('a denial with canAskAgain false', () => {
+  const response = { status: 'denied', canAskAgain: false };
+
+  test('is blocked after a request', async () => {
+    jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(response);
+
+    expect(await expoCamera.requestPermission()).toBe('blocked');
+  });
+
+  test('is blocked without a request only on iOS', async () => {
+    jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue(response);
+
+    expect(await expoCamera.getPermission()).toBe(Platform.OS === 'ios' ? 'blocked' : 'denied');
+  });
 });

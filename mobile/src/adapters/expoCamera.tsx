@@ -6,7 +6,7 @@ import {
   type PermissionResponse,
 } from 'expo-camera';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { BarcodeViewProps, Camera, CameraPermission } from '../services/camera';
 
 /** On both systems, itf14 also covers Interleaved 2 of 5 of other lengths. */
@@ -27,6 +27,15 @@ function toCameraPermission({ status, canAskAgain }: PermissionResponse): Camera
   return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }
 
+/**
+ * On Android, canAskAgain repeats the result of the last request. It is also false after a
+ * dismissed dialog, and stays false after "Ask every time", so only a new request can tell.
+ */
+async function getPermission(): Promise<CameraPermission> {
+  const response = await ExpoCamera.getCameraPermissionsAsync();
+  return Platform.OS === 'android' ? response.status : toCameraPermission(response);
+}
+
 function ExpoBarcodeView({ isTorchOn, onRead, onError }: BarcodeViewProps): ReactElement {
   return (
     <CameraView
@@ -40,7 +49,7 @@ function ExpoBarcodeView({ isTorchOn, onRead, onError }: BarcodeViewProps): Reac
 }
 
 export const expoCamera: Camera = {
-  getPermission: () => ExpoCamera.getCameraPermissionsAsync().then(toCameraPermission),
+  getPermission,
   requestPermission: () => ExpoCamera.requestCameraPermissionsAsync().then(toCameraPermission),
   BarcodeView: ExpoBarcodeView,
 };

@@ -12,6 +12,7 @@ export interface BarcodeViewProps {
 }
 
 export interface Camera {
+  /** Can return "denied" where requestPermission returns "blocked". */
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
   /** Fills its parent. The camera runs while this view is mounted. */

@@ -29,8 +29,14 @@ export function useCameraStatus(): CameraStatusState {
     },
   });
 
+  function getCameraStatus(): CameraStatus {
+    if (hasFailed || permission.isError) return 'failed';
+    if (permission.data === 'denied' && request.data === 'blocked') return 'blocked';
+    return permission.data ?? 'loading';
+  }
+
   return {
-    cameraStatus: hasFailed || permission.isError ? 'failed' : (permission.data ?? 'loading'),
+    cameraStatus: getCameraStatus(),
     startCamera: request.mutate,
     reportCameraError: () => setHasFailed(true),
   };
