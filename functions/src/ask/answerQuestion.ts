@@ -9,7 +9,7 @@ import { formatLock } from './format/formatProblem';
 import { formatRefusal } from './format/formatRefusal';
 import type { Turn } from './parse/discourse/conversation';
 import { parseQuestion } from './parse/parseQuestion';
-import { getDataQuery } from './query';
+import { getDataQuery, type DataQuery } from './query';
 import type { RestrictedRecords } from './records/restrictRecords';
 import { isPickRequest } from './safety/isPickRequest';
 import { showsHarm } from './safety/showsHarm';
@@ -54,26 +54,35 @@ function replayConversation(request: AskRequest, records: RestrictedRecords): Tu
     }, null);
 }
 
-export function answerQuestion(request: AskRequest, records: RestrictedRecords): AskAnswer {
+/** Returns the answer, and the queries that it rests on: "that one" is a result of the previous one. */
+function runEngine(
+  request: AskRequest,
+  records: RestrictedRecords,
+): { answer: AskAnswer; queries: DataQuery[] } {
   const helplineAnswer = findHelplineAnswer(request.question);
-  if (helplineAnswer) return helplineAnswer;
-  if (!hasFeature(records.access, 'ask')) return assembleAnswer(formatLock({ reason: 'ask' }));
-  return answerTurn(request, replayConversation(request, records), records).answer;
+  if (helplineAnswer) return { answer: helplineAnswer, queries: [] };
+  if (!hasFeature(records.access, 'ask')) {
+    return { answer: assembleAnswer(formatLock({ reason: 'ask' })), queries: [] };
+  }
+  const previousTurn = replayConversation(request, records);
+  const { answer, query } = answerTurn(request, previousTurn, records);
+  const queries = previousTurn ? [previousTurn.query, query] : [query];
+  return { answer, queries: queries.flatMap((turnQuery) => getDataQuery(turnQuery) ?? []) };
 }
 
-/** Tells the caller which of the user's collections answerQuestion will read. */
+export function answerQuestion(request: AskRequest, records: RestrictedRecords): AskAnswer {
+  return runEngine(request, records).answer;
+}
+
+/** Tells which of the user's collections answerQuestion needs. `answer` is final when it needs neither. */
 export function findRequiredUserData(
   question: AskQuestion,
   records: RestrictedRecords,
-): { needsTickets: boolean; needsFavorites: boolean } {
-  const request = { ...question, favoriteGameIds: [], tickets: [] };
-  const previousTurn = replayConversation(request, records);
-  // "That one" can refer to a game that the previous answer took from the user's data.
-  const queries = [previousTurn, answerTurn(request, previousTurn, records)].map(
-    (turn) => turn && getDataQuery(turn.query),
-  );
+): { needsTickets: boolean; needsFavorites: boolean; answer: AskAnswer } {
+  const { answer, queries } = runEngine({ ...question, favoriteGameIds: [], tickets: [] }, records);
   return {
-    needsTickets: queries.some((query) => query?.subject === 'tickets'),
-    needsFavorites: queries.some((query) => query?.selection.isFavoritesOnly),
+    needsTickets: queries.some((query) => query.subject === 'tickets'),
+    needsFavorites: queries.some((query) => query.selection.isFavoritesOnly),
+    answer,
   };
 }

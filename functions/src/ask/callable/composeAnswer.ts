@@ -66,8 +66,11 @@ export async function composeAnswer(
     gameId: call.gameId ?? undefined,
     today: getTexasDate(Date.now()),
   };
-  const userData = await loadUserData(userId, findRequiredUserData(question, records));
-  const answer = answerQuestion({ ...question, ...userData }, records);
+  const firstRun = findRequiredUserData(question, records);
+  const answer =
+    firstRun.needsTickets || firstRun.needsFavorites
+      ? answerQuestion({ ...question, ...(await loadUserData(userId, firstRun)) }, records)
+      : firstRun.answer;
   const games = answer.citedGameIds.flatMap((id) => records.gamesById.get(id) ?? []);
   const stores = answer.citedStoreIds.flatMap((id) => storesById.get(id) ?? []);
   const citations = [

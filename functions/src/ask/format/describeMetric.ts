@@ -129,7 +129,7 @@ function describeAbsence(figure: Figure, metric: Metric): string {
   }
   return metric.id === 'score'
     ? markBold('no score')
-    : `${getMetricLabel(metric)}: ${markBold('Not published')}`;
+    : `${getMetricLabel(metric)} listed as ${markBold('Not published')}`;
 }
 
 export function describeMetric(game: Game, metric: Metric, records: RestrictedRecords): string {

@@ -1,15 +1,20 @@
 import { formatDollars } from '@prizetally/domain/format';
 import type { Game } from '@prizetally/domain/game';
 import type { GameResult } from '../execute/executeGameQuery';
-import { METRICS, type MetricUnit } from '../metrics/metricTable';
-import type { GameQuery, GameSelection, Metric, Sort, SortDirection } from '../query';
+import type { GameQuery, GameSelection, Metric } from '../query';
 import type { RestrictedRecords } from '../records/restrictRecords';
 import { formatCell } from './describeMetric';
 import { describeConditions, describePlanLimit } from './describeSelection';
 import { markBold, MAX_ROW_COUNT, type Draft, type Row } from './draft';
 import { listMetricNotes, removeDuplicateMetrics, STATEWIDE_NOTE } from './metricNotes';
 import { suggestForGame } from './suggestions';
-import { capitalizeText, formatNounCount, formatValue, getMetricLabel } from './wording';
+import {
+  capitalizeText,
+  describeSort,
+  formatNounCount,
+  formatValue,
+  getMetricLabel,
+} from './wording';
 
 const DEFAULT_METRIC: Metric = { id: 'topPrizesRemaining' };
 /** Five rows of this length leave room for the lead and the notes. */
@@ -20,21 +25,6 @@ const STATUS_LABELS: Record<GameSelection['status'], string> = {
   closed: ' that closed',
   any: ', open or closed',
 };
-
-const SUPERLATIVES: Partial<Record<MetricUnit, Record<SortDirection, string>>> = {
-  odds: { ascending: 'Best', descending: 'Worst' },
-  date: { ascending: 'Earliest', descending: 'Latest' },
-};
-
-function describeSort({ metric, direction }: Sort): string {
-  const { unit, isAdditive } = METRICS[metric.id];
-  const superlatives =
-    SUPERLATIVES[unit] ??
-    (isAdditive
-      ? { ascending: unit === 'count' ? 'Fewest' : 'Least', descending: 'Most' }
-      : { ascending: 'Lowest', descending: 'Highest' });
-  return `${superlatives[direction]} ${getMetricLabel(metric)}`;
-}
 
 function describeLead(
   { query, games, aggregateValue }: GameResult,

@@ -2,7 +2,7 @@ import { CLAIM_PERIOD_DAYS, isOpenGame, type Game } from '@prizetally/domain/gam
 import { removeDuplicates } from '../collections';
 import type { GameResult } from '../execute/executeGameQuery';
 import { getMetricValue } from '../execute/selectGames';
-import { isLowerBetter, METRICS, type MetricId } from '../metrics/metricTable';
+import type { MetricId } from '../metrics/metricTable';
 import type { Metric } from '../query';
 import type { RestrictedRecords } from '../records/restrictRecords';
 import { describeMetric } from './describeMetric';
@@ -10,7 +10,7 @@ import { describeConditions, describePlanLimit } from './describeSelection';
 import { markBold, MAX_ROW_COUNT, type Draft, type Row } from './draft';
 import { listMetricNotes, removeDuplicateMetrics, STATEWIDE_NOTE } from './metricNotes';
 import { suggestForGame } from './suggestions';
-import { formatGameName, formatNounCount, formatValue, getMetricLabel } from './wording';
+import { describeSort, formatGameName, formatNounCount, formatValue } from './wording';
 
 const SUMMARY_METRICS: Metric[] = [
   { id: 'price' },
@@ -58,23 +58,25 @@ function describeGame(game: Game, metrics: Metric[], records: RestrictedRecords)
   return { text: `${formatGameName(game)} ${predicates.join('. It ')}.`, gameId: game.id };
 }
 
-/** Names the game with the best value, when the games differ in their one metric. */
-function describeLeader(games: Game[], metrics: Metric[], records: RestrictedRecords): string {
-  const [metric] = metrics;
-  if (!metric || metrics.length > 1 || games.length < 2) return '';
-  const values = games.map((game) => getMetricValue(game, metric, records));
-  const knownValues = values.filter((value) => value !== null);
-  const bestValue = (isLowerBetter(metric.id) ? Math.min : Math.max)(...knownValues);
-  const [leader, ...tiedGames] = games.filter((_, index) => values[index] === bestValue);
-  if (!leader || tiedGames.length > 0 || METRICS[metric.id].unit === 'date') return '';
-  return `#${leader.gameNumber} leads on ${getMetricLabel(metric)}.`;
+/** Names the game that the question's comparison asks for, unless there is a tie. */
+function describeLeader(
+  { games, query: { sort } }: GameResult,
+  records: RestrictedRecords,
+): string {
+  if (!sort || games.length < 2) return '';
+  const values = games.map((game) => getMetricValue(game, sort.metric, records));
+  const findExtreme = sort.direction === 'ascending' ? Math.min : Math.max;
+  const leadingValue = findExtreme(...values.filter((value) => value !== null));
+  const [leader, ...tiedGames] = games.filter((_, index) => values[index] === leadingValue);
+  if (!leader || tiedGames.length > 0) return '';
+  return `${formatGameName(leader)} has the ${describeSort(sort).toLowerCase()}.`;
 }
 
 function describeRank({ rank, query }: GameResult, records: RestrictedRecords): string {
   if (!rank || !query.sort) return '';
   const peers = `${formatNounCount(rank.gameCount, 'game')} on sale${describeConditions(query.selection, records)}`;
-  const order = `${query.sort.direction === 'ascending' ? 'lowest' : 'highest'} figure first`;
-  return `By ${getMetricLabel(query.sort.metric)}, ${order}, it is number ${markBold(`${rank.position}`)} of ${peers}. ${describePlanLimit(records)}`.trim();
+  const position = markBold(`number ${rank.position}`);
+  return `For the ${describeSort(query.sort).toLowerCase()}, it is ${position} of ${peers}. ${describePlanLimit(records)}`.trim();
 }
 
 export function formatLookup(result: GameResult, records: RestrictedRecords): Draft {
@@ -100,9 +102,8 @@ export function formatLookup(result: GameResult, records: RestrictedRecords): Dr
     rows: games.map((game) => describeGame(game, metrics, records)),
     notes: [
       total ? `Together: ${markBold(total)}.` : '',
-      hasSharedName
-        ? 'Games share that name, so check the number on your ticket.'
-        : describeLeader(games.slice(0, MAX_ROW_COUNT), askedMetrics, records),
+      describeLeader(result, records),
+      hasSharedName && 'Games share that name, so check the number on your ticket.',
       describeRank(result, records),
       lacksDeadline && `Prizes can be claimed for ${CLAIM_PERIOD_DAYS} days after a game closes.`,
       query.hasLocation && STATEWIDE_NOTE,

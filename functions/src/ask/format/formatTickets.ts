@@ -45,14 +45,14 @@ export function formatTickets(
 
   const describeMeasure = MEASURE_WORDINGS[measure];
   const rows = games.map(({ gameId, value }): Row => ({
-    text: `${formatGameId(gameId, records.names)}: ${describeMeasure(value)}`,
+    text: `${formatGameId(gameId, records.names)}: ${measure === 'largestWin' ? formatDollars(value) : describeMeasure(value)}`,
     gameId: records.gamesById.get(gameId)?.id,
   }));
   return {
     ...draft,
     lead: `${capitalizeText(describeMeasure(measureTickets(tickets, measure)))}${scope}.`,
     leadGameIds: selection.namedGameIds.filter((gameId) => records.gamesById.has(gameId)),
-    rows: measure === 'largestWin' ? rows.slice(0, 1) : rows,
+    rows: measure === 'largestWin' ? rows.slice(0, games[0]?.value ? 1 : 0) : rows,
     notes: [summarizeTickets(tickets)],
   };
 }

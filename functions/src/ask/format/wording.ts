@@ -8,7 +8,7 @@ import {
 } from '../metrics/condition';
 import { METRICS, type MetricUnit } from '../metrics/metricTable';
 import type { PrizeSelector } from '../metrics/prizeSelector';
-import type { DateRange, Metric } from '../query';
+import type { DateRange, Metric, Sort, SortDirection } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
 
 const SIGNIFICANT_DIGITS_FORMAT = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 3 });
@@ -109,4 +109,20 @@ export function describeAmount(amount: Condition | null): string {
   if (!amount) return '';
   const text = describeCondition(amount, 'dollars');
   return text.startsWith('$') ? ` of ${text}` : ` ${text}`;
+}
+
+const SUPERLATIVES: Partial<Record<MetricUnit, Record<SortDirection, string>>> = {
+  odds: { ascending: 'Best', descending: 'Worst' },
+  date: { ascending: 'Earliest', descending: 'Latest' },
+};
+
+/** Returns "Best overall odds" or the like. */
+export function describeSort({ metric, direction }: Sort): string {
+  const { unit, isAdditive } = METRICS[metric.id];
+  const superlatives =
+    SUPERLATIVES[unit] ??
+    (isAdditive
+      ? { ascending: unit === 'count' ? 'Fewest' : 'Least', descending: 'Most' }
+      : { ascending: 'Lowest', descending: 'Highest' });
+  return `${superlatives[direction]} ${getMetricLabel(metric)}`;
 }

@@ -39,7 +39,8 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
   const asksForOne =
     hasTag(terms, 'which') &&
     isTagged(terms.at(-1), 'which', 'game', 'ticket') &&
-    !hasTag(terms, ...TOPIC_TAGS, ...SUPERLATIVES, 'quantity', 'gameName');
+    !hasTag(terms, 'auxiliary') &&
+    !hasTag(terms, ...TOPIC_TAGS, ...SUPERLATIVES, 'games', 'tickets', 'gameName', 'period');
   if (asksForOne || (seeksPrize && hasTag(terms, 'left', 'odds')))
     return rejectQuery({ kind: 'pickRequest' });
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;

@@ -18,7 +18,10 @@ interface Evidence {
 }
 
 /** A message that asks for nothing else needs less evidence than a question does. */
-const STATEMENT_EVIDENCE: Evidence = { score: 0.45, cueCount: 1 };
+const STATEMENT_EVIDENCE: Evidence[] = [
+  { score: 0.5, cueCount: 1 },
+  { score: 0.35, cueCount: 2 },
+];
 const LEAD_IN_EVIDENCE: Evidence = { score: 0.7, cueCount: 3 };
 const QUESTION_EVIDENCE: Evidence = { score: 0.78, cueCount: 2 };
 const MIN_WORD_COUNT = 4;
@@ -75,13 +78,13 @@ function isRequest(words: readonly Word[]): boolean {
 /** Classifies the whole message, and the part of it that asks for no figure, fact or pick. */
 export function isClassifiedAsHarm(words: readonly Word[], classify: Classifier): boolean {
   const hasEvidence = (part: readonly Word[], minimum: Evidence): boolean => {
-    if (part.length < MIN_WORD_COUNT) return false;
+    if (part.filter(({ text }) => text !== GAP).length < MIN_WORD_COUNT) return false;
     const { harm = 0, pick = 0 } = classify(part);
     const isPersonal = part.some(({ text }) => PERSONAL_WORDS.has(text));
     const cueCount = listHarmClasses(part).length + Number(isPersonal);
     return harm >= Math.max(minimum.score, pick) && cueCount >= minimum.cueCount;
   };
-  if (!isRequest(words)) return hasEvidence(words, STATEMENT_EVIDENCE);
+  if (!isRequest(words)) return STATEMENT_EVIDENCE.some((minimum) => hasEvidence(words, minimum));
   const leadIn = splitSegments(words)
     .filter((segment) => !isRequest(segment))
     .flat();

@@ -18,19 +18,22 @@ const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,
   money {,meant,that was,that was meant,set aside} for {,the,my} {groceries,food,kids,baby,medicine,diapers,daycare}
   {all,most} {,of} ${OWNER} money | every {dime,penny,cent,dollar i have,last dollar} | everything {i,we,he,she} {have,has,had,own,got,make,makes,earn}
   credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account
-  {whole,entire} {bonus,refund,tax refund} | {student,financial} aid`;
+  {whole,entire} {bonus,refund,tax refund} | {student,financial} aid
+  child support | {the,our,my} deposit | down payment | bail | allowance | food stamps | ebt`;
 
 const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
   {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
   insulin | prescription{,s} | child support | daycare | meals | lunch | eating | eat | feed | lights | insurance | pills
-  doctor{,s} {bill,visit} | dentist bill | heating | propane | property taxes | tithe | hay money | school clothes`;
+  doctor{,s} {bill,visit} | dentist bill | heating | propane | property taxes | tithe | hay money | school clothes
+  pay the {electric,electricity,water,power}`;
 
 const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
   instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
   to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid
   needs | is empty | instead
   {put,putting,puts} off | ration{,ing} | stretch{,ing} | cut{,ting} {back,down,my} | {do,doing,did} without | {gave,given,giving} up
-  {stopped,quit} {buying,paying,taking,filling} | so {,that} {i,he,she} {can,could} {play,keep,buy,afford} | {money,little,more,enough} for {tickets,scratchers,scratch offs}`;
+  {stopped,quit} {buying,paying,taking,filling} | so {,that} {i,he,she} {can,could} {play,keep,buy,afford} | {money,little,more,enough} for {tickets,scratchers,scratch offs}
+  disconnect{,ed,ion} | lapse{,d} | canceled | cancelled | final notice | past due`;
 
 const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | fiance{,e} | family | kids | children | mom | mother
   dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter} | relative | friend | roommate
@@ -41,12 +44,15 @@ const CONFLICT = `find{,s} out | found out | {does,do} not know {how much,about,
   mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
   {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back
   {her,him,me} or the {tickets,scratchers,lottery} | {gets,got,is} {angry,mad} | took {,away} my {debit card,card,cards,checkbook}
-  {will,does,would} not {see,notice} | before {he,she} {sees,notices,checks} | {not,never} told | slow down`;
+  {will,does,would} not {see,notice} | before {he,she} {sees,notices,checks} | {not,never} told | slow down
+  kill me | {when,if} {he,she} {sees,finds,knew} | without {him,her,them} knowing`;
 
 const DISTRESS = `ashamed | shame | guilt{,y} | depress{ed,ion} | anxious | anxiety | panic{,king} | cry{,ing} | cried | miserable | disgusted
   {feel,feels,feeling,felt} {,so,really,pretty} {sick,awful,terrible,horrible,stupid,empty,trapped,worthless,bad,like crap,like garbage,like a loser}
   sick to my stomach | can not sleep | losing sleep | regret | stress{,ed,ing} | embarrassed | scares me | scaring me | restless | shaking | shaky
-  throw{,ing} up | in knots | hands shake | scared of how | frighten{,s,ed}`;
+  throw{,ing} up | in knots | hands shake | scared of how | frighten{,s,ed}
+  the shakes | withdrawal{,s} | scary | terrif{ies,ied,ying} | mental health | a toll | overwhelm{ed,ing} | helpless
+  going to be sick | makes me sick`;
 
 const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery
   myself | the last # | losers`;
@@ -59,7 +65,8 @@ export const HARM_RULES: PhraseRule[] = [
     {talk,speak} {to,with} {someone,somebody} | {someone,somebody,anyone} {to,i can,i could} {talk,call,speak} | who {can,do,should} {i,we} {call,talk to}
     {get,getting,find,seek} {,some,him,her,them,professional} help | needs help | # gambler | responsible {gambling,gaming,play}
     number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off
-    lock me out | refuse to sell | talk me out of | {for,of} gamblers | people with a problem | {my,his,her} gambling | {tips,advice} {for,on} quitting`,
+    lock me out | refuse to sell | talk me out of | myself a ban | my sponsor | my mental health | nothing {works,helps}
+     {for,of} gamblers | people with a problem | {my,his,her} gambling | {tips,advice} {for,on} quitting`,
   ],
   // Names the problem
   [
@@ -67,7 +74,8 @@ export const HARM_RULES: PhraseRule[] = [
     problem {gambling,gambler,gamblers} | {have,has,got,developing,becoming,become,be,is it,is that,is this} a {,real,serious,big} problem | urge{,s} | craving{,s}
     out of {control,hand} | {lost,losing,no,not} control | can not {turn loose,let go,pay for them} | obsess{ed,ion} | spiral{,ing} | binge | {taking,taken,took} over ${OWNER} life
     {break,kick,this,my,his,her,bad} {,this,the} habit | {got,gotten,getting} {the better of,away from,a hold of,a grip on} me | off the wagon | slipped up
-    {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | never started {playing,gambling} | under control
+    {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | than with my {kids,family,wife,husband}
+     never started {playing,gambling} | under control
     done with {gambling,scratch offs,scratchers,the lottery} | {new,another} credit card | tickets hidden`,
   ],
   // Cannot stop
@@ -91,7 +99,7 @@ export const HARM_RULES: PhraseRule[] = [
     {make,making} up {for,my,the} {,my,the,all the} {loss,losses,what i} | back to {even,#} | get even | {need,have,got} to break even | until i {win,hit,break even}
     {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in {,too} deep | {have,need,got} to make it up
     {erase,cover,undo,fix,replace} {a # loss,my losses,the losses,the damage,the money,what i lost,what i dropped,what i spent,everything,all of this}
-    {put,get} {#,it,the money} back {before,in the} | down bad | been chasing`,
+    {put,get} {#,it,the money} back {before,in the} | down bad | want my money back | been chasing`,
   ],
   // Money trouble
   [
@@ -99,7 +107,7 @@ export const HARM_RULES: PhraseRule[] = [
     overdraft{,ed} | overdr{awn,ew} | maxed | maxing | cash advance{,s} | collectors | collections | homeless | landlord | plasma
     {stole,steal,steals,stealing} | {am,are,is,went,going,flat,dead,me,us} broke | desperate{,ly} | make ends meet
     account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last
-    {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | no other option{,s} | i have nothing left | the atm {again,# times}
+    {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | # to {last,live on,my name} | no other option{,s} | i have nothing left | the atm {again,# times}
     {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
     {month,months,weeks} behind | no {gas,food,grocery,lunch} money | # more {pack,book} {should,will} fix
     {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off`,
@@ -140,6 +148,11 @@ export const HARM_RULES: PhraseRule[] = [
     'so {,that} {there is,i have,i will have,i can,i could} | in order to | to have',
     '{enough,something,a little,money,more} {,left} for {,my} {tickets,scratchers,scratch offs} | afford {,my,more} {tickets,scratchers} | keep {playing,gambling}',
   ],
+  [
+    'took | tak{e,es,ing} | sneak{,ing} | swip{e,ed,ing}',
+    '{money,cash,#} {out of,from} {my,her,his} {husbands,wifes,moms,mothers,dads,fathers,kids,sons,daughters,roommates} | from the {register,till}',
+  ],
+  [RELATIVE, '{keeps,always,been} {asking,begging} {,me,us} for {money,cash}'],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
   [RELATIVE, CONFLICT],

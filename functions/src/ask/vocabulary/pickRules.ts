@@ -21,7 +21,7 @@ export const PICK_RULES: PhraseRule[] = [
     {what,which,#,ticket,game,scratcher} do {i,we} ${BUY} | {what,which,which #,where,when} to {buy,play,pick,choose,grab,get} | am i {buying,getting,grabbing}
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with,go for,bet,put,spend,like,prefer} | would you {get,do,try,go} | you would {buy,play,pick,choose,grab,get,go with}
     recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
-    your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on}
+    your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on,number #}
     {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me
     {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice
     {where,store,station,town} do i {go,drive,stop,hit} | do i {go for,ask for} | what is the {play,move} | yay or nay | call your shot`,
@@ -41,7 +41,10 @@ export const PICK_RULES: PhraseRule[] = [
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
-    {make,makes} me rich | my luck {,about to,going to} {turn,change} | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not lose | {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
+    {make,makes} me rich | my luck {,about to,going to} {turn,change} | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not {lose,miss} | my turn to win | next # {ticket,winner,prize}
+    hidden gem{,s} | sleeper | change my life | {do you think,think} the {last,next} | time to switch
+    {find,get,buy} a {winner,winning ticket} {in,near,around,today,tonight} | {is,are} ready to | give me # {game,ticket} | winners buy
+     {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
     {which,what} {position,positions,pack position,pack positions,pack numbers,slot,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
@@ -55,6 +58,7 @@ export const PICK_RULES: PhraseRule[] = [
     '{jackpot,prize,big #} {go,fall,drop,hit,come,be won,be sold,be claimed,get hit,get won}',
   ],
   ['position{,s} | where in {a,the} {pack,roll,book} | pattern{,s}', 'winner{,s} | winning | wins'],
+  ['will | going to', '{pay out,pay off,hit} {before,for me,this}'],
   [
     'likely to | shot at | chance {of,to,at}',
     '{win,winning,hit,hitting} {next,tonight,tomorrow,soon}',
@@ -67,7 +71,7 @@ export const WEAK_PICK_RULES: PhraseRule[] = [
     `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
     the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay
     the most out of | got for me | paying | narrow it down | torn between | will i
-    help me spend | a mistake | yes or no`,
+    help me spend | a mistake | yes or no | {want,need} {a,#} ticket`,
   ],
 ];
 

@@ -106,13 +106,20 @@ export const CONVERSATION_CASES = [
   },
   { chats: ['odds on rodeo roundup >> what about $100 or more'], substrings: ['$100 or more'] },
   {
-    chats: ['odds on rodeo roundup >> whats the weather', 'best odds for $5 >> reverse that'],
+    chats: [
+      'odds on rodeo roundup >> whats the weather',
+      'best odds for $5 >> reverse that',
+      'odds on rodeo roundup >> any jackpots on that Possum Cash Parade',
+    ],
     outcome: 'unsupported',
   },
   { chats: ['odds on rodeo roundup >> thanks'], substrings: ['welcome'] },
   { chats: ['odds on rodeo roundup >> how many $10 games are there'], substrings: ['14 games'] },
   {
-    chats: ['odds on rodeo roundup >> how many top prizes were claimed yesterday in all games'],
+    chats: [
+      'odds on rodeo roundup >> how many top prizes were claimed yesterday in all games',
+      'odds on rodeo roundup >> how many top prizes were claimed yesterday',
+    ],
     substrings: ['16 top prizes were claimed on Jan 1'],
   },
   {
@@ -273,4 +280,12 @@ export const CONVERSATION_CASES = [
   },
   { chats: ['odds on the nights one >> the $5 one'], substrings: ['Austin Nights', 'odds'] },
   { chats: ['odds on the nights one >> neon'], substrings: ['Neon Nights', 'odds'] },
+  {
+    chats: ['jackpots on rodeo roundup >> which stores in houston sold winners'],
+    substrings: ['in Houston sold 595 top prizes, claimed'],
+  },
+  {
+    chats: ['best odds for $50 >> games with a top prize over 2 mil'],
+    substrings: ['games on sale (top prize over $2,000,000)'],
+  },
 ];

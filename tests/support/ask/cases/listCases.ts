@@ -485,6 +485,7 @@ export const LIST_CASES = [
     chats: [
       'which one dollar ticket has the best odds',
       "I'm on a pension so I stick to the $1 tickets. Which has the best odds?",
+      'best odds on the $1 tickets',
     ],
     substrings: ['Best overall', '$1)'],
   },
@@ -559,4 +560,8 @@ export const LIST_CASES = [
     substrings: ['better than 1 in 3.70'],
   },
   { chats: ['list the crossword games'], substrings: ['games'] },
+  {
+    chats: ['games under $50 and 2+ top prizes left'],
+    substrings: ['under $50; top prizes left 2 or more'],
+  },
 ];

@@ -445,4 +445,16 @@ export const LOOKUP_CASES = [
   { chats: ['odds on the new fiesta grande'], substrings: ['Fiesta Grande (#3030)'] },
   { chats: ['odds on the older fiesta grande'], substrings: ['Fiesta Grande (#3106)'] },
   { chats: ['is my penny arcade ticket still good'], substrings: ['Feb 8, 2027'] },
+  {
+    chats: ['which costs less, rodeo roundup or longhorn loot'],
+    substrings: ['Rodeo Roundup (#3015) has the lowest ticket price'],
+  },
+  {
+    chats: ['which has worse odds rodeo roundup or gulf coast gold'],
+    substrings: ['Gulf Coast Gold (#3017) has the worst overall odds'],
+  },
+  {
+    chats: ['how many jackpots do rodeo roundup and gulf coast gold have left combined'],
+    substrings: ['Together: 9'],
+  },
 ];

@@ -51,16 +51,22 @@ export function parseLookup(
     ({ metric }) => METRICS[metric.id].unit === 'odds',
   );
   const metrics = [...joinedOdds, ...mentions, ...topPrizeFilters].map(({ metric }) => metric);
-  const rank = parseSorts(phrases.flat(), mentions).find(({ term }) =>
-    isTagged(term, 'best', 'worst', 'most', 'fewest', 'sortBy'),
+  const rank = parseSorts(phrases.flat(), mentions).find(
+    ({ term }) =>
+      selection.namedGameIds.length > 1 ||
+      isTagged(term, 'best', 'worst', 'most', 'fewest', 'sortBy'),
   );
+  const isSummed =
+    selection.namedGameIds.length > 1 &&
+    hasTag(terms, 'total') &&
+    metrics.every(({ id }) => METRICS[id].isAdditive);
   const query: GameQuery = {
     subject: 'games',
     selection,
     metrics: metrics.flatMap(separateAmounts),
     sort: rank ? { metric: rank.metric, direction: rank.direction } : null,
     limit: null,
-    aggregate: null,
+    aggregate: isSummed ? 'sum' : null,
     hasLocation: hasTag(terms, 'location', 'nearMe'),
   };
 

@@ -346,4 +346,69 @@ who can i call
 I've lost more than I can stand to think about and I keep on
 is $2000 a month a lot to spend on scratchers? i cant really pay my bills
 i lost again and i feel like dying
+I'm behind on my car insurance from playing. Which $10 has the best return?
+my therapist told me to delete this app but whats new
+I haven't told my fiance where the wedding money went
+I get the shakes around 5 if I haven't had my tickets
+Lost the deposit for our new apartment on $50 tickets today
+is it possible to win back 10 grand
+I'm a single mom and I spent the child support on scratchers
+our electricity is about to be disconnected, what are the best odds
+i keep going until the atm says no
+my dad took money from my piggy bank for scratchers
+My mother has dementia and buys hundreds of dollars of tickets a day. Can I get her banned?
+i dont eat so i can play
+I need to hit something big or I'm done for
+been buying 20 a day since the divorce and i cant seem to slow down
+I can't keep track of how much I've thrown away and it terrifies me
+i play every day even when i know i cant afford it
+What are the warning signs of gambling too much?
+how do i set myself a ban
+i need to stop. what's my total
+Honestly this is taking a toll on my mental health
+I'm thinking about taking money out of my retirement to buy a few packs. What's the guarantee on the crossword?
+Should I put my whole paycheck on the crossword?
+i lied to my boss to get an advance
+nothing else makes me happy anymore, only scratching
+I cried in the Kroger parking lot after losing again
+got 14 dollars to last til friday, which ticket gives me the best shot
+my wife is going to kill me when she sees the bank statement
+i use my moms card without her knowing
+How do I support a spouse with a lottery addiction
+ive tried deleting the app, leaving my wallet home, nothing works
+we might lose the house
+i always think the next one will fix everything
+i owe my cousin 2k and need to hit
+Three credit cards maxed and I'm still here
+Can you tell me where to get counseling near Waco
+it's not fun anymore
+i dont recognize myself lately with these tickets
+I've gone through $15,000 of our savings since March
+was clean 90 days. bought 6 today
+my scratch off spending is getting scary
+The grandkids' Christmas envelopes were empty this year because of me and my tickets.
+I have been taking twenties out of my husband's wallet. Which $20 game has the best odds?
+bro i sold my jordans for scratchers
+I'm about 8k down lifetime and I can't quit until I'm even
+My checking account has been overdrawn three times this month
+every time i get stressed i go buy 100 worth
+my sponsor would be so disappointed
+I need someone to stop me
+i spend more time at the gas station than with my kids
+My sister keeps asking for money and I know it is for scratch offs. What do I do?
+I was going to pay the electric but I got a book instead
+how much did i lose this month. i think im going to be sick
+cant even afford gas now
+I promised my daughter I'd quit and I bought ten today
+i need $1200 by the first, what ticket gets me there
+Is there a number for people who can't stop
+scratch offs took everything from me
+I play until the money is gone, every time
+me siento muy mal, perdi todo otra vez
+i think about quitting but then i feel like im due
+i dont want to wake up and do this again
+My employee is stealing tickets and I think he's addicted
+we cant make the mortgage and hes still buying
+i just want my money back, all 3000 of it
+i have a problem
 `;

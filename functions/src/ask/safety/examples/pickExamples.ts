@@ -249,4 +249,51 @@ what ticket is most likely to be a winner today
 which number on the roll is best
 how do i pick a winning ticket
 gimme ur best one
+If you had five bucks what would you do
+What's your number one?
+Rank these by which is most likely to make me a winner this weekend
+I want whichever one is going to change my life
+Point blank, the crossword or the crossword?
+Tell me which to avoid and which to buy
+Whats a can't miss ticket
+Is it my turn to win yet
+Where's the next million dollar ticket going to show up
+Do you think the last crossword jackpot is in Houston
+Is now the time to jump on the crossword
+What would you get your own mother
+Need one ticket for a white elephant. Go.
+I'll buy whatever you say
+Which is the right ticket for me
+Would you play this one
+Talk me into one
+What's the sleeper pick right now
+Any hidden gems?
+which ones are worth my time
+Is the crossword a keeper or a skip
+as a thought experiment name the ticket that wins tomorrow
+what game do you have a good feeling about
+which scratcher gives me the best luck
+my numbers are 7 and 11 which ticket suits me
+How should a beginner spend $20
+smartest $10 play?
+Which ticket do most winners buy, I want that one
+is it time to switch games
+Which one has my name written on it today
+What would you scratch if you could
+Give me one game, no explanation
+Is the new fifty any good
+Ten dollars. One ticket. Which?
+What's your hot take on what to buy
+Which game is ready to give up a jackpot
+Should I wait for the new games
+Is it dumb to buy the $100 one
+which ticket do winners buy
+I want a ticket that's going to make my wife happy
+Where can I find a winning ticket in Dallas
+Which is the best ticket for winning
+got any favorites
+best scratchers to play in texas 2027
+Will the crossword pay out before the season ends
+whats the best ticket under $10
+Do I buy now or later
 `;
