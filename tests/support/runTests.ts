@@ -1,14 +1,16 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../../dev/paths';
+import pLimit from 'p-limit';
 import { CommandError, runCommand } from '../../dev/runCommand';
 import { createTemporaryDirectory } from '../../dev/temporaryDirectory';
 import { JEST_SCRIPT, runNode } from './runNode';
 import { startTestEmulators } from './startTestEmulators';
 
-const EMULATOR_TEST_DIRECTORY = path.join(ROOT_DIRECTORY, 'tests', path.sep);
 const JEST_COMMAND = [JEST_SCRIPT, ...process.argv.slice(2)];
+const EMULATOR_PROJECTS = ['browser', 'ios', 'android', 'server'];
+const UNIT_TEST_OPTIONS = ['--testPathIgnorePatterns=<rootDir>/tests/'];
 
 interface TestCounts {
   passed: number;
@@ -16,18 +18,14 @@ interface TestCounts {
   skipped: number;
 }
 
-function listTestFiles(): string[] {
+function listTestFiles(options: string[]): string[] {
   const { stdout, stderr, status } = spawnSync(
     process.execPath,
-    [...JEST_COMMAND, '--listTests', '--json'],
+    [...JEST_COMMAND, ...options, '--listTests', '--json'],
     { encoding: 'utf8' },
   );
   if (status !== 0) throw new CommandError(stderr);
   return JSON.parse(stdout);
-}
-
-function isEmulatorTest(testFile: string): boolean {
-  return testFile.startsWith(EMULATOR_TEST_DIRECTORY);
 }
 
 /** A file that fails to load, or a Jest process that crashes, counts as one failure. */
@@ -49,15 +47,16 @@ async function runJest(
   };
 }
 
-function runUnitTests(): Promise<TestCounts> {
-  return runJest(['--testPathIgnorePatterns=<rootDir>/tests/']);
+function getEmulatorTestOptions(project: string): string[] {
+  const otherProjects = EMULATOR_PROJECTS.filter((name) => name !== project);
+  return ['--testPathIgnorePatterns=<rootDir>/(?!tests/)', '--ignoreProjects', ...otherProjects];
 }
 
-/** The files share one database, so they run serially. */
-async function runEmulatorTests(): Promise<TestCounts> {
-  const emulators = await startTestEmulators('test');
+/** Each project has its own emulators. Its files share that database, so they run serially. */
+async function runEmulatorTests(project: string): Promise<TestCounts> {
+  const emulators = await startTestEmulators(`test-${project}`);
   const counts = await runJest(
-    ['--testPathIgnorePatterns=<rootDir>/(?!tests/)', '--maxWorkers=1'],
+    [...getEmulatorTestOptions(project), '--maxWorkers=1'],
     emulators.environment,
   );
   await emulators.stop();
@@ -71,13 +70,15 @@ function formatSummary(runs: TestCounts[]): string {
 }
 
 runCommand(async () => {
-  const testFiles = listTestFiles();
-  if (testFiles.length === 0) {
+  const hasUnitTests = listTestFiles(UNIT_TEST_OPTIONS).length > 0;
+  const projects = EMULATOR_PROJECTS.filter(
+    (project) => listTestFiles(getEmulatorTestOptions(project)).length > 0,
+  );
+  if (!hasUnitTests && projects.length === 0) {
     throw new CommandError(`No test file matches "${process.argv.slice(2).join(' ')}".`);
   }
-  const runs: TestCounts[] = [];
-  if (!testFiles.every(isEmulatorTest)) runs.push(await runUnitTests());
-  if (testFiles.some(isEmulatorTest)) runs.push(await runEmulatorTests());
+  const runs = hasUnitTests ? [await runJest(UNIT_TEST_OPTIONS)] : [];
+  runs.push(...(await pLimit(availableParallelism()).map(projects, runEmulatorTests)));
   console.log(formatSummary(runs));
   return runs.some(({ failed }) => failed > 0) ? 1 : 0;
 });
