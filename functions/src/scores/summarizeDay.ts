@@ -1,4 +1,5 @@
 import { isGameOnSale, isOpenGame, type Game } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import type { DailyScores } from '@prizetally/domain/score';
 import type { Snapshot, SnapshotDetail } from '@prizetally/domain/snapshot';
 import {
@@ -6,7 +7,6 @@ import {
   type GameState,
   type PreviousGame,
 } from '../import/games/gameState';
-import { indexById } from '../import/indexById';
 import { calculateDailyScores } from './calculateDailyScores';
 
 const TOP_GAME_COUNT = 5;

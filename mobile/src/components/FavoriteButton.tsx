@@ -2,6 +2,7 @@ import type { CatalogGame } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import type { ThemeColor } from '../../theme';
 import { useFavorites } from '../hooks/useFavorites';
+import { formatGameNumber } from '../translations/describeData';
 import { translate } from '../translations/translate';
 import { IconButton } from './IconButton';
 
@@ -23,6 +24,7 @@ export function FavoriteButton({
       label={translate(isFavorite ? 'game.removeFavorite' : 'game.addFavorite', {
         name: game.name,
       })}
+      hint={formatGameNumber(game)}
       onPress={() => toggleFavorite(game.id)}
     />
   );

@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  /** A screen reader says this after the label. */
+  hint?: string;
   onPress: () => void;
   color?: ThemeColor;
   isDisabled?: boolean;
@@ -14,6 +16,7 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
+  hint,
   onPress,
   color,
   isDisabled,
@@ -21,6 +24,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={hint}
       disabled={isDisabled}
       onPress={() => onPress()}
       width={MIN_TOUCH_SIZE}

@@ -85,7 +85,9 @@ export const GameListItem = memo(function GameListItem({
         </Box>
         <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="xs">
           <TopPrizeCount game={game} />
-          <GameBadges game={game} />
+          <Box flexDirection="row" flexWrap="wrap" flexShrink={1} gap="xs">
+            <GameBadges game={game} />
+          </Box>
         </Box>
         <TopPrizeBar game={game} />
         {detail !== undefined && <Text variant="captionStrong">{detail}</Text>}

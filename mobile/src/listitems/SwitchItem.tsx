@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../components/Icon';
+import { Switch } from 'react-native';
+import { Box } from '../components/Box';
 import { Touchable } from '../components/Touchable';
+import { useThemeColors } from '../hooks/useThemeColors';
 import { ListItem, type ListItemProps } from './ListItem';
 
 interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'leading'> {
@@ -10,16 +12,19 @@ interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'le
 
 /** A row that is one switch: a tap anywhere on it toggles. */
 export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): ReactElement {
+  const colors = useThemeColors();
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <ListItem
         {...itemProps}
         trailing={
-          <Icon
-            name={isOn ? 'toggle-switch' : 'toggle-switch-off-outline'}
-            color={isOn ? 'accent' : 'textMuted'}
-            size={48}
-          />
+          <Box aria-hidden style={{ pointerEvents: 'none' }}>
+            <Switch
+              value={isOn}
+              trackColor={{ true: colors.accentFill, false: colors.mutedFill }}
+              thumbColor={colors.textOnFill}
+            />
+          </Box>
         }
       />
     </Touchable>

@@ -1,13 +1,10 @@
+import { indexById } from '@prizetally/domain/indexById';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { GameDataContext, type GameDataState } from '../hooks/useGameData';
 import { useGameDataQuery } from '../hooks/useGameDataQuery';
 import { useHasPassed } from '../hooks/useHasPassed';
 import { useImportQueryKey } from '../hooks/useImportQueryKey';
 import { useIsOnline } from '../hooks/useIsOnline';
-
-function indexById<Item extends { id: string }>(items: Item[] = []): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
 
 export function GameDataProvider({ children }: PropsWithChildren): ReactElement {
   const { status, gameData, hasRefreshFailed, refreshGames } = useGameDataQuery();
@@ -19,8 +16,8 @@ export function GameDataProvider({ children }: PropsWithChildren): ReactElement 
 
   const indexes = useMemo(
     () => ({
-      catalogGamesById: indexById(catalog?.games),
-      gamesById: indexById(unlockedData?.games),
+      catalogGamesById: indexById(catalog?.games ?? []),
+      gamesById: indexById(unlockedData?.games ?? []),
       scoresByGameId: unlockedData?.scoresByGameId ?? {},
     }),
     [catalog, unlockedData],

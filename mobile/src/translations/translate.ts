@@ -1,12 +1,5 @@
 import { I18n } from 'i18n-js';
-import core from './en.json';
-import accounts from './parts/accounts.json';
-import alerts from './parts/alerts.json';
-import ask from './parts/ask.json';
-import map from './parts/map.json';
-import tickets from './parts/tickets.json';
-
-const en = { ...core, ...accounts, ...alerts, ...ask, ...map, ...tickets };
+import en from './en.json';
 
 type Message = string | { one: string; other: string };
 

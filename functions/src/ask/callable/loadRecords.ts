@@ -1,12 +1,12 @@
 import { catalogSchema, type Catalog } from '@prizetally/domain/catalog';
 import { claimPageSchema, unpackClaimPages } from '@prizetally/domain/claimPages';
 import { gameSchema } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import { dailyScoresSchema } from '@prizetally/domain/score';
 import { snapshotDetailSchema } from '@prizetally/domain/snapshot';
 import type { Store } from '@prizetally/domain/store';
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { indexById } from '../../import/indexById';
 import { CATALOG_PATH } from '../../import/storage/importState';
 import { getHistoryStartDate } from '../records/askRecords';
 import { indexRecords, type IndexedRecords } from '../records/indexRecords';

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Claim, ClaimSummary } from '@prizetally/domain/claim';
 import type { Game } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import type { Store } from '@prizetally/domain/store';
-import { indexById } from '../indexById';
 import type { ReportedClaim, Retailer } from '../parse/parseClaimsReport';
 import { findStorePosition } from './findStorePosition';
 import { toReadableCase } from './toReadableCase';

@@ -1,8 +1,8 @@
 import type { IsoDate } from '@prizetally/domain/dates';
 import { isOpenGame, type Game } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import { SourceFormatError } from '../importErrors';
 import type { GameEvent } from '../importEvents';
-import { indexById } from '../indexById';
 import type { GameDetails } from '../parse/parseDetailPage';
 import type { GameList } from '../parse/parseGameList';
 import type { PrizeReport } from '../parse/parsePrizeReport';

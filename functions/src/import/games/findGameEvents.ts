@@ -1,7 +1,7 @@
 import { isGameOnSale, type Game } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import { calculateDailyScores } from '../../scores/calculateDailyScores';
 import type { EventGame, GameEvent } from '../importEvents';
-import { indexById } from '../indexById';
 import { countNewTopPrizeClaims, type GameState } from './gameState';
 
 function toEventGame(game: Game): EventGame {

@@ -2,10 +2,10 @@ import type { Catalog } from '@prizetally/domain/catalog';
 import type { Claim } from '@prizetally/domain/claim';
 import { packClaimPages } from '@prizetally/domain/claimPages';
 import { catalogGameSchema } from '@prizetally/domain/game';
+import { indexById } from '@prizetally/domain/indexById';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { summarizeDay, type DaySummary } from '../../scores/summarizeDay';
 import { getEndOfTexasDay } from '../../texasTime';
-import { indexById } from '../indexById';
 import { CATALOG_PATH, TRACKING_PATH, trackingSchema, type ImportState } from './importState';
 import { splitIntoChunks } from './splitIntoChunks';
 

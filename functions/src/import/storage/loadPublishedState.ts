@@ -2,11 +2,11 @@ import { catalogSchema } from '@prizetally/domain/catalog';
 import { claimPageSchema, unpackClaimPages, type ClaimPage } from '@prizetally/domain/claimPages';
 import { gameSchema, type Game } from '@prizetally/domain/game';
 import { gameDailySeriesSchema, type GameDailySeries } from '@prizetally/domain/gameDaily';
+import { indexById } from '@prizetally/domain/indexById';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { ClaimState } from '../claims/applyClaimsReports';
 import type { GameState } from '../games/gameState';
-import { indexById } from '../indexById';
 import {
   CATALOG_PATH,
   claimIdPageSchema,
