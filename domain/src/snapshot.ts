@@ -10,7 +10,10 @@ export const snapshotSchema = z.object({
   claimsCount: z.number(),
   launchedGameIds: z.array(z.string()),
   closedGameIds: z.array(z.string()),
-  /** The five games on sale with the most top prizes remaining, descending. */
+  /**
+   * The five games on sale with the most top prizes remaining, sorted by game number: a locked
+   * game's rank between two unlocked games would bound its count.
+   */
   topGameIds: z.array(z.string()),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
@@ -28,7 +31,7 @@ export const snapshotDetailSchema = z.object({
   previousDate: isoDateSchema.nullable(),
   /** Sorted by topPrizeAmount, descending. */
   claimedTopPrizes: z.array(topPrizeCountsSchema.extend({ claimedCount: z.number() })),
-  /** In the order of Snapshot.topGameIds. */
+  /** The games of Snapshot.topGameIds, sorted by topPrizesRemaining, descending. */
   topGames: z.array(topPrizeCountsSchema),
 });
 export type SnapshotDetail = z.infer<typeof snapshotDetailSchema>;

@@ -84,14 +84,22 @@ test('lists a launch and a closing on their own day only', () => {
   });
 });
 
-test('ranks the top five by count, with ties by game number', () => {
+describe('the top five', () => {
   const games = [1, 9, 5, 9, 2, 7].map((count, index) =>
     buildOneTierGame(1001 + index, 500, count),
   );
 
-  const { snapshot } = summarizeLastDay(['2026-06-01', games]);
+  test('are ranked by count in snapshotDetail, with ties by game number', () => {
+    const { topGames } = summarizeLastDay(['2026-06-01', games]).snapshotDetail;
 
-  expect(snapshot.topGameIds).toEqual(['1002', '1004', '1006', '1003', '1005']);
+    expect(topGames.map(({ gameId }) => gameId)).toEqual(['1002', '1004', '1006', '1003', '1005']);
+  });
+
+  test('have no rank in the snapshot, which Silver can read', () => {
+    const { snapshot } = summarizeLastDay(['2026-06-01', games]);
+
+    expect(snapshot.topGameIds).toEqual(['1002', '1003', '1004', '1005', '1006']);
+  });
 });
 
 test('leaves a promotional game out of every count', () => {

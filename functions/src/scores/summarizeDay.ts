@@ -65,7 +65,9 @@ export function summarizeDay(gameState: GameState): DaySummary {
       claimsCount: claimedTopPrizes.reduce((sum, prize) => sum + prize.claimedCount, 0),
       launchedGameIds: launchedGames.map((game) => game.id),
       closedGameIds: closedGames.map((game) => game.id),
-      topGameIds: topGames.map((game) => game.gameId),
+      topGameIds: topGames
+        .map((game) => game.gameId)
+        .sort((first, second) => Number(first) - Number(second)),
     },
     snapshotDetail: { date, previousDate, claimedTopPrizes, topGames },
   };

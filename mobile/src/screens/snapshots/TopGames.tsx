@@ -8,13 +8,11 @@ import type { SnapshotDay } from '../../data/snapshotCache';
 import { translate } from '../../translations/translate';
 import { SnapshotGameItem } from './SnapshotGameItem';
 
-/** A locked game's rank beside an unlocked game would bound its count, so Silver sees no rank. */
 function UnrankedGames({ gameIds }: { gameIds: readonly string[] }): ReactElement {
-  const sortedIds = [...gameIds].sort((first, second) => Number(first) - Number(second));
   return (
     <>
       <Text variant="caption">{translate('snapshots.unranked')}</Text>
-      {sortedIds.map((gameId) => (
+      {gameIds.map((gameId) => (
         <SnapshotGameItem key={gameId} gameId={gameId} />
       ))}
     </>
