@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { importTopPrizeCounts, pressText, waitForTokenCount } from '../support/alertActions';
@@ -78,6 +79,18 @@ test('sign-out offline completes and invalidates the token', async () => {
 
 test('the next user gets a new token when the last one did not unregister', async () => {
   const nextAccount = await createTestAccount({ tier: 'gold' });
+
+  await signInWithCustomToken(app.services.firebase.auth, nextAccount.customToken);
+
+  await waitForTokenCount(nextAccount.userId, 1);
+  expect(await app.services.push.getToken()).not.toBe(token);
+});
+
+test('the next user gets a new token when the stored registration is corrupt', async () => {
+  const nextAccount = await createTestAccount({ tier: 'gold' });
+  const key = 'device/pushRegistration';
+  await waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(token));
+  await AsyncStorage.setItem(key, '{"formatVer');
 
   await signInWithCustomToken(app.services.firebase.auth, nextAccount.customToken);
 

@@ -33,7 +33,8 @@ export async function syncPushToken(
   let registration = await readStoredValue(REGISTRATION_KEY, registrationSchema);
   if (registration?.userId !== userId) {
     // The server can still hold this token for a user who signed out offline or whose session ended.
-    if (registration) await push.deleteToken();
+    // An unreadable registration is null, so null does not prove that the token is unused.
+    await push.deleteToken();
     registration = { userId, token: null };
     await writeStoredValue(REGISTRATION_KEY, registration);
   }
