@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { submitBirthDate } from '../support/accountActions';
 import { MINOR_BIRTH_DATE } from '../support/accountData';
@@ -15,4 +16,12 @@ test('blocks a 17-year-old, also after a restart', async () => {
   expect(await screen.findByText('PrizeTally is for adults only')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Birth date')).toBeNull();
   expect(screen.getByRole('button')).toHaveAccessibleName('Call 1-800-522-4700');
+});
+
+test('keeps the block when its stored value is corrupt', async () => {
+  await AsyncStorage.setItem('device/isAgeBlocked', '{"formatVer');
+
+  await renderApp();
+
+  expect(await screen.findByText('PrizeTally is for adults only')).toBeOnTheScreen();
 });

@@ -29,6 +29,10 @@ export async function readStoredValue<Value>(
   }
 }
 
+export async function hasStoredValue(key: string): Promise<boolean> {
+  return (await AsyncStorage.getItem(key)) !== null;
+}
+
 function serializeValue(value: unknown): string {
   return JSON.stringify({ formatVersion: STORAGE_FORMAT_VERSION, value });
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { StartDeletionContext } from '../hooks/useAccountDeletion';
+import { useAgeBlock } from '../hooks/useAgeBlock';
 import { useDeviceValue } from '../hooks/useDeviceValue';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { QueryProvider } from '../providers/QueryProvider';
@@ -12,11 +13,11 @@ import { SignedOutRoutes } from './SignedOutRoutes';
 
 function RouteGroup(): ReactElement {
   const user = useSignedInUser();
-  const ageBlock = useDeviceValue('device/isAgeBlocked', z.boolean());
+  const { isBlocked, blockDevice } = useAgeBlock();
   const deletion = useDeviceValue('device/deletingUserId', z.string());
 
-  if ([user, ageBlock.value, deletion.value].includes(undefined)) return <LaunchScreen />;
-  if (ageBlock.value) return <AgeBlockScreen />;
+  if ([user, isBlocked, deletion.value].includes(undefined)) return <LaunchScreen />;
+  if (isBlocked) return <AgeBlockScreen />;
   if (deletion.value) {
     return (
       <AccountDeletionScreen
@@ -26,7 +27,7 @@ function RouteGroup(): ReactElement {
       />
     );
   }
-  if (!user) return <SignedOutRoutes onUnderage={() => ageBlock.setValue(true)} />;
+  if (!user) return <SignedOutRoutes onUnderage={blockDevice} />;
   return (
     <StartDeletionContext value={deletion.setValue}>
       <SignedInRoutes key={user.authId} user={user} />
