@@ -86,7 +86,7 @@ const messageSchema = z.object({
   citedGameIds: z.array(z.string()),
 });
 
-export const questionMessageSchema = messageSchema.extend({
+const questionMessageSchema = messageSchema.extend({
   role: z.literal('user'),
   chatId: z.string().nullable(),
   /** The date of createdAt in Texas. */

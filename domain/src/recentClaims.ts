@@ -1,6 +1,6 @@
 import { addDays, type IsoDate } from './dates';
 
-export const RECENT_CLAIM_DAY_COUNT = 365;
+const RECENT_CLAIM_DAY_COUNT = 365;
 
 /** Returns the first of "the last 365 days", which end on asOfDate and include it. */
 export function getRecentClaimsStartDate(asOfDate: IsoDate): IsoDate {
