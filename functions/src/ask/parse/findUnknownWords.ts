@@ -3,7 +3,7 @@ import { getCommonWords, isEnglishWord } from '../text/englishWords';
 import { buildWordSet } from '../text/phraseIndex';
 import { NAME_PREPOSITIONS } from '../vocabulary/fillerWords';
 import { NAME_LIKE_WORDS } from '../vocabulary/names';
-import { GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
+import { COMPARATIVES, GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
 import { areAdjacent, filterTerms, hasTag, isTagged, type Term } from './terms/term';
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did that`);
@@ -95,6 +95,14 @@ function isInnerName({ terms, previous, next }: Run): boolean {
   return terms.some(isNameLike) && [previous, next].every((term) => term && term.tag !== 'comma');
 }
 
+/** Beside a game's whole name, another name is capitalized or compared with it. */
+function isSecondName({ terms, previous, next }: Run): boolean {
+  return (
+    terms.some((term) => term.isCapitalized) ||
+    [previous, next].some((term) => isTagged(term, 'and', 'or', 'than', ...COMPARATIVES))
+  );
+}
+
 function createProblem(
   kind: 'unknownGame' | 'unknownLocation' | 'unclearWords',
   run: Run,
@@ -142,8 +150,12 @@ export function findUnknownWords(
       (hasTag(condition.terms, 'quantity') || condition.terms[0]?.previousWord === 'on');
     return condition ? createProblem(isName ? 'unknownGame' : 'unclearWords', condition) : null;
   }
+  const hasWholeName = filterTerms(terms, 'gameName').some(
+    ({ exactGames }) => exactGames.length > 0,
+  );
+  const candidates = hasWholeName ? unknownRuns.filter(isSecondName) : unknownRuns;
   const hasSubject = hasNamedGame || hasTag(terms, 'it', 'thisGame', 'selection');
-  const name = unknownRuns.find((run) =>
+  const name = candidates.find((run) =>
     hasSubject
       ? standsAsName(run) &&
         !isTagged(run.previous, 'auxiliary') &&

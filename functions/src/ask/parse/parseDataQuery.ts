@@ -10,7 +10,13 @@ import { parseClaimQuery } from './subjects/parseClaimQuery';
 import { parseGameList } from './subjects/parseGameList';
 import { parseLookup } from './subjects/parseLookup';
 import { parseTicketQuery } from './subjects/parseTicketQuery';
-import { COMPARATIVES, STORE_NOUNS, SUPERLATIVES, TOPIC_TAGS } from './terms/tagGroups';
+import {
+  COMPARATIVES,
+  SINGULAR_REFERENCES,
+  STORE_NOUNS,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+} from './terms/tagGroups';
 import { filterTerms, findTerm, hasSequence, hasTag, isTagged, type Term } from './terms/term';
 
 const SUBJECT_PARSERS = {
@@ -47,9 +53,28 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);
 }
 
+/** In "compare it with Cowboys", no earlier turn has replaced "it" by a game. */
+function lacksComparedGame(terms: readonly Term[]): boolean {
+  const [first, second, ...others] = filterTerms(
+    terms,
+    ...SINGULAR_REFERENCES,
+    'gameName',
+    'selection',
+  );
+  return (
+    isTagged(first, ...SINGULAR_REFERENCES) &&
+    second?.tag === 'gameName' &&
+    others.length === 0 &&
+    hasTag(terms, 'than', ...COMPARATIVES) &&
+    ['with', 'to', 'than', 'against', 'vs', 'versus'].includes(second.previousWord)
+  );
+}
+
 function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Problem | null {
   const unknownNumber = findTerm(terms, 'unknownGameNumber');
   if (unknownNumber) return { kind: 'unknownGame', text: unknownNumber.text };
+
+  if (lacksComparedGame(terms)) return { kind: 'missingGame' };
 
   const time = findTerm(terms, 'thatTime');
   if (time && !hasTag(terms, 'period')) return { kind: 'unclearWords', text: time.text };

@@ -1,16 +1,15 @@
-import { listEntries, removeDuplicates } from '../collections';
+import { listEntries } from '../collections';
 import { rejectQuery, type Query } from '../query';
 import { compileRules } from '../text/phraseRules';
 import type { Token } from '../text/token';
 import { FACTS, type Fact } from '../vocabulary/facts';
-import { findMetricMentions } from './games/findMetricMentions';
 import { filterQuantities } from './games/quantityRoles';
-import { splitPhrases } from './games/splitPhrases';
+import { isAboutRecords } from './isAboutRecords';
+import { parseDefinition } from './parseDefinition';
 import { hasSpecificPeriod } from './selectSubject';
 import {
   DOMAIN_TAGS,
   GAME_NOUNS,
-  OWN_TICKET_TAGS,
   PAST_AUXILIARIES,
   STORE_NOUNS,
   SUPERLATIVES,
@@ -22,17 +21,6 @@ import { filterTerms, hasSequence, hasTag, hasText, omitTerms, type Term } from 
 const listFactIds = compileRules(
   listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule] as const)),
 );
-
-function isAboutRecords(terms: readonly Term[]): boolean {
-  return (
-    filterTerms(terms, 'gameName').some(
-      ({ exactGames, text }) => exactGames.length > 0 || !/^luck/.test(text),
-    ) ||
-    hasSequence(omitTerms(terms, 'closed', 'new'), ['what', 'request'], ['games']) ||
-    hasTag(terms, 'which', 'location', 'favorites', ...OWN_TICKET_TAGS) ||
-    filterQuantities(terms, 'price').some(({ unit }) => unit === 'dollars')
-  );
-}
 
 const FACT_SCOPES: Record<
   Fact['scope'],
@@ -56,41 +44,12 @@ function parseFact(
   return factId ? { subject: 'fact', factId } : null;
 }
 
-/** "What are profit odds?" asks for a definition; "what are the odds?" lacks a game. */
-function asksForDefinition(terms: readonly Term[]): boolean {
-  const [first, second, third] = omitTerms(terms, 'comma', 'request');
-  const isBareTerm =
-    first?.tag === 'what' &&
-    second?.tag === 'auxiliary' &&
-    third?.previousWord === second.text &&
-    third.article !== 'the';
-  return (
-    filterTerms(terms, 'define').some(
-      ({ text }) => !text.startsWith('work') || hasText(terms, 'how'),
-    ) ||
-    (isBareTerm &&
-      hasTag(terms, 'odds', 'return', 'valueRatio', 'percent', 'pack', 'breakEven') &&
-      !hasTag(terms, 'it', 'thisGame', 'quantity'))
-  );
-}
-
-function parseDefinition(terms: readonly Term[]): Query | null {
-  if (
-    !asksForDefinition(terms) ||
-    isAboutRecords(terms) ||
-    hasText(terms, 'best', 'most', 'highest')
-  ) {
-    return null;
-  }
-  const mentions = findMetricMentions(splitPhrases(terms), true);
-  const metricIds = removeDuplicates(mentions.map(({ metric }) => metric.id));
-  return metricIds.length > 0 ? { subject: 'definition', metricIds } : null;
-}
-
 /** "Does Kroger have Cowboys?" has a store and a game, and nothing about a prize. */
 function asksForStock(terms: readonly Term[]): boolean {
   const hasStore =
     hasTag(terms, ...STORE_NOUNS) ||
+    (hasSequence(terms, ['auxiliary'], ['unknown']) &&
+      filterTerms(terms, 'gameName').some(({ previousWord }) => previousWord === 'have')) ||
     (hasTag(terms, 'gameName') &&
       hasSequence(terms, ['still', 'onSale'], ['location', 'nearMe'])) ||
     filterTerms(terms, 'location').some(({ location }) => location.kind === 'storeName');

@@ -1,17 +1,34 @@
-import { rejectQuery, type Query } from '../query';
+import type { IsoDate } from '@prizetally/domain/dates';
+import { rejectQuery, type Problem, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
 import { joinTokens } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
+import { replacePersons } from './discourse/replacePersons';
 import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
 import { splitClauses } from './discourse/splitClauses';
 import { parseDataQuery } from './parseDataQuery';
+import { parseImpliedDefinition } from './parseDefinition';
 import { parseFixedAnswer } from './parseFixedAnswer';
 import type { Calendar } from './terms/dateRanges';
-import { DOMAIN_TAGS } from './terms/tagGroups';
+import { CLOSE_TAGS, DOMAIN_TAGS, SINGULAR_REFERENCES, STORE_NOUNS } from './terms/tagGroups';
 import { tagTokens } from './terms/tagTokens';
-import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
+import { filterTerms, hasTag, omitTerms, type Tag, type Term } from './terms/term';
+
+const OFF_TOPIC_QUERY = rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
+
+/** Concepts whose words are as frequent outside the lottery. */
+const EVERYDAY_TAGS: Tag[] = [
+  ...STORE_NOUNS,
+  ...CLOSE_TAGS,
+  'nearMe',
+  'onSale',
+  'still',
+  'price',
+  'cheapest',
+  'size',
+];
 
 interface ParseContext {
   names: NameIndexes;
@@ -35,18 +52,36 @@ function isOffTopic(terms: readonly Term[]): boolean {
         !hasTag(terms, 'location', 'best', 'those', 'otherGame', 'howMuch', 'howMany');
 }
 
+function hasProblem(query: Query, ...kinds: Problem['kind'][]): boolean {
+  return query.subject === 'unanswered' && kinds.includes(query.problem.kind);
+}
+
+function parseRecordQuery(terms: readonly Term[], today: IsoDate): Query {
+  if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
+  const query = parseDataQuery(terms, today);
+  // No clarification would make "is a coffee place open nearby?" answerable.
+  const isEverydayQuestion =
+    hasTag(terms, 'unknown') &&
+    !hasTag(omitTerms(terms, ...EVERYDAY_TAGS), ...DOMAIN_TAGS, ...SINGULAR_REFERENCES);
+  return isEverydayQuestion && hasProblem(query, 'unclearWords', 'missingLocation', 'missingGame')
+    ? OFF_TOPIC_QUERY
+    : query;
+}
+
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
-  const tokens = tokenizeText(question, names.correctSpelling);
-  const clauses = splitClauses(tagTokens(tokens, names, calendar), tokens);
+  const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
+  const allTerms = tagTokens(tokens, names, calendar);
+  const clauses = splitClauses(allTerms, tokens);
   const requestText = joinTokens(tokens.slice(clauses.leadInEnd));
   const ownTerms = applyContext(clauses);
   const fixedQuery = parseFixedAnswer(tokens, ownTerms, hasImpliedGame(conversation));
   if (fixedQuery) return { query: fixedQuery, terms: ownTerms, requestText };
 
   const terms = resolveReferences(ownTerms, conversation);
-  const query = isOffTopic(terms)
-    ? rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' })
-    : parseDataQuery(terms, calendar.today);
-  return { query, terms, requestText };
+  const query = parseRecordQuery(terms, calendar.today);
+  const definitionQuery = hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
+    ? parseImpliedDefinition(tokens, allTerms)
+    : null;
+  return { query: definitionQuery ?? query, terms, requestText };
 }

@@ -2,6 +2,18 @@ import { CLAIM_PERIOD_DAYS } from '@prizetally/domain/game';
 import { MAX_SCORE, MAX_SCORE_PARTS, MAX_SCORE_WITHOUT_TOP_PRIZES } from '@prizetally/domain/score';
 import type { MetricId } from '../metrics/metricTable';
 
+/** Wordings that ask what a term means, in a message that names no game. */
+export const DEFINITION_CUES = `mean{,s,ing} | explain{,ed,ing} | define | definition | describe | clarify | interpret{,ing}
+  understand{,ing} | confus{ed,es,ing} | puzzl{ed,es,ing} | unclear | unfamiliar | not {get,follow,familiar} | lost on
+  never heard | new to {me,this} | {no idea,no clue,not sure,not know} what | make{,s} {,no,any} sense
+  {walk,talk,take} {me,us} through | break {,it,that} down | spell {,it} out | teach me | dumb it down
+  {plain,simple} {english,words,terms,language} | laymans | jargon | term | phrase | concept | label
+  what {,exactly} {is,are} {that,those,this,these,they} | what {on earth,in the world,the heck,the hell} | what exactly
+  {point,purpose,use} of | idea behind | {used,good} for | {all,supposed to} {about,be} | deal with | up with
+  {tell,tells,telling} {me,you,us} {when,anything} | {does,do} {it,that,they} {tell,show} | telling {me,us}
+  measur{e,es,ing} | represent{,s} | indicate{,s} | signif{y,ies} | refer{,s} to | {i,you,to} read
+  differ{,s,ent,ence} | based on | come{,s} from | how you {get,got} | arrive at | math behind`;
+
 /** Each definition, and the metrics that it explains. */
 export const DEFINITIONS: [metricIds: MetricId[], text: string][] = [
   [

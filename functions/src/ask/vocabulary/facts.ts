@@ -156,6 +156,13 @@ const FACT_TABLE = {
         'where {do,does,did,is,are} {you,this,the,your,these,all}',
         'data | numbers | info | information | figures | stats | come from',
       ],
+      [
+        'who {supplies,provides,publishes,gives,compiles,collects} | trust{,worthy} | rely on | sourced | made up | {are,is} {this,these,the,your} {data,numbers,info,information,figures,counts,stats} {current,accurate,reliable,right,correct,real,live,fresh,recent,official,legit}',
+        'data | numbers | info | information | figures | counts | stats',
+      ],
+      [
+        'where {are,do,did} you {get,getting,pull,pulling,find,finding} {,all} {this,that,these,it}',
+      ],
       ['data source | source of | your source{,s} | as of {date,when,what} | data {from,as of}'],
     ],
   },
@@ -166,6 +173,7 @@ const FACT_TABLE = {
       [
         'affiliated | affiliation | endorsed | {are you,is this,is this app} {,the,an,part of the,run by the,with the,from the} {official,texas lottery,state,lottery}',
       ],
+      ['who {runs,owns,made,makes,built,operates,is behind} {this app,the app,prizetally}'],
       ['{do you,does this app,does the app} sell'],
       ['buy | order | purchase', 'online | {in,on,through,from} {this,the,your} app'],
     ],

@@ -69,7 +69,7 @@ export const ARTICLES = 'a an the el la los las';
 
 /** A clause that opens with one of these, after any INTERJECTIONS, tells a story. */
 export const NARRATION_OPENERS = `
-  i we my our he she they it its there you your someone somebody people everyone everybody
+  i we my our he she they it its there you your someone somebody people everyone everybody nobody folks
   got won lost hit bought found picked grabbed saw spent played scratched went had been was
   going heading headed driving standing sitting stopping visiting getting buying thinking trying
   hoping planning feeling feels seems looks love like used never always usually want need about

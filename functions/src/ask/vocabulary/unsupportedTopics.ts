@@ -10,7 +10,7 @@ export const UNSUPPORTED_CONCEPTS = {
     pennsylvania | rhode island | tennessee | utah | vermont | {,west} virginia | washington | wisconsin
     wyoming | canada | {other,another,different,which,what} {state,states} | out of state | nationwide
     {,las} vegas | shreveport | tulsa | new orleans | chicago | ny | nyc | nj | fl | okc`,
-  stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment
+  stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment | dispenser{,s}
     where {can,could,do,would} {i,you,we} {,still} {buy,get,find,purchase} | where to {buy,get,find}
     {store,stores,who,place,places,anyone,anybody} {,still} {sell,sells}`,
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}
@@ -35,7 +35,8 @@ export const UNSUPPORTED_CONCEPTS = {
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game
-    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate`,
+    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate
+    how {do i,can i,do you,to} {change a,cook,bake,repair,install,spell} | barbecue | bbq | {place,places,where} to {eat,stay,park}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
     how many people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,

@@ -2,8 +2,8 @@ import { getCommonWords } from '../../text/englishWords';
 import { isListQuestion } from '../games/isListQuestion';
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
-import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
 import {
+  GAME_METRIC_TAGS,
   GAME_NOUNS,
   NEGATIONS,
   OWN_TICKET_TAGS,
@@ -14,7 +14,9 @@ import {
   UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
 import { filterTerms, hasTag, isLocative, isTagged, omitTerms, type Term } from '../terms/term';
-import { inheritPrize } from './inheritPrize';
+import { inheritGoal, inheritPrize } from './inheritPrize';
+import { readPrices } from './readPrices';
+import { removeNeutralWords } from './removeNeutralWords';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
 /** Returns the terms of one context clause that the asking terms lack and need. */
@@ -74,30 +76,6 @@ const readGames: ContextReader = (clause, askingTerms) => {
   });
 };
 
-/** "I only play the $5 ones" limits a list; "I got $5 for my birthday" does not. */
-const readPrices: ContextReader = (clause, askingTerms) => {
-  const [price] = filterQuantities(clause, 'price');
-  if (!price || filterQuantities(askingTerms, 'price').length > 0) return [];
-  if (hasTag(askingTerms, 'anyPrice', ...OWN_TICKET_TAGS)) return [];
-
-  const priceIndex = clause.indexOf(price);
-  const isRestriction =
-    price.comparator !== null ||
-    hasTag([...clause, ...askingTerms], 'only') ||
-    (isTagged(clause[priceIndex + 1], 'games', 'tickets') && !hasTag(askingTerms, 'but'));
-  if (!isRestriction) return [];
-
-  const comparator = TRAILING_COMPARATORS.find((tag) => hasTag(askingTerms, tag));
-  const conditions = clause.slice(priceIndex + 1);
-  return [
-    ...filterTerms(clause.slice(0, priceIndex), ...NEGATIONS),
-    { ...price, comparator: price.comparator ?? comparator ?? null },
-    ...(hasTag(conditions, 'connector')
-      ? omitTerms(conditions, 'location', ...STORE_NOUNS)
-      : filterTerms(conditions, ...GAME_NOUNS)),
-  ];
-};
-
 /** "I only like games with odds better than 1 in 4." */
 const readPreferences: ContextReader = (clause, askingTerms) => {
   const start = clause.findIndex(
@@ -109,10 +87,19 @@ const readPreferences: ContextReader = (clause, askingTerms) => {
     : [];
 };
 
+/** "Any big winners lately?" is about the user's area when the lead-in names one. */
+function asksForWinners(terms: readonly Term[]): boolean {
+  return (
+    terms.some(({ text }) => /\b(winners?|won)\b/.test(text)) &&
+    !hasTag(terms, ...GAME_METRIC_TAGS, ...GAME_NOUNS, ...OWN_TICKET_TAGS, 'left', 'redeem')
+  );
+}
+
 const readLocation: ContextReader = (clause, askingTerms) => {
   const asksForStores =
     selectSubject(askingTerms) === 'claims' ||
-    (hasTag(askingTerms, 'sold', 'claimed', ...PRIZE_NOUNS) && askingTerms.some(isLocative));
+    (hasTag(askingTerms, 'sold', 'claimed', ...PRIZE_NOUNS) && askingTerms.some(isLocative)) ||
+    asksForWinners(askingTerms);
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
   if (
     !asksForStores ||
@@ -139,9 +126,25 @@ const readPack: ContextReader = (clause, askingTerms) =>
     ? filterTerms(clause, 'pack')
     : [];
 
-/** "I was away yesterday. What was claimed that day?" */
-const readPeriod: ContextReader = (clause, askingTerms) =>
-  hasTag(askingTerms, 'thatTime') ? filterTerms(clause, 'period') : [];
+/** "I was away yesterday. What was claimed that day?" and "I have been away since May. What is new?" */
+const readPeriod: ContextReader = (clause, askingTerms) => {
+  const periods = filterTerms(clause, 'period');
+  if (hasTag(askingTerms, 'thatTime')) return periods;
+  const lacksPeriod =
+    hasTag(askingTerms, 'start', 'new', 'change', 'claimed', ...OWN_TICKET_TAGS) &&
+    !hasTag(askingTerms, 'period', 'vaguePeriod', 'when', 'gameName', 'left', 'all', 'total');
+  return periods.filter(
+    ({ text, previousWord }) =>
+      lacksPeriod &&
+      (text.startsWith('since') || previousWord === 'about' || hasTag(clause, 'only')),
+  );
+};
+
+/** "I logged some in May. What did those cost?" */
+const readOwnTickets: ContextReader = (clause, askingTerms) =>
+  hasTag(clause, 'ownTickets') && hasTag(askingTerms, 'those')
+    ? filterTerms(clause, 'ownTickets', 'period')
+    : [];
 
 const readOtherState: ContextReader = (clause, askingTerms) =>
   askingTerms.some((term) => isLocative(term) && term.text !== 'here')
@@ -156,6 +159,7 @@ const CONTEXT_READERS = [
   readLocation,
   readReportedWin,
   readPack,
+  readOwnTickets,
   readPeriod,
   readOtherState,
 ];
@@ -165,13 +169,16 @@ export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Te
   const clauses = contextClauses.map((clause) =>
     omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'),
   );
-  const terms = CONTEXT_READERS.reduce((currentTerms, readContext) => {
+  const ownTerms = inheritGoal(
+    inheritPrize(removeNeutralWords(askingTerms), clauses.flat()),
+    contextClauses,
+  );
+  return CONTEXT_READERS.reduce((currentTerms, readContext) => {
     const additions = clauses
       .map((clause) =>
         readContext(clause, currentTerms).filter((term) => !currentTerms.includes(term)),
       )
       .filter((clause) => clause.length > 0);
     return joinClauses([...additions, currentTerms]);
-  }, askingTerms);
-  return inheritPrize(terms, clauses.flat());
+  }, ownTerms);
 }

@@ -184,7 +184,10 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
 export function completeEllipsis(terms: readonly Term[], previousTurn: Turn): Term[] | null {
   const previousTerms = previousTurn.terms;
   const isUnrelated =
-    hasTag(terms, 'unknown') && !hasTag(terms, 'gameName') && !hasFollowUpMarker(terms);
+    hasTag(terms, 'unknown') &&
+    !hasTag(terms, 'gameName') &&
+    !hasFollowUpMarker(terms) &&
+    !hasSequence(terms, DIRECTIONS, ['pronoun']);
   if (terms.length === 0 || isUnrelated) return null;
   if (isRefinement(terms, previousTurn)) return joinClauses([previousTerms, terms]);
   return isElliptical(terms, previousTerms) ? substituteTerms(terms, previousTerms) : null;

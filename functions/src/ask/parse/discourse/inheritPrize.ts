@@ -1,6 +1,16 @@
+import { buildWordSet } from '../../text/phraseIndex';
 import { filterQuantities } from '../games/quantityRoles';
-import { PRIZE_STATES, TOPIC_TAGS } from '../terms/tagGroups';
-import { filterTerms, hasTag, isTagged, omitTerms, type Term } from '../terms/term';
+import { NEGATIONS, PRIZE_STATES, TOPIC_TAGS } from '../terms/tagGroups';
+import {
+  createImpliedTerm,
+  filterTerms,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+} from '../terms/term';
+
+const GOAL_WORDS = buildWordSet('only care{,s} matter{,s} interested chasing aiming hunting goal');
 
 /** "the odds of that" and "of hitting one" refer to a prize; "the odds on it" refers to a game. */
 function isPrizePronoun(term: Term, previousTerm: Term | undefined): boolean {
@@ -9,13 +19,24 @@ function isPrizePronoun(term: Term, previousTerm: Term | undefined): boolean {
   return isPronoun && followsVerb && isTagged(previousTerm, 'odds', 'win');
 }
 
+function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
+  const amounts = filterQuantities(sourceTerms, 'prizeAmount');
+  const refersToPrize = terms.some(
+    (term, index) =>
+      isPrizePronoun(term, terms[index - 1]) ||
+      (term.tag === 'those' && hasTag(terms, 'howMany') && hasTag(terms, 'gameName', 'thisGame')),
+  );
+  const lastAmount = amounts.at(-1);
+  if (!lastAmount || !(refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))) {
+    return filterTerms(sourceTerms, 'topPrize');
+  }
+  // An adjacent noun keeps "$20" from reading as a ticket price.
+  return [...amounts, { ...createImpliedTerm({ tag: 'prize' }), start: lastAmount.end }];
+}
+
 /** Completes "how many are left?" with the prize that sourceTerms mention. */
 export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
-  const amounts = filterQuantities(sourceTerms, 'prizeAmount');
-  const prizeTerms = hasTag(sourceTerms, 'prize', 'odds')
-    ? [...amounts, ...filterTerms(sourceTerms, amounts.length > 0 ? 'prize' : 'topPrize')]
-    : filterTerms(sourceTerms, 'topPrize');
-
+  const prizeTerms = listPrizeTerms(terms, sourceTerms);
   const topics = omitTerms(filterTerms(terms, ...TOPIC_TAGS, 'tickets', 'games'), ...PRIZE_STATES);
   const index = terms.findIndex(
     (term, termIndex) =>
@@ -24,4 +45,26 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
   );
   const hasOwnPrize = hasTag(terms, 'topPrize', 'quantity', 'overall', 'profit');
   return index < 0 || hasOwnPrize ? [...terms] : terms.toSpliced(index, 0, ...prizeTerms);
+}
+
+/** Returns the kind of win that a clause says the user is playing for. */
+function listGoalTerms(clause: readonly Term[]): Term[] {
+  if (hasTag(clause, ...NEGATIONS)) {
+    return hasTag(clause, 'breakEven') ? [createImpliedTerm({ tag: 'profit' })] : [];
+  }
+  const statesGoal =
+    clause.some(({ text }) => GOAL_WORDS.has(text)) &&
+    !hasTag(clause, ...PRIZE_STATES, 'games', 'tickets', 'quantity');
+  return statesGoal ? filterTerms(clause, 'topPrize') : [];
+}
+
+/** After "I only care about the jackpot", plain "odds" are the odds of the top prize. */
+export function inheritGoal(terms: readonly Term[], clauses: readonly Term[][]): Term[] {
+  const index = terms.findIndex((term) => term.tag === 'odds');
+  const hasOwnGoal =
+    hasTag(terms, 'topPrize', 'prize', 'overall', 'profit', 'breakEven', 'printed') ||
+    filterQuantities(terms, 'prizeAmount').length > 0;
+  return index < 0 || hasOwnGoal
+    ? [...terms]
+    : terms.toSpliced(index, 0, ...clauses.flatMap(listGoalTerms));
 }

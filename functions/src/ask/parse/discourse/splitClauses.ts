@@ -5,6 +5,7 @@ import {
   createImpliedTerm,
   filterTerms,
   hasTag,
+  hasText,
   isTagged,
   omitTerms,
   type Tag,
@@ -29,7 +30,9 @@ export interface SplitQuestion {
 function isSmallTalk({ terms }: Clause): boolean {
   const isConversational = hasTag(terms, 'unknown') || isTagged(terms[0], 'request', 'auxiliary');
   return (
-    isConversational && !hasTag(terms, ...DOMAIN_TAGS, 'followUp', 'most', 'fewest', 'highest')
+    isConversational &&
+    !hasTag(terms, ...DOMAIN_TAGS, 'followUp', 'most', 'fewest', 'highest') &&
+    !hasText(terms, 'explain', 'define')
   );
 }
 

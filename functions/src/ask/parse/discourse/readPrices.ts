@@ -1,0 +1,61 @@
+import { buildWordSet } from '../../text/phraseIndex';
+import { filterQuantities } from '../games/quantityRoles';
+import { selectSubject } from '../selectSubject';
+import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
+import {
+  GAME_NOUNS,
+  NEGATIONS,
+  OWN_TICKET_TAGS,
+  PRIZE_NOUNS,
+  SINGULAR_REFERENCES,
+  STORE_NOUNS,
+} from '../terms/tagGroups';
+import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+
+/** "I want a $5 ticket" states a condition; "I bought a $5 ticket" does not. */
+const INTENT_VERBS = buildWordSet(
+  'want{,s} need{,s} prefer{,s} buy{,s,ing} get{,ting} play{,s,ing}',
+);
+
+/** "I have $5", "$5 is my limit", "I can spend $5" */
+function isBudget(price: TermOf<'quantity'>, clause: readonly Term[]): boolean {
+  return (
+    price.unit === 'dollars' &&
+    !hasTag(clause, ...GAME_NOUNS, ...PRIZE_NOUNS, ...OWN_TICKET_TAGS, 'gameName', 'period') &&
+    (price.previousWord === 'have' || hasTag(clause, 'atMost', 'spend'))
+  );
+}
+
+/** "I play the fives" limits a list; "I got $5 for my birthday" does not. */
+export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
+  const [price] = filterQuantities(clause, 'price');
+  if (!price || askingTerms.includes(price) || filterQuantities(askingTerms, 'price').length > 0)
+    return [];
+  if (hasTag(askingTerms, 'anyPrice', ...OWN_TICKET_TAGS)) return [];
+
+  const priceIndex = clause.indexOf(price);
+  const conditions = clause.slice(priceIndex + 1);
+  const lacksScope =
+    selectSubject(askingTerms) === 'games' &&
+    !hasTag(askingTerms, 'gameName', 'statewide', 'but', ...SINGULAR_REFERENCES);
+  const isMaximum = lacksScope && isBudget(price, clause);
+  const namesPricePoint =
+    price.unit === 'plural' ||
+    (isTagged(conditions[0], ...GAME_NOUNS, 'price') && INTENT_VERBS.has(price.previousWord));
+  const isRestriction =
+    price.comparator !== null ||
+    isMaximum ||
+    (lacksScope && namesPricePoint) ||
+    hasTag([...clause, ...askingTerms], 'only') ||
+    (isTagged(conditions[0], 'games', 'tickets') && !hasTag(askingTerms, 'but'));
+  if (!isRestriction) return [];
+
+  const comparator = TRAILING_COMPARATORS.find((tag) => hasTag(askingTerms, tag));
+  return [
+    ...filterTerms(clause.slice(0, priceIndex), ...NEGATIONS),
+    { ...price, comparator: price.comparator ?? comparator ?? (isMaximum ? 'atMost' : null) },
+    ...(hasTag(conditions, 'connector')
+      ? omitTerms(conditions, 'location', ...STORE_NOUNS)
+      : filterTerms(conditions, ...GAME_NOUNS)),
+  ];
+}

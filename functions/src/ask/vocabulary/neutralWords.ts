@@ -1,0 +1,50 @@
+// Unlike a filler word, each of these can still be part of a name, and no typo is corrected to it.
+
+export const PERSON_NOUNS = `
+  wife husband spouse partner mom mother mama dad father daddy parents son daughter brother sister
+  grand{ma,mother,pa,father,son,daughter,kids,parents} granny aunt uncle cousin niece nephew family
+  friend friends buddy neighbor coworker coworkers colleague boss manager
+  girlfriend boyfriend fiance fiancee relative roommate customer customers client clerk cashier
+  teacher barber mailman driver team crew group office beginner newbie newcomer stranger woman
+`;
+
+/** Stress or an opinion, which selects no games. */
+export const ATTITUDE_WORDS = `
+  absolute utter sheer outright downright flat straight hands undisputed clear definite definitive
+  honest genuine mere measly lousy stupid dumb silly ridiculous pathetic useless worthless pointless
+  blasted darned damned bloody crappy annoying pesky wretched sneaky shady supposed alleged
+  precious fine handy mathematical statistical numerical numeric objective realistic accurate correct
+  proper theoretical eventual ordinary individual brief
+`;
+
+/** Verbs that only link a game to its condition or figure. */
+const LINKING_VERBS = `
+  qualif{y,ies,ied} fit{,s,ting} meet{,s,ing} match{,es,ing} satisf{y,ies} appl{y,ies} fulfill{,s}
+  suit{,s} falls belong{,s} possess{,es} retain{,s} maintain{,s} keeps kept
+  advertis{e,es,ing} promis{e,es,ing} tout{,s} posts display{s,ed} publish{,es} quote{,s,d}
+  manag{e,es,ed} tend{,s} appear{,s} continue{,s} prove{,s} turn{,s,ed} receiv{e,es,ed} earn{,s,ed}
+  achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded
+`;
+
+/** Words about the conversation itself. */
+const CONVERSATION_WORDS = `
+  asked inquir{e,ed,ing,y} enquir{e,ed,ing} request{,ed,ing} mention{,ing} telling told saying talk{,ing}
+  wondered wanting needing needed hoping hope wish trying checking seeing hear learn{,ing}
+  research{,ing} understand clarify identify indicate specify locate search{,ing} dig grab pull
+  settle argument debate curiosity favor reference context purpose{,s} sake example instance fact
+  idea clue sense reason matter{,s} care{,s} interested remember forgot forget appreciate assist
+  spreadsheet notes article project regard respect speaking perspective standpoint measure{,d}
+  criteria criterion requirement{,s} description result{,s} judging judged
+`;
+
+/** Neutral except before a noun: "family games" are a kind of game. */
+export const NEUTRAL_WORDS = [PERSON_NOUNS, LINKING_VERBS, CONVERSATION_WORDS].join(' ');
+
+/** Words in "-ly" that state a time, a rate or a degree, or that are no adverbs. */
+export const RESTRICTIVE_LY_WORDS = `
+  barely hardly scarcely rarely partly partially mostly largely slightly lightly heavily poorly badly
+  previously formerly early hourly daily nightly weekly monthly quarterly yearly annually seasonally
+  slowly rapidly steadily sharply equally evenly similarly inversely alphabetically chronologically
+  unlikely commonly regularly widely nationally digitally costly holly jolly jelly lily butterfly
+  dragonfly firefly fly monopoly sparkly bubbly chilly grizzly rally ugly friendly
+`;
