@@ -2,6 +2,7 @@ import { addDays, countDaysBetween, type IsoDate } from '@prizetally/domain/date
 import type { DateRange } from '../query';
 
 const EPOCH_DATE = '1970-01-01';
+const OPERAND_MARGIN = 1e-4;
 
 type Predicate = (value: number, operands: readonly number[]) => boolean;
 
@@ -38,6 +39,18 @@ export const IS_ZERO: Condition = { operator: 'oneOf', values: [0] };
 export function satisfiesCondition(value: number | null, condition: Condition): boolean {
   const { operator, values, isNegated = false } = condition;
   return (value !== null && PREDICATES[operator](value, values)) !== isNegated;
+}
+
+/** Returns true when no value satisfies both. Any value that does lies at or beside an operand. */
+export function areContradictory(first: Condition, second: Condition): boolean {
+  const candidates = [0, ...first.values, ...second.values].flatMap((value) => [
+    value - OPERAND_MARGIN,
+    value,
+    value + OPERAND_MARGIN,
+  ]);
+  return !candidates.some(
+    (value) => satisfiesCondition(value, first) && satisfiesCondition(value, second),
+  );
 }
 
 export function negateCondition(condition: Condition): Condition {

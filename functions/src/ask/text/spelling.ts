@@ -6,6 +6,7 @@ const MIN_TYPO_LENGTH = 3;
 const MIN_CORRECTION_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
+/** The result has a space when `word` is two words run together. */
 export type CorrectSpelling = (word: string) => string;
 
 function groupByInitial(words: Iterable<string>): Map<string, string[]> {
@@ -37,6 +38,22 @@ function findNearestWord(
     );
 }
 
+/** Undoes the swaps that findNearestWord cannot: in a three-letter word, or of the first letter. */
+function findTransposition(word: string, domainWords: ReadonlySet<string>): string | undefined {
+  return [word.replace(/^(.)(.)(.)$/, '$1$3$2'), word.replace(/^(.)(.)/, '$2$1')].find(
+    (candidate) => domainWords.has(candidate) && getCommonWords().has(candidate),
+  );
+}
+
+/** Restores a missing space: "shouldi". */
+function splitJoinedWords(word: string, domainWords: ReadonlySet<string>): string | undefined {
+  const isPart = (part: string): boolean =>
+    part === 'i' || (part.length > 1 && domainWords.has(part) && getCommonWords().has(part));
+  return Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)])
+    .find((parts) => parts.every(isPart))
+    ?.join(' ');
+}
+
 /**
  * Returns a function that maps a typo to the nearest word with the same first letter. It prefers
  * domainWords, in their order, to common English, and never changes an English word.
@@ -48,8 +65,10 @@ export function createSpellingCorrector(domainWords: ReadonlySet<string>): Corre
     if (!isCorrectable || domainWords.has(word) || isEnglishWord(word)) return word;
     if (word.endsWith('in') && isEnglishWord(`${word}g`)) return `${word}g`;
     return (
+      findTransposition(word, domainWords) ??
       findNearestWord(word, domainWordsByInitial, 1) ??
       findNearestWord(word, getCommonWordsByInitial(), 1) ??
+      splitJoinedWords(word, domainWords) ??
       (word.length >= MIN_LENGTH_FOR_TWO_EDITS
         ? findNearestWord(word, domainWordsByInitial, 2)
         : null) ??

@@ -1,4 +1,5 @@
 import { createLazyGetter } from '../collections';
+import { MISHEARD_WORDS } from '../vocabulary/misheardWords';
 import { NUMBER_VOCABULARY } from '../vocabulary/numberWords';
 import { REPLACEMENTS } from '../vocabulary/replacements';
 import { SPANISH_REPLACEMENTS } from '../vocabulary/spanish';
@@ -9,7 +10,9 @@ import type { CorrectSpelling } from './spelling';
 import type { TextToken, Token } from './token';
 
 const getReplacementIndex = createLazyGetter(() =>
-  buildPhraseIndex([...Object.entries(REPLACEMENTS), ...Object.entries(SPANISH_REPLACEMENTS)]),
+  buildPhraseIndex(
+    [REPLACEMENTS, MISHEARD_WORDS, SPANISH_REPLACEMENTS].flatMap((table) => Object.entries(table)),
+  ),
 );
 
 /** Returns the words that tokenizeText interprets, which a spelling corrector must know. */
@@ -32,6 +35,13 @@ export function tokenizeText(
   text: string,
   correctSpelling: CorrectSpelling = (word) => word,
 ): Token[] {
-  const tokens = scanText(text).map((token) => ({ ...token, text: correctSpelling(token.text) }));
+  const tokens = scanText(text).flatMap((token) => {
+    const words = token.kind === 'word' ? correctSpelling(token.text).split(' ') : [token.text];
+    return words.map((word) => ({
+      ...token,
+      text: word,
+      sourceText: words.length > 1 ? word : token.text,
+    }));
+  });
   return mergeNumbers(replacePhrases(tokens));
 }

@@ -7,10 +7,12 @@ const SCRATCHERS = '{scratchers,scratchies,scratch offs,scratch cards,scratchcar
 
 /** The nouns and states from which a question names a subject or a metric. */
 export const FIGURE_CONCEPTS = {
-  game: `game | ${SCRATCHER} {,game} | {scratch,instant,lottery} game | title | option`,
+  game: `game | ${SCRATCHER} {,game} | {scratch,instant,lottery} game | title | option
+    addition`,
   games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
     ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
-    versions | editions | series | family | selection | releases | print runs`,
+    versions | editions | series | family | selection | releases | print runs
+    additions | arrivals`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
   tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
     {,ticket} inventory | supply`,
@@ -20,23 +22,30 @@ export const FIGURE_CONCEPTS = {
     {jackpot,top prize,grand prize} {winner,winners,winning ticket,winning tickets,wins} | biggies
     big money prize{,s} | top end
     big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}
-    at the top | up top`,
+    at the top | up top
+    {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
-    prize {tier,level} | ws | dubs | award{,s} | payouts`,
+    prize {tier,level} | ws | dubs | award{,s} | payouts
+    payday{,s} | reward{,s} | windfall | haul`,
   prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
     breakdown {,of prizes,of the prizes} | break down | {each,every} prize {level,tier,amount} | tiers`,
   money: `{,prize} money | prize {pool,value,fund,dollars,cash} | {,dollar,cash} value | dollars | pot
     dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash
     in prizes
-    liability | prize {liability,budget} | bread | guap | bands | total value | value of {,all} {,the} {,remaining,unclaimed} prizes`,
+    liability | prize {liability,budget} | bread | guap | bands | total value | value of {,all} {,the} {,remaining,unclaimed} prizes
+    {dollar,cash} {figure,worth} | purse | kitty`,
   maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
     {max,maximum} {win,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
     what {can,could} {i,you,we} win
     {max,biggest,top} bag | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
-    most {bread,cash} i can {get,win} | if {i,you} hit {,it} big`,
+    most {bread,cash} i can {get,win} | if {i,you} hit {,it} big
+    {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case | the ceiling {on,for,of}`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
     {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}
-    1 in {x,n} | strike rate | success rate`,
+    1 in {x,n} | strike rate | success rate
+    unlikely | how {tough,difficult,common,improbable,probable} | 1 {in,out of} {,every} {what,how many}
+    tickets {,does,would,will,do} {it take,it takes} | {does,would} it take {,on average} to {win,hit,get,land,find}
+    ticket{,s} {per,for each,for every}`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
@@ -49,7 +58,8 @@ export const FIGURE_CONCEPTS = {
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s}`,
-  doubling: `{double,doubling} {my,your,our,the} money | {double,doubling} up`,
+  doubling: `{double,doubling} {my,your,our,the} money | {double,doubling} up
+    doubling`,
   return: `return{,s,ed} | payback | roi | rtp | ev | expected {value,return,payout,loss} | expectation
     {pay,pays,paying,paid,give,gives,giving,come,comes,coming,get,gets,getting,got} {,you,me} back
     {on,to} the dollar
@@ -58,7 +68,9 @@ export const FIGURE_CONCEPTS = {
     {pay,pays,paying} out | value for {,the,my} money | return {on investment,to player} | yield
     expect back
     pays | {,expected} value per {dollar,$1,buck} | hold {percent,percentage}
-    average {payout,win,winnings} | generous | loss rate`,
+    average {payout,win,winnings} | generous | loss rate
+    rate of return | {return,payback,pay back,pay out} {rate,ratio,percent,percentage} | dollar for dollar | {,the} {state,house,lottery} {keep,keeps,cut,take}
+    {$1,dollar} {spent,played,wagered}`,
   valueRatio: `value ratio | ratio`,
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
     {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}`,
@@ -94,26 +106,31 @@ export const FIGURE_CONCEPTS = {
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}`,
   untouched: `untouched | full set | {every,each} {,single} 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
-    {came,come,coming} out of | {came,come} from | produced by | moved`,
+    {came,come,coming} out of | {came,come} from | produced by | moved
+    racked up | chalked up | handed out | turned out`,
   win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
     {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
     when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
     on the back {,of the ticket} | advertised | published | stated | official | posted
-    at print | as printed | from the factory`,
+    at print | as printed | from the factory
+    did they {make,print,produce} | {were,was} {made,issued} | manufactured`,
 
   start: `start{,s,ed} | launch{,es,ed} | release{,d} | {came,come,comes} out | debut{,ed} | beg{in,an,un}
     drop{,s,ped} | introduced | added | {go,went,gone} on sale | been {out,around,on sale,running} | put out
     hit {,the} {shelves,stores,market} | {start,launch,release,starting} date{,s} | how {old,new} | age | rolled out
     1th {sold,available,appear,appeared}
     {show,showed} up | arrive{,d} | premiere{,d} | {was,were} {it,they} put out | been {sold,selling} for
-    {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market`,
+    {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market
+    {put,placed} on {sale,the market,the shelves} | {been,become,became} available | {make,made} its debut | kick{,ed} off | roll out
+    1th {went,go} on sale`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
     {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}
     discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off
-    end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}`,
+    end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}
+    {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
@@ -128,7 +145,8 @@ export const FIGURE_CONCEPTS = {
     in the stores`,
   deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
     still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by
-    {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time`,
+    {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time
+    void | worthless | how late`,
   redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
     turn {,it,them,this,that} in | get paid`,
   lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
@@ -164,8 +182,10 @@ export const FIGURE_CONCEPTS = {
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}
-    {tickets,scratchers} {win,won,made,earn,earned} me`,
-  ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}`,
+    {tickets,scratchers} {win,won,made,earn,earned} me
+    paid me`,
+  ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}
+    {biggest,best,largest,highest} {win,prize,winner,hit,payout} i {,have} {,ever} {had,got,gotten,hit,logged}`,
   ownNet: `{i,we} {,have} {,actually,really} lost | did {i,we} {lose,break even,come out ahead,profit,do}
     {am i,are we,i am,was i} {,actually} {up,down,ahead,behind,even,winning,losing,profitable,positive,negative,in the red,in the green,in the black,in the hole,breaking even,making money}
     my {,total,overall} {net,losses,loss,profit,balance,return,roi,bottom line} | net | how {am i,have i been,have i} {doing,done}

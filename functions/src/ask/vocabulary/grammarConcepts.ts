@@ -27,13 +27,18 @@ export const GRAMMAR_CONCEPTS = {
     how do you {know,get,estimate,figure} | same {,thing} as | different from
     inputs | components | factors | weighted | weighting | made {up,} of | based off | what is {an,meant} | eli 5`,
 
-  best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest`,
-  worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest`,
-  highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending`,
-  lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending`,
+  best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest
+    leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}`,
+  worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
+    slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails`,
+  highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
+    heftiest | hugest | juiciest | grandest | heaviest`,
+  lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending
+    skimpiest | measliest | puniest | thinnest`,
   most: `most | closest to | furthest | farthest | almost | nearly`,
   fewest: `fewest | least`,
-  newest: `newest | latest | most recent{,ly} | freshest | newer | last`,
+  newest: `newest | latest | most recent{,ly} | freshest | newer | last
+    youngest`,
   oldest: `oldest | older | longest`,
   earliest: `earliest | soonest | next | sooner | earlier | 1th`,
   cheapest: `cheapest | cheaper | cheap | {least,less} expensive | inexpensive`,
@@ -50,7 +55,8 @@ export const GRAMMAR_CONCEPTS = {
     all told | across | aggregate | summed | summing | totaled | cumulative | in aggregate`,
   statewide: `statewide | {in,across} {,all of} texas | {whole,entire} state | in the state | anywhere in`,
   average: `average | typical`,
-  each: `each | per game | by game | respective`,
+  each: `each | per game | by game | respective
+    counts`,
   all: `all | every {,single} | totally | completely | fully | entirely`,
 
   above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,

@@ -55,6 +55,7 @@ export const HOLIDAYS: Record<string, string> = {
   'december 25': '{christmas,xmas} {,day}',
   'december 31': 'new years eve | nye',
   'january 1': 'new years {,day} | the new year | {start,beginning,1th} of {the,this} year',
+  'february 14': 'valentines {,day}',
   'july 4': 'independence day',
   'october 31': 'halloween',
 };

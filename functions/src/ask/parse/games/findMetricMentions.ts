@@ -17,6 +17,8 @@ export interface MetricMention {
   /** The terms that name the metric. */
   terms: Term[];
   phrase: readonly Term[];
+  /** True when no word names the metric, which only a word such as "when" suggests. */
+  isFallback?: boolean;
 }
 
 /** A threshold can name its metric by its unit alone: "better than 1 in 4". */
@@ -78,7 +80,9 @@ export function findMetricMentions(phrases: readonly Term[][], isLookup: boolean
   return [
     ...mentions,
     ...fallbackPhrases.flatMap((phrase) =>
-      applyRules(FALLBACK_METRIC_RULES, phrase, isLookup).slice(0, 1),
+      applyRules(FALLBACK_METRIC_RULES, phrase, isLookup)
+        .slice(0, 1)
+        .map((mention) => ({ ...mention, isFallback: true })),
     ),
   ];
 }

@@ -34,7 +34,9 @@ function hasIndefiniteSubject(terms: readonly Term[]): boolean {
 
 /** "the biggest prize", "$1M jackpots" and "score over 80", which an implied game would narrow. */
 function searchesByFigure(terms: readonly Term[]): boolean {
-  const hasThreshold = filterQuantities(terms, 'threshold').some(({ comparator }) => comparator);
+  const hasThreshold = filterQuantities(terms, 'threshold').some(
+    ({ comparator, text }) => comparator !== null || text === '0',
+  );
   return (
     hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest') ||
     (filterQuantities(terms, 'topPrizeAmount').length > 0 && !hasTag(terms, 'odds')) ||
@@ -45,7 +47,9 @@ function searchesByFigure(terms: readonly Term[]): boolean {
 /** Returns true for a question about a set of games, and false for one game, named or not. */
 export function isListQuestion(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...PLURAL_TAGS)) return true;
-  if (hasSequence(omitTerms(terms, 'quantity'), ['what'], GAME_NOUNS)) return true;
+  const wording = omitTerms(terms, 'quantity');
+  if (hasSequence(wording, ['what'], GAME_NOUNS)) return true;
+  if (hasSequence(wording, ['any', 'earliest'], ['game'])) return true;
   if (hasTag(terms, ...SINGULAR_REFERENCES)) return false;
   return (
     hasTag(terms, ...RANKING_TAGS) ||

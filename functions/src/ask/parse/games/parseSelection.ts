@@ -1,6 +1,6 @@
 import { isGameOnSale, isOpenGame, type CatalogGame } from '@prizetally/domain/game';
 import { removeDuplicates } from '../../collections';
-import { satisfiesCondition } from '../../metrics/condition';
+import { satisfiesCondition, type Condition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
 import { SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
@@ -50,7 +50,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   if (isTagged(previous, 'which', 'all', 'each')) return true;
   if (name.exactGames.some(isOpenGame)) return false;
   return (
-    isTagged(next, 'games', 'tickets') ||
+    isTagged(next, 'games', 'tickets', 'connector') ||
     isTagged(previous, 'any', 'howMany') ||
     (name.text.endsWith('s') && !isTagged(next, 'pronoun', 'game', 'ticket')) ||
     hasTag(terms, 'which', 'games', 'sortBy', 'new', ...SUPERLATIVES)
@@ -86,13 +86,27 @@ function readEdition(terms: readonly Term[]): GameSelection['edition'] {
   return adjective && (adjective.tag === 'oldest' ? 'oldest' : 'newest');
 }
 
+/** A game has one price, so "$5 games and $10 games" are alternatives. */
+function readPriceFilters(prices: readonly TermOf<'quantity'>[], terms: readonly Term[]): Filter[] {
+  const conditions = prices.map((price) => readCondition(price, terms));
+  const areAlternatives =
+    conditions.length > 1 &&
+    hasTag(terms, 'and', 'or') &&
+    conditions.every(({ operator, isNegated }) => operator === 'oneOf' && !isNegated);
+  const union: Condition = {
+    operator: 'oneOf',
+    values: removeDuplicates(conditions.flatMap(({ values }) => values)),
+  };
+  return (areAlternatives ? [union] : conditions).map((condition) => ({
+    metric: { id: 'price' },
+    condition,
+  }));
+}
+
 /** Reads which games a question covers: names, prices, favorites, and an earlier selection. */
 export function parseSelection(terms: readonly Term[]): ParsedSelection {
   const prices = filterQuantities(terms, 'price');
-  const priceFilters = prices.map((price): Filter => ({
-    metric: { id: 'price' },
-    condition: readCondition(price, terms),
-  }));
+  const priceFilters = readPriceFilters(prices, terms);
 
   const allNames = filterTerms(terms, 'gameName');
   const names = allNames.filter((name) => !isRedundant(name, allNames));

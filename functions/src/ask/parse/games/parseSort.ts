@@ -24,15 +24,22 @@ const UNFAVORABLE_TAGS: Tag[] = [
   'below',
 ];
 
+const LOSS_WORDING = /\b(los(e|es|s|ing)|house|keeps?|unlikely)\b/;
+
 export interface SortMention extends Sort {
   term: Term;
   mention: MetricMention | undefined;
 }
 
 /** "Lowest odds" is the smallest X in "1 in X"; "lowest chance" is the largest. */
-function getDirection(term: Term, { metric, terms }: MetricMention): SortDirection {
+function getDirection(term: Term, { metric, terms, phrase }: MetricMention): SortDirection {
   if (isTagged(term, 'oldest', 'earliest')) return 'ascending';
-  const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS);
+  // The smallest loss is the highest return.
+  const isInverted =
+    (metric.id === 'returnPerDollar' || isLowerBetter(metric.id)) &&
+    !isTagged(term, 'best', 'worst', 'better', 'worse', 'sortBy') &&
+    phrase.some(({ text }) => LOSS_WORDING.test(text));
+  const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS) !== isInverted;
   if (!isLowerBetter(metric.id)) return isUnfavorable ? 'ascending' : 'descending';
   const meansSmallestNumber =
     term.tag === 'lowest' && terms.some(({ text }) => /^(odds|1 in)/.test(text));

@@ -19,6 +19,34 @@ function hasMetricUnit({ quantity: { unit, values } }: Surroundings): boolean {
   return ['odds', 'percent', 'cents', 'ordinal'].includes(unit) || Math.max(...values) < 1;
 }
 
+/** A price can stand for its ticket: "which fifty", "on a 20", "the highest scoring twenty". */
+function isTicketNickname({ quantity, isBare, terms }: Surroundings): boolean {
+  if (!isBare || !quantity.values.every((value) => TICKET_PRICES.includes(value))) return false;
+  const next = terms[terms.indexOf(quantity) + 1];
+  const isCount =
+    areAdjacent(quantity, next) &&
+    (isTagged(
+      next,
+      'games',
+      'tickets',
+      'stores',
+      'city',
+      'quantity',
+      'gameName',
+      ...PRIZE_NOUNS,
+      ...SUPERLATIVES,
+    ) ||
+      ['have', 'are', 'score'].includes(next?.text ?? ''));
+  if (isCount) return false;
+  const { article, previousWord } = quantity;
+  if (article === 'a')
+    return ['on', 'for'].includes(previousWord) && !hasTag(terms, 'gameName', 'selection');
+  return (
+    ['which', 'what'].includes(previousWord) ||
+    (['scoring', 'rated', 'paying'].includes(previousWord) && hasTag(terms, ...SUPERLATIVES))
+  );
+}
+
 /** "top 3", "the 3 newest", "show 3 games" */
 function isResultCount({ quantity, isBare, previous, noun }: Surroundings): boolean {
   if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
@@ -127,6 +155,7 @@ function isImpliedPrice({
 /** The first rule that applies gives the role. */
 const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
   [hasMetricUnit, 'threshold'],
+  [isTicketNickname, 'price'],
   [isResultCount, 'limit'],
   [isBesideTopPrize, 'topPrizeAmount'],
   [isBeforePrize, 'prizeAmount'],

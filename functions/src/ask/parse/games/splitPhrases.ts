@@ -1,4 +1,4 @@
-import { GAME_NOUNS, NEGATIONS, PRIZE_NOUNS, PRIZE_STATES } from '../terms/tagGroups';
+import { GAME_NOUNS, NEGATIONS, PRIZE_NOUNS, PRIZE_STATES, SUPERLATIVES } from '../terms/tagGroups';
 import {
   areAdjacent,
   hasTag,
@@ -110,6 +110,30 @@ function mergePairs(terms: readonly Term[]): Term[] {
   }, []);
 }
 
+/** "Without break-even prizes, which has the best odds?" names one metric in two phrases. */
+function qualifiesOdds(phrase: readonly Term[], oddsPhrase: readonly Term[]): boolean {
+  const isQualifier =
+    hasTag(phrase, 'breakEven', 'profit') ||
+    (hasTag(phrase, 'topPrize', 'prizeAmount') &&
+      omitTerms(phrase, ...PRIZE_NOUNS, 'prizeAmount', 'comma', 'win', 'only').length === 0);
+  return (
+    isQualifier &&
+    !hasTag(phrase, 'odds') &&
+    hasTag(oddsPhrase, 'odds') &&
+    hasTag(oddsPhrase, ...SUPERLATIVES) &&
+    !hasTag(oddsPhrase, 'overall')
+  );
+}
+
+/** "a $1M top prize | with at least 3 left" */
+function countsPrizes(phrase: readonly Term[], prizePhrase: readonly Term[]): boolean {
+  return (
+    hasTag(prizePhrase, 'topPrize', 'prizeAmount') &&
+    hasTag(phrase, 'left') &&
+    phrase.every((term) => isTagged(term, ...CONTINUATION_TAGS, 'quantity', 'those'))
+  );
+}
+
 function continuesPhrase(phrase: readonly Term[], previousPhrase: readonly Term[]): boolean {
   const [opener] = phrase;
   // "odds that I hit the jackpot"; "leave out games that are closing"
@@ -119,7 +143,11 @@ function continuesPhrase(phrase: readonly Term[], previousPhrase: readonly Term[
       (opener.text === 'that' && hasTag(phrase, 'win', 'profit')));
   const hasOwnNoun = hasTag(phrase, 'money') && !hasTag(previousPhrase, 'prize');
   return (
-    isComplement || (!hasOwnNoun && phrase.every((term) => isTagged(term, ...CONTINUATION_TAGS)))
+    isComplement ||
+    qualifiesOdds(phrase, previousPhrase) ||
+    qualifiesOdds(previousPhrase, phrase) ||
+    countsPrizes(phrase, previousPhrase) ||
+    (!hasOwnNoun && phrase.every((term) => isTagged(term, ...CONTINUATION_TAGS)))
   );
 }
 

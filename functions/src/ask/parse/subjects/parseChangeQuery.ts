@@ -1,7 +1,7 @@
 import { rejectQuery, type ChangeQuery, type Query } from '../../query';
 import type { ParsedSelection } from '../games/parseSelection';
 import { SINGULAR_REFERENCES } from '../terms/tagGroups';
-import { hasSequence, hasTag, omitTerms, type Term } from '../terms/term';
+import { hasSequence, hasTag, hasText, omitTerms, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['view'] {
@@ -12,7 +12,7 @@ function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['
       hasSequence(omitTerms(terms, 'left'), ['newest', 'all'], ['topPrize']));
   if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
   if (!hasTag(terms, 'period')) return hasTag(terms, 'change') ? 'claimed' : 'latestClaim';
-  const asksForCount = hasTag(terms, 'left', 'still') || terms.some(({ text }) => text === 'have');
+  const asksForCount = hasTag(terms, 'left', 'still') || hasText(terms, 'have', 'count');
   return asksForCount && !hasTag(terms, 'claimed', 'gone', 'change') ? 'remaining' : 'claimed';
 }
 

@@ -22,6 +22,7 @@ import { readLimit, type Amounts } from '../games/readAmounts';
 import { GAME_NOUNS, NEGATIONS, PAST_AUXILIARIES, PRIZE_NOUNS } from '../terms/tagGroups';
 import { hasSequence, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
 import { findListProblem } from './findListProblem';
+import { findMisreading } from './findMisreading';
 
 const NEW_GAME_DAY_COUNT = 30;
 const NEWEST_FIRST: Sort = { metric: { id: 'startDate' }, direction: 'descending' };
@@ -155,7 +156,8 @@ export function parseGameList(
     hasLocation: hasTag(terms, 'location', 'nearMe'),
   };
 
-  const problem = findListProblem(context, sorts, filterMentions);
+  const problem =
+    findListProblem(context, sorts, filterMentions) ?? findMisreading(query, question);
   if (problem) return rejectQuery(problem, query);
   const hasStartDate = [...filters, ...sorts].some(({ metric }) => metric.id === 'startDate');
   return hasTag(terms, 'new') && !hasStartDate

@@ -12,6 +12,7 @@ import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
 import { PAST_AUXILIARIES } from '../terms/tagGroups';
 import { filterTerms, hasTag, hasText, isTagged, type Term } from '../terms/term';
+import { findLookupProblem } from './findLookupProblem';
 
 /** "$500 and $1,000 prizes" asks for two figures, not for their sum. */
 function separateAmounts(metric: Metric): Metric[] {
@@ -83,6 +84,8 @@ export function parseLookup(
     if (hasTag(terms, 'unknown', 'vaguePeriod'))
       return rejectQuery({ kind: 'missingMetric' }, query);
   }
+  const problem = findLookupProblem(query, terms, mentions);
+  if (problem) return rejectQuery(problem, query);
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
   const when = terms.find(
     ({ tag }, index) => tag === 'when' && isTagged(terms[index + 1], 'auxiliary'),

@@ -5,7 +5,11 @@ import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readMeasure(terms: readonly Term[]): TicketMeasure {
   const isAboutWins = hasTag(terms, 'ownWinnings', 'prize', 'claimed', 'win');
-  if (hasTag(terms, 'ownBestWin') || (isAboutWins && hasTag(terms, 'highest'))) return 'largestWin';
+  // "The most I have won" is one prize, unless games are ranked by it.
+  const isSuperlative =
+    hasTag(terms, 'highest', 'maxWin') ||
+    (hasTag(terms, 'most', 'best') && !hasTag(terms, 'which', 'game', 'games'));
+  if (hasTag(terms, 'ownBestWin') || (isAboutWins && isSuperlative)) return 'largestWin';
   const asksForCount = terms.some(
     ({ tag, text }) => tag === 'howMany' || /^(how many|pending)/.test(text),
   );

@@ -6,6 +6,7 @@ import { filterTerms, type Term, type TermOf } from '../terms/term';
 
 /** The smallest top prize is above this, so a smaller bare number is a count. */
 const MAX_CLAIM_COUNT = 99;
+const TIME_PREPOSITIONS = ['before', 'after', 'since', 'until', 'during'];
 
 interface ClaimConditions {
   amount: Condition | null;
@@ -31,14 +32,22 @@ export function readClaimConditions(terms: readonly Term[]): ClaimConditions {
   };
 }
 
+/** Returns an unknown word that stands where a date would: "before Juneteenth". */
+export function findUnknownTime(terms: readonly Term[]): Term | undefined {
+  return filterTerms(terms, 'unknown').find(
+    ({ previousWord, text }) => TIME_PREPOSITIONS.includes(previousWord) && !text.endsWith('ing'),
+  );
+}
+
 /** Returns `query`, unless a number, date or negation of `terms` is not among usedTerms. */
 export function rejectUnusedTerms(
   query: DataQuery,
   terms: readonly Term[],
   usedTerms: readonly (Term | undefined)[],
 ): Query {
-  const unclearTerm = filterTerms(terms, 'quantity', 'period', 'vaguePeriod', ...NEGATIONS).find(
-    (term) => !usedTerms.includes(term),
-  );
+  const unclearTerm =
+    filterTerms(terms, 'quantity', 'period', 'vaguePeriod', ...NEGATIONS).find(
+      (term) => !usedTerms.includes(term),
+    ) ?? findUnknownTime(terms);
   return unclearTerm ? rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query) : query;
 }

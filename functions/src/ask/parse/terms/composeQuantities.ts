@@ -69,7 +69,8 @@ function joinValues(terms: readonly Term[]): Term[] {
     if (term.tag !== 'quantity' || !last) return [...result, term];
     // "under $50 and 2+ top prizes" has two conditions.
     const isCount = term.unit === 'none' && isTagged(terms[index + 1], 'orMore', 'topPrize');
-    if (isCount && beforeLast?.text.startsWith('$')) return [...result, term];
+    const opensCondition = last.tag === 'and' && result.at(-3)?.tag !== 'between';
+    if (isCount && (opensCondition || beforeLast?.text.startsWith('$'))) return [...result, term];
     const pair = last.tag === 'quantity' && joinPair(last, term);
     if (pair) return [...result.slice(0, -1), pair];
     const list = beforeLast?.tag === 'quantity' && joinList(beforeLast, last, term);
@@ -119,7 +120,22 @@ function tagPronouns(terms: readonly Term[]): Term[] {
   });
 }
 
+/** "Are there more than three $100 games?" is answered by their count. */
+function tagGameCounts(terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    const noun = terms.slice(index + 1).find(({ text }) => !text.startsWith('$'));
+    const isGameCount =
+      term.tag === 'quantity' &&
+      term.unit === 'none' &&
+      term.comparator !== null &&
+      term.previousWord === 'there' &&
+      noun?.tag === 'games';
+    return isGameCount ? { ...term, tag: 'howMany' } : term;
+  });
+}
+
 /** Gives each quantity its list of values and its comparator. */
 export function composeQuantities(terms: readonly Term[]): Term[] {
-  return tagPronouns(attachTrailingComparators(attachLeadingComparators(joinValues(terms))));
+  const quantities = attachTrailingComparators(attachLeadingComparators(joinValues(terms)));
+  return tagGameCounts(tagPronouns(quantities));
 }

@@ -45,6 +45,7 @@ function findCity(span: Span, index: LocationIndex): Location | null {
   const isUsedAsCity =
     span.tokens.some(isProperNoun) ||
     WORDS_BEFORE_CITY.has(span.previousText) ||
+    (span.previousText === 'for' && span.tokens.every((token) => token.isCapitalized)) ||
     WORDS_AFTER_CITY.has(span.nextText) ||
     (span.tokens.length > 1 && stores[0].city.includes(' ')) ||
     (span.previousText === '' && span.nextText === '');

@@ -27,7 +27,7 @@ const WORDS_BEFORE_MAY = buildWordSet('in of since after before during by until 
 
 /** The sequences of token classes that chrono-node is given. Its own search reads "5 to 10" as a time. */
 const DATE_SHAPES = new Set(
-  expandPhrases(`date | {,last} weekday | month {,of} year | {,last} month
+  expandPhrases(`date | {,last} weekday | month {,of} year | {,last} month | day month {,year}
     month {,the} day {,year,comma year} | ordinal {,of} month {,year} | month {,the} ordinal {,year,comma year}`).map(
     (shape) => shape.join(' '),
   ),
@@ -71,7 +71,12 @@ function readDate({ tokens, previousText }: Span, { today }: Calendar): Period |
     .join(' ');
   if (shape === 'year') return ranges.createPeriod(ranges.getYearRange(Number(text)));
   if (!DATE_SHAPES.has(shape)) return null;
-  if (text === 'may' && !WORDS_BEFORE_MAY.has(previousText)) return null;
+  if (
+    ['month', 'day month'].includes(shape) &&
+    text.endsWith('may') &&
+    !WORDS_BEFORE_MAY.has(previousText)
+  )
+    return null;
   return ranges.parseCalendarText(`in ${text}`, today);
 }
 

@@ -11,6 +11,7 @@ import { findPeriods } from './findPeriods';
 import { applyCorrections, removeStrayNames } from './removeFalseStarts';
 import { resolveNegations } from './resolveNegations';
 import { resolvePronouns } from './resolvePronouns';
+import { resolveWordSenses } from './resolveWordSenses';
 import { getWordAt } from './spans';
 import { omitTerms, type Candidate, type Meaning, type Term } from './term';
 
@@ -29,6 +30,7 @@ const PRIORITIES = {
 };
 
 const REFINEMENTS = [
+  resolveWordSenses,
   composeQuantities,
   applyCorrections,
   removeStrayNames,

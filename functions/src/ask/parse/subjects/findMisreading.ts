@@ -1,0 +1,87 @@
+import { areContradictory } from '../../metrics/condition';
+import { METRICS, type MetricUnit } from '../../metrics/metricTable';
+import type { Filter, GameQuery, Problem } from '../../query';
+import { TOPIC_TAGS } from '../terms/tagGroups';
+import { filterTerms, findTerm, hasSequence, hasTag, omitTerms, type Term } from '../terms/term';
+import { findUnknownTime } from './readClaimConditions';
+
+/** Returns the term that shows `query` to be a misreading of `terms`. */
+type Guard = (query: GameQuery, terms: readonly Term[]) => Term | undefined;
+
+const CONTINUOUS_UNITS: MetricUnit[] = ['cents', 'ratio'];
+
+function measureSameFigure(first: Filter, second: Filter): boolean {
+  return first.metric.id === second.metric.id && !first.metric.prizes && !second.metric.prizes;
+}
+
+/** No one asks for games that cost both $1 and $50, so one of the numbers means something else. */
+const findContradiction: Guard = ({ selection }, terms) => {
+  const filters = selection.filters.filter(({ condition }) => condition.values.length > 0);
+  const isContradictory = filters.some((first) =>
+    filters.some(
+      (second) =>
+        measureSameFigure(first, second) && areContradictory(first.condition, second.condition),
+    ),
+  );
+  return isContradictory ? filterTerms(terms, 'quantity', 'period', 'topPrize').at(-1) : undefined;
+};
+
+/** An exact value of the sorted figure, or of a continuous one, has lost its comparison. */
+const findLostComparison: Guard = ({ selection, sort }, terms) => {
+  const exactFilter = selection.filters.find(
+    ({ metric, condition }) =>
+      condition.operator === 'oneOf' &&
+      condition.values.length === 1 &&
+      !condition.isNegated &&
+      (metric.id === sort?.metric.id || CONTINUOUS_UNITS.includes(METRICS[metric.id].unit)),
+  );
+  return exactFilter && filterTerms(terms, 'quantity').findLast(({ comparator }) => !comparator);
+};
+
+/** A figure that neither orders nor filters the list was meant to, by a word that was missed. */
+const findLostOrder: Guard = ({ selection, metrics, sort, aggregate }, terms) => {
+  const hasUnusedMetric = metrics.some(
+    ({ id }) =>
+      !['price', 'startDate'].includes(id) &&
+      !selection.filters.some(
+        ({ metric }) =>
+          metric.id === id || [id, metric.id].every((name) => name.startsWith('topPrize')),
+      ),
+  );
+  if (sort || aggregate || !hasUnusedMetric) return undefined;
+  const asksForOne =
+    hasSequence(omitTerms(terms, 'quantity'), ['which'], ['game', 'ticket']) &&
+    !hasTag(terms, 'favorites');
+  return findTerm(terms, 'unknown') ?? (asksForOne ? findTerm(terms, 'which') : undefined);
+};
+
+/** Every game on sale, in no order, answers no question that names a figure. */
+const findLostCondition: Guard = ({ selection, metrics, sort, aggregate }, terms) => {
+  const hasCondition =
+    selection.filters.length + selection.nameFilters.length > 0 ||
+    selection.isFavoritesOnly ||
+    selection.status !== 'onSale';
+  if (
+    sort ||
+    aggregate ||
+    hasCondition ||
+    metrics.length === 0 ||
+    hasTag(terms, 'new', 'all', 'each', 'unlocked')
+  )
+    return undefined;
+  return findTerm(terms, ...TOPIC_TAGS);
+};
+
+const GUARDS: Guard[] = [
+  findContradiction,
+  findLostComparison,
+  findLostOrder,
+  findLostCondition,
+  (_, terms) => findUnknownTime(terms),
+];
+
+/** Returns the problem of a list query that is well formed, but that no user would ask for. */
+export function findMisreading(query: GameQuery, terms: readonly Term[]): Problem | null {
+  const term = GUARDS.map((applyGuard) => applyGuard(query, terms)).find(Boolean);
+  return term ? { kind: 'unclearWords', text: term.text } : null;
+}
