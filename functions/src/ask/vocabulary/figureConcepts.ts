@@ -130,7 +130,8 @@ export const FIGURE_CONCEPTS = {
     {shut,shuts} down | finish{,es} | {go,goes,come,comes} off {sale,the market,the shelves}
     discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off
     end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}
-    {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}`,
+    {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}
+    off the {shelves,shelf,market}`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
