@@ -60,7 +60,7 @@ export const GameListItem = memo(function GameListItem({
         <Box
           flexDirection="row"
           alignItems="flex-start"
-          gap="m"
+          gap="s"
           marginRight="xs"
           paddingRight="xxl"
         >
