@@ -2,7 +2,8 @@ import type { DataQuery, Problem } from '../query';
 import { getCommonWords, isEnglishWord } from '../text/englishWords';
 import { buildWordSet } from '../text/phraseIndex';
 import { NAME_PREPOSITIONS } from '../vocabulary/fillerWords';
-import { NAME_LIKE_WORDS } from '../vocabulary/names';
+import { APPEARANCE_WORDS } from '../vocabulary/names';
+import { listRuns, type Run } from './listRuns';
 import { COMPARATIVES, GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
 import { areAdjacent, filterTerms, hasTag, isTagged, type Term } from './terms/term';
 
@@ -10,44 +11,6 @@ const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did tha
 const WORDS_BEFORE_CONDITION = buildWordSet('with have has are is that only');
 const WORDS_BEFORE_LOCATION = buildWordSet('in near around at');
 const INFLECTED_WORD = /(ly|ed|ing)$/;
-
-/** Consecutive terms that could together be a name, and the terms on either side. */
-interface Run {
-  terms: Term[];
-  previous: Term | undefined;
-  next: Term | undefined;
-}
-
-function isNamePart(term: Term): boolean {
-  const isBareNumber = term.tag === 'quantity' && /^\d+s?$/.test(term.text);
-  return isBareNumber || isTagged(term, 'unknown', 'gameName') || NAME_LIKE_WORDS.has(term.text);
-}
-
-/** A small word can stand inside a name that starts with an unknown word: "Wheel of Fortune". */
-function continuesName(lastTerm: Term | undefined, term: Term): boolean {
-  const isLinked =
-    term.previousWord === 'of' || (term.article === 'the' && term.tag !== 'gameName');
-  const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
-  return (
-    areAdjacent(lastTerm, term) ||
-    (lastTerm?.tag === 'unknown' && lastTerm.end + 1 === term.start && isLinked && !isWholeName)
-  );
-}
-
-function listRuns(terms: readonly Term[]): Run[] {
-  const runs: Run[] = [];
-  for (const [index, term] of terms.entries()) {
-    if (!isNamePart(term)) continue;
-    const run = runs.at(-1);
-    if (run && continuesName(run.terms.at(-1), term)) {
-      run.terms.push(term);
-      run.next = terms[index + 1];
-    } else {
-      runs.push({ terms: [term], previous: terms[index - 1], next: terms[index + 1] });
-    }
-  }
-  return runs;
-}
 
 function isNameLike({ tag, text, isCapitalized }: Term): boolean {
   if (tag !== 'unknown') return false;
@@ -95,6 +58,19 @@ function isInnerName({ terms, previous, next }: Run): boolean {
   return terms.some(isNameLike) && [previous, next].every((term) => term && term.tag !== 'comma');
 }
 
+/** The word is the figure that the question asks for: "how many zorks are left", "how zorky is it". */
+function isAskedFor({ terms, previous, next }: Run): boolean {
+  const followsHow = previous?.text === 'how' && areAdjacent(previous, terms[0]);
+  return (
+    (followsHow || isTagged(previous, 'howMany', 'which')) && isTagged(next, 'left', 'auxiliary')
+  );
+}
+
+/** A store can only sell a prize, whatever the verb: "has racked up the most jackpots". */
+function isStoreVerb({ terms, next }: Run): boolean {
+  return terms.every(({ text }) => text.endsWith('ed')) && isTagged(next, 'most', 'highest');
+}
+
 /** Beside a game's whole name, another name is capitalized or compared with it. */
 function isSecondName({ terms, previous, next }: Run): boolean {
   return (
@@ -108,6 +84,42 @@ function createProblem(
   run: Run,
 ): Problem {
   return { kind, text: run.terms.map((term) => term.text).join(' ') };
+}
+
+function findUnknownCondition(
+  unknownRuns: readonly Run[],
+  subject: DataQuery['subject'],
+): Problem | null {
+  const condition = unknownRuns
+    .filter((run) => subject !== 'claims' || !isStoreVerb(run))
+    .find(
+      (run) =>
+        standsAsCondition(run) ||
+        (subject !== 'games' && isInnerName(run)) ||
+        run.terms.filter(isNameLike).length > 1,
+    );
+  // The number of "Electric 10s" reads as a price.
+  const isName =
+    condition && (hasTag(condition.terms, 'quantity') || condition.terms[0]?.previousWord === 'on');
+  return condition ? createProblem(isName ? 'unknownGame' : 'unclearWords', condition) : null;
+}
+
+function findUnknownName(unknownRuns: readonly Run[], terms: readonly Term[]): Problem | null {
+  const hasWholeName = filterTerms(terms, 'gameName').some(
+    ({ exactGames }) => exactGames.length > 0,
+  );
+  const candidates = hasWholeName ? unknownRuns.filter(isSecondName) : unknownRuns;
+  const hasSubject = hasTag(terms, 'gameName', 'it', 'thisGame', 'selection');
+  const name = candidates.find((run) =>
+    hasSubject
+      ? standsAsName(run) &&
+        !isTagged(run.previous, 'auxiliary') &&
+        (run.terms.length > 1 || run.terms.some(isNameLike))
+      : standsAsName(run) || run.terms.length > 1 || run.terms.some(isNameLike),
+  );
+  if (!name) return null;
+  const isDescription = name.terms.every(({ text }) => APPEARANCE_WORDS.has(text));
+  return isDescription ? { kind: 'missingGame' } : createProblem('unknownGame', name);
 }
 
 /**
@@ -131,36 +143,10 @@ export function findUnknownWords(
   );
   if (subject === 'claims' && location) return createProblem('unknownLocation', location);
 
-  const countedNoun = unknownRuns.find(
-    (run) => isTagged(run.previous, 'howMany', 'which') && isTagged(run.next, 'left', 'auxiliary'),
-  );
-  if (countedNoun) return createProblem('unclearWords', countedNoun);
+  const askedWord = unknownRuns.find(isAskedFor);
+  if (askedWord) return createProblem('unclearWords', askedWord);
 
-  const hasNamedGame = hasTag(terms, 'gameName');
-  if (isList && !hasNamedGame) {
-    const condition = unknownRuns.find(
-      (run) =>
-        standsAsCondition(run) ||
-        (subject !== 'games' && isInnerName(run)) ||
-        run.terms.filter(isNameLike).length > 1,
-    );
-    // The number of "Electric 10s" reads as a price.
-    const isName =
-      condition &&
-      (hasTag(condition.terms, 'quantity') || condition.terms[0]?.previousWord === 'on');
-    return condition ? createProblem(isName ? 'unknownGame' : 'unclearWords', condition) : null;
-  }
-  const hasWholeName = filterTerms(terms, 'gameName').some(
-    ({ exactGames }) => exactGames.length > 0,
-  );
-  const candidates = hasWholeName ? unknownRuns.filter(isSecondName) : unknownRuns;
-  const hasSubject = hasNamedGame || hasTag(terms, 'it', 'thisGame', 'selection');
-  const name = candidates.find((run) =>
-    hasSubject
-      ? standsAsName(run) &&
-        !isTagged(run.previous, 'auxiliary') &&
-        (run.terms.length > 1 || run.terms.some(isNameLike))
-      : standsAsName(run) || run.terms.length > 1 || run.terms.some(isNameLike),
-  );
-  return name ? createProblem('unknownGame', name) : null;
+  return isList && !hasTag(terms, 'gameName')
+    ? findUnknownCondition(unknownRuns, subject)
+    : findUnknownName(unknownRuns, terms);
 }

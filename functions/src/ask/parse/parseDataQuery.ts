@@ -17,7 +17,15 @@ import {
   SUPERLATIVES,
   TOPIC_TAGS,
 } from './terms/tagGroups';
-import { filterTerms, findTerm, hasSequence, hasTag, isTagged, type Term } from './terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  type Term,
+} from './terms/term';
 
 const SUBJECT_PARSERS = {
   claims: parseClaimQuery,
@@ -70,11 +78,33 @@ function lacksComparedGame(terms: readonly Term[]): boolean {
   );
 }
 
+/** "Which of those" with no games in the message or in an earlier turn. */
+function lacksChoices(terms: readonly Term[]): boolean {
+  return (
+    hasSequence(terms.slice(0, 2), ['which'], ['those']) &&
+    hasText(terms, 'of the 2', 'those') &&
+    !hasTag(terms, 'gameName', 'selection', 'quantity', 'favorites', 'games')
+  );
+}
+
+/** A list names a metric to sort or filter by it, so an unknown word may be the missing order. */
+function findUnknownOrder(query: Query, terms: readonly Term[]): Problem | null {
+  const unknownTerm = findTerm(terms, 'unknown');
+  if (!unknownTerm || query.subject !== 'games' || query.sort || query.aggregate) return null;
+  const { namedGameIds, filters } = query.selection;
+  const hasIdleMetric = query.metrics.some(
+    ({ id }) => !filters.some(({ metric }) => metric.id === id),
+  );
+  return hasIdleMetric && namedGameIds.length === 0
+    ? { kind: 'unclearWords', text: unknownTerm.text }
+    : null;
+}
+
 function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Problem | null {
   const unknownNumber = findTerm(terms, 'unknownGameNumber');
   if (unknownNumber) return { kind: 'unknownGame', text: unknownNumber.text };
 
-  if (lacksComparedGame(terms)) return { kind: 'missingGame' };
+  if (lacksComparedGame(terms) || lacksChoices(terms)) return { kind: 'missingGame' };
 
   const time = findTerm(terms, 'thatTime');
   if (time && !hasTag(terms, 'period')) return { kind: 'unclearWords', text: time.text };
@@ -95,6 +125,6 @@ export function parseDataQuery(terms: readonly Term[], today: IsoDate): Query {
     subject === 'games'
       ? parseGameQuery(terms, parsedSelection, today)
       : SUBJECT_PARSERS[subject](terms, parsedSelection);
-  const problem = findWordProblem(terms, parsedSelection);
+  const problem = findWordProblem(terms, parsedSelection) ?? findUnknownOrder(query, terms);
   return problem ? rejectQuery(problem, getDataQuery(query)) : query;
 }

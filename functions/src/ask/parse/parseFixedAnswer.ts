@@ -59,6 +59,7 @@ function asksForStock(terms: readonly Term[]): boolean {
     'nearMe',
     'left',
     'new',
+    'pack',
   );
   return (
     hasStore &&

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { IsoDate } from '@prizetally/domain/dates';
-import { rejectQuery, type Problem, type Query } from '../query';
+import { GAMES_ON_SALE, rejectQuery, type Problem, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
 import { joinTokens } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
@@ -56,6 +57,15 @@ function hasProblem(query: Query, ...kinds: Problem['kind'][]): boolean {
   return query.subject === 'unanswered' && kinds.includes(query.problem.kind);
 }
 
+function isUnconditionalList(query: Query): boolean {
+  return (
+    query.subject === 'games' &&
+    !query.sort &&
+    !query.aggregate &&
+    isDeepStrictEqual(query.selection, GAMES_ON_SALE)
+  );
+}
+
 function parseRecordQuery(terms: readonly Term[], today: IsoDate): Query {
   if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
   const query = parseDataQuery(terms, today);
@@ -80,8 +90,9 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
 
   const terms = resolveReferences(ownTerms, conversation);
   const query = parseRecordQuery(terms, calendar.today);
-  const definitionQuery = hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
-    ? parseImpliedDefinition(tokens, allTerms)
-    : null;
+  const definitionQuery =
+    isUnconditionalList(query) || hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
+      ? parseImpliedDefinition(tokens, allTerms)
+      : null;
   return { query: definitionQuery ?? query, terms, requestText };
 }

@@ -38,3 +38,9 @@ export const STORE_NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/^buc-?ee'?s/i, 'buckees'],
   [/\bkwik\b/i, 'quick'],
 ];
+
+/** Words that describe a ticket whose name the player does not know. */
+export const APPEARANCE_WORDS = buildWordSet(`
+  red orange yellow green blue purple pink brown black white gray grey teal silver colorful
+  shiny sparkly glittery metallic holographic bright dark pretty cute fancy long tall large small tiny
+`);

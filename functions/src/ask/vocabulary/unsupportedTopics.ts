@@ -35,7 +35,7 @@ export const UNSUPPORTED_CONCEPTS = {
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game
-    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate
+    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate | essay | {you,please} write
     how {do i,can i,do you,to} {change a,cook,bake,repair,install,spell} | barbecue | bbq | {place,places,where} to {eat,stay,park}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors

@@ -1,6 +1,6 @@
 import { buildWordSet } from '../../text/phraseIndex';
 import { filterQuantities } from '../games/quantityRoles';
-import { NEGATIONS, PRIZE_STATES, TOPIC_TAGS } from '../terms/tagGroups';
+import { NEGATIONS, OWN_TICKET_TAGS, PRIZE_STATES, TOPIC_TAGS } from '../terms/tagGroups';
 import {
   createImpliedTerm,
   filterTerms,
@@ -10,13 +10,23 @@ import {
   type Term,
 } from '../terms/term';
 
-const GOAL_WORDS = buildWordSet('only care{,s} matter{,s} interested chasing aiming hunting goal');
+const GOAL_WORDS = buildWordSet(
+  'only care{,s} matter{,s} interested chasing aiming hunting goal hop{e,es,ing} dream{,s,ing} shooting settle target',
+);
 
 /** "the odds of that" and "of hitting one" refer to a prize; "the odds on it" refers to a game. */
 function isPrizePronoun(term: Term, previousTerm: Term | undefined): boolean {
   const isPronoun = isTagged(term, 'pronoun', 'those') || ['it', 'that'].includes(term.text);
   const followsVerb = ['of', 'getting', previousTerm?.text].includes(term.previousWord);
   return isPronoun && followsVerb && isTagged(previousTerm, 'odds', 'win');
+}
+
+/** An adjacent noun keeps "$20" from reading as a ticket price. */
+function createPrizePhrase(amounts: readonly Term[]): Term[] {
+  return amounts.flatMap((amount) => [
+    amount,
+    { ...createImpliedTerm({ tag: 'prize' }), start: amount.end },
+  ]);
 }
 
 function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
@@ -26,12 +36,9 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
       isPrizePronoun(term, terms[index - 1]) ||
       (term.tag === 'those' && hasTag(terms, 'howMany') && hasTag(terms, 'gameName', 'thisGame')),
   );
-  const lastAmount = amounts.at(-1);
-  if (!lastAmount || !(refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))) {
-    return filterTerms(sourceTerms, 'topPrize');
-  }
-  // An adjacent noun keeps "$20" from reading as a ticket price.
-  return [...amounts, { ...createImpliedTerm({ tag: 'prize' }), start: lastAmount.end }];
+  return amounts.length > 0 && (refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))
+    ? createPrizePhrase(amounts)
+    : filterTerms(sourceTerms, 'topPrize');
 }
 
 /** Completes "how many are left?" with the prize that sourceTerms mention. */
@@ -52,10 +59,19 @@ function listGoalTerms(clause: readonly Term[]): Term[] {
   if (hasTag(clause, ...NEGATIONS)) {
     return hasTag(clause, 'breakEven') ? [createImpliedTerm({ tag: 'profit' })] : [];
   }
-  const statesGoal =
-    clause.some(({ text }) => GOAL_WORDS.has(text)) &&
-    !hasTag(clause, ...PRIZE_STATES, 'games', 'tickets', 'quantity');
-  return statesGoal ? filterTerms(clause, 'topPrize') : [];
+  const statesGoal = clause.some(
+    ({ text, tag, previousWord }) =>
+      GOAL_WORDS.has(text) || (tag === 'win' && previousWord === 'to'),
+  );
+  if (!statesGoal || hasTag(clause, ...PRIZE_STATES, ...OWN_TICKET_TAGS, 'games', 'tickets'))
+    return [];
+  return hasTag(clause, 'quantity')
+    ? createPrizePhrase(
+        filterQuantities(clause, 'prizeAmount').filter(
+          ({ previousWord }) => !['have', 'got'].includes(previousWord),
+        ),
+      )
+    : filterTerms(clause, 'topPrize');
 }
 
 /** After "I only care about the jackpot", plain "odds" are the odds of the top prize. */
