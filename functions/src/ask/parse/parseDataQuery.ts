@@ -55,7 +55,14 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
     isTagged(terms.at(-1), 'which', 'game', 'ticket') &&
     !hasTag(terms, 'auxiliary') &&
     !hasTag(terms, ...TOPIC_TAGS, ...SUPERLATIVES, 'games', 'tickets', 'gameName', 'period');
-  if (asksForOne || (seeksPrize && hasTag(terms, 'left', 'odds')))
+  // "Where are the odds best?" ranks games, unless it names stores.
+  const ranksGames =
+    hasTag(terms, 'odds') &&
+    hasTag(terms, 'best', 'worst') &&
+    hasTag(terms, 'games', 'quantity') &&
+    !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe') &&
+    hasText(terms, 'is', 'are');
+  if (asksForOne || (seeksPrize && !ranksGames && hasTag(terms, 'left', 'odds')))
     return rejectQuery({ kind: 'pickRequest' });
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);

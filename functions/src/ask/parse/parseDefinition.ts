@@ -2,14 +2,15 @@ import { removeDuplicates } from '../collections';
 import type { Query } from '../query';
 import { createRuleTest } from '../text/phraseRules';
 import type { Token } from '../text/token';
-import { DEFINITION_CUES } from '../vocabulary/definitions';
+import { DEFINITION_CUES, METHOD_CUES } from '../vocabulary/definitions';
 import { findMetricMentions } from './games/findMetricMentions';
 import { splitPhrases } from './games/splitPhrases';
 import { isAboutRecords } from './isAboutRecords';
 import { GAME_NOUNS, SINGULAR_REFERENCES, SUPERLATIVES } from './terms/tagGroups';
 import { filterTerms, hasTag, hasText, omitTerms, type Term } from './terms/term';
 
-const hasDefinitionCue = createRuleTest([[DEFINITION_CUES]]);
+const hasDefinitionCue = createRuleTest([[DEFINITION_CUES], [METHOD_CUES]]);
+const hasMethodCue = createRuleTest([[METHOD_CUES]]);
 
 /** "What are profit odds?" asks for a definition; "what are the odds?" lacks a game. */
 function asksForDefinition(terms: readonly Term[]): boolean {
@@ -59,12 +60,21 @@ export function parseImpliedDefinition(
   tokens: readonly Token[],
   terms: readonly Term[],
 ): Query | null {
-  const asksForFigure = refersToGame(terms) || hasTag(terms, 'howMany', 'howMuch', ...SUPERLATIVES);
+  const question = terms.slice(
+    Math.max(
+      0,
+      terms.findLastIndex(({ tag }) => tag === 'what'),
+    ),
+  );
+  const asksForFigure =
+    hasTag(terms, 'howMany', 'howMuch', ...SUPERLATIVES) && !hasMethodCue(tokens);
+  if (refersToGame(terms) || asksForFigure) return null;
+
   const namesAppMetric =
     hasText(terms, 'score', 'value ratio') &&
     hasTag(terms, 'what') &&
     !hasTag(terms, ...SINGULAR_REFERENCES, ...GAME_NOUNS);
-  return !asksForFigure && (namesAppMetric || hasDefinitionCue(tokens))
+  return namesAppMetric || asksForDefinition(question) || hasDefinitionCue(tokens)
     ? createDefinitionQuery(omitTerms(terms, 'new', 'narration', 'not'))
     : null;
 }

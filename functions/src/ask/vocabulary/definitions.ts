@@ -14,6 +14,9 @@ export const DEFINITION_CUES = `mean{,s,ing} | explain{,ed,ing} | define | defin
   measur{e,es,ing} | represent{,s} | indicate{,s} | signif{y,ies} | refer{,s} to | {i,you,to} read
   differ{,s,ent,ence} | based on | come{,s} from | how you {get,got} | arrive at | math behind | go{,es} into`;
 
+/** Wordings that ask how a figure is obtained. */
+export const METHOD_CUES = `how {can,could,do,does,would} {you,anyone,the app,this app} {,even,possibly,really} {tell,know,estimate,guess,decide}`;
+
 /** Each definition, and the metrics that it explains. */
 export const DEFINITIONS: [metricIds: MetricId[], text: string][] = [
   [

@@ -23,7 +23,8 @@ const LINKING_VERBS = `
   suit{,s} falls belong{,s} possess{,es} retain{,s} maintain{,s} keeps kept
   advertis{e,es,ing} promis{e,es,ing} tout{,s} posts display{s,ed} publish{,es} quote{,s,d}
   manag{e,es,ed} tend{,s} appear{,s} continue{,s} prove{,s} turn{,s,ed} receiv{e,es,ed} earn{,s,ed}
-  achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded
+  achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded produce{,s}
+  bring{,s} present{,ed} deliver{,ing} provid{ed,ing} grant{,s} report{,ing} shows stay{,s} linger{,s,ing}
 `;
 
 /** Words about the conversation itself. */
@@ -34,7 +35,8 @@ const CONVERSATION_WORDS = `
   settle argument debate curiosity favor reference context purpose{,s} sake example instance fact
   idea clue sense reason matter{,s} care{,s} interested remember forgot forget appreciate assist
   spreadsheet notes article project regard respect speaking perspective standpoint measure{,d}
-  criteria criterion requirement{,s} description result{,s} judging judged
+  criteria criterion requirement{,s} description result{,s} judging judged counts addition{,s}
+  warn enlighten educate fill catch walk remind update share recap review outline enumerate read text
 `;
 
 /** Neutral except before a noun: "family games" are a kind of game. */

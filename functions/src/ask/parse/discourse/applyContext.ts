@@ -8,14 +8,13 @@ import {
   NEGATIONS,
   OWN_TICKET_TAGS,
   PRIZE_NOUNS,
-  STORE_NOUNS,
   SUPERLATIVES,
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
 import { filterTerms, hasTag, isLocative, isTagged, omitTerms, type Term } from '../terms/term';
 import { inheritGoal, inheritPrize } from './inheritPrize';
-import { readPrices } from './readPrices';
+import { markBudget, readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
@@ -146,6 +145,12 @@ const readOwnTickets: ContextReader = (clause, askingTerms) =>
     ? filterTerms(clause, 'ownTickets', 'period')
     : [];
 
+/** "I matched three symbols. How much did I win?" is not about the logged tickets. */
+const readTicketCheck: ContextReader = (clause, askingTerms) =>
+  hasTag(askingTerms, 'ownWinnings') && !hasTag(askingTerms, 'period', 'total')
+    ? filterTerms(clause, 'ticketCheck')
+    : [];
+
 const readOtherState: ContextReader = (clause, askingTerms) =>
   askingTerms.some((term) => isLocative(term) && term.text !== 'here')
     ? filterTerms(clause, 'otherState')
@@ -161,13 +166,14 @@ const CONTEXT_READERS = [
   readPack,
   readOwnTickets,
   readPeriod,
+  readTicketCheck,
   readOtherState,
 ];
 
 /** Adds to the asking terms what they leave to the lead-in, and ignores the rest of it. */
 export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Term[] {
   const clauses = contextClauses.map((clause) =>
-    omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'),
+    omitTerms(markBudget(clause), 'narration', 'unknown', 'vaguePeriod'),
   );
   const ownTerms = inheritGoal(
     inheritPrize(removeNeutralWords(askingTerms), clauses.flat()),

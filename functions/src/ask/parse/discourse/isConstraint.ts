@@ -46,7 +46,11 @@ const CONSTRAINT_TAGS: Tag[] = [
 function constrainsAnswer(term: Term, terms: readonly Term[]): boolean {
   switch (term.tag) {
     case 'quantity':
-      return term.comparator !== null || !['none', 'ordinal'].includes(term.unit);
+      return (
+        term.comparator !== null ||
+        !['none', 'ordinal'].includes(term.unit) ||
+        (term.previousWord === 'of' && hasSequence(terms, GAME_NOUNS, ['quantity']))
+      );
     case 'period':
     case 'vaguePeriod':
     case 'location':
