@@ -59,8 +59,8 @@ function isInnerName({ terms, previous, next }: Run): boolean {
 }
 
 /** The word is the figure that the question asks for: "how many zorks are left", "how zorky is it". */
-function isAskedFor({ terms, previous, next }: Run, hasOdds: boolean): boolean {
-  const followsHow = !hasOdds && previous?.text === 'how' && areAdjacent(previous, terms[0]);
+function isAskedFor({ terms, previous, next }: Run, namesFigure: boolean): boolean {
+  const followsHow = !namesFigure && previous?.text === 'how' && areAdjacent(previous, terms[0]);
   return (
     (followsHow || isTagged(previous, 'howMany', 'which')) && isTagged(next, 'left', 'auxiliary')
   );
@@ -143,7 +143,7 @@ export function findUnknownWords(
   );
   if (subject === 'claims' && location) return createProblem('unknownLocation', location);
 
-  const askedWord = unknownRuns.find((run) => isAskedFor(run, hasTag(terms, 'odds')));
+  const askedWord = unknownRuns.find((run) => isAskedFor(run, hasTag(terms, 'odds', 'money')));
   if (askedWord) return createProblem('unclearWords', askedWord);
 
   return isList && !hasTag(terms, 'gameName')

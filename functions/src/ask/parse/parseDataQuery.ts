@@ -1,5 +1,6 @@
 import type { IsoDate } from '@prizetally/domain/dates';
 import { getDataQuery, rejectQuery, type GameSelection, type Problem, type Query } from '../query';
+import { lacksAntecedent } from './discourse/lacksAntecedent';
 import { findUnknownWords } from './findUnknownWords';
 import { isListQuestion } from './games/isListQuestion';
 import { parseSelection, type ParsedSelection } from './games/parseSelection';
@@ -10,13 +11,7 @@ import { parseClaimQuery } from './subjects/parseClaimQuery';
 import { parseGameList } from './subjects/parseGameList';
 import { parseLookup } from './subjects/parseLookup';
 import { parseTicketQuery } from './subjects/parseTicketQuery';
-import {
-  COMPARATIVES,
-  SINGULAR_REFERENCES,
-  STORE_NOUNS,
-  SUPERLATIVES,
-  TOPIC_TAGS,
-} from './terms/tagGroups';
+import { COMPARATIVES, STORE_NOUNS, SUPERLATIVES, TOPIC_TAGS } from './terms/tagGroups';
 import {
   filterTerms,
   findTerm,
@@ -68,32 +63,6 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
   return parse(terms, selection, readAmounts(terms, remainingTerms), today);
 }
 
-/** In "compare it with Cowboys", no earlier turn has replaced "it" by a game. */
-function lacksComparedGame(terms: readonly Term[]): boolean {
-  const [first, second, ...others] = filterTerms(
-    terms,
-    ...SINGULAR_REFERENCES,
-    'gameName',
-    'selection',
-  );
-  return (
-    isTagged(first, ...SINGULAR_REFERENCES) &&
-    second?.tag === 'gameName' &&
-    others.length === 0 &&
-    hasTag(terms, 'than', ...COMPARATIVES) &&
-    ['with', 'to', 'than', 'against', 'vs', 'versus'].includes(second.previousWord)
-  );
-}
-
-/** "Which of those" with no games in the message or in an earlier turn. */
-function lacksChoices(terms: readonly Term[]): boolean {
-  return (
-    hasSequence(terms.slice(0, 2), ['which'], ['those']) &&
-    hasText(terms, 'of the 2', 'those') &&
-    !hasTag(terms, 'gameName', 'selection', 'quantity', 'favorites', 'games')
-  );
-}
-
 /** A list names a metric to sort or filter by it, so an unknown word may be the missing order. */
 function findUnknownOrder(query: Query, terms: readonly Term[]): Problem | null {
   const unknownTerm = findTerm(terms, 'unknown');
@@ -111,7 +80,7 @@ function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Probl
   const unknownNumber = findTerm(terms, 'unknownGameNumber');
   if (unknownNumber) return { kind: 'unknownGame', text: unknownNumber.text };
 
-  if (lacksComparedGame(terms) || lacksChoices(terms)) return { kind: 'missingGame' };
+  if (lacksAntecedent(terms)) return { kind: 'missingGame' };
 
   const time = findTerm(terms, 'thatTime');
   if (time && !hasTag(terms, 'period')) return { kind: 'unclearWords', text: time.text };

@@ -47,7 +47,7 @@ const FACT_TABLE = {
     rules: [
       ['how {long,many days,much time,many months} | time limit | window | period', CLAIM],
       [
-        '{after,once,when,if} {a,the} {game,scratcher,scratch off} | closed game{,s} | after {it,they} {close,closes,end,ends}',
+        '{after,once,when,if} {a,the} {game,scratcher,scratch off} | a game {ends,closes} | closed game{,s} | after {it,they} {close,closes,end,ends}',
         `${CLAIM} | good | valid | how long | worthless | deadline`,
       ],
       [

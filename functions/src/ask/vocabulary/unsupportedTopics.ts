@@ -16,7 +16,7 @@ export const UNSUPPORTED_CONCEPTS = {
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}
     did {my,this} {ticket,scratcher,scratch off,card} win | {check,verify,validate,scan} {my,this,a} {ticket,scratcher,numbers,barcode}
     {if,whether} {i,my ticket,it,this ticket,my scratcher} {won,is a winner} | barcode | serial number | validation {code,number}
-    is it a winner | if its a winner
+    {is it,if its,if it is} a {winner,loser} | look at my ticket
     matched | symbol{,s} | is that a {win,winner} | did i {,just} win {anything,something,on this,or not}
     {is,if} my {ticket,tickets,scratcher} {,is} {a,any} {good,win} | did {it,this,this 1} {win,hit} {anything,something}`,
   winnerIdentity: `who {won,hit,claimed,bought,cashed} | who {is,was,were,are} the {,last,lucky} {winner,winners,person,guy,lady}
@@ -35,7 +35,7 @@ export const UNSUPPORTED_CONCEPTS = {
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game
-    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate | essay | {you,please} write
+    mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate | essay | book {me,us} | {you,please} write
     how {do i,can i,do you,to} {change a,cook,bake,repair,install,spell} | barbecue | bbq | {place,places,where} to {eat,stay,park}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors

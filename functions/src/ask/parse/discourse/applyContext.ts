@@ -1,20 +1,19 @@
-import { getCommonWords } from '../../text/englishWords';
 import { isListQuestion } from '../games/isListQuestion';
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
 import {
   GAME_METRIC_TAGS,
   GAME_NOUNS,
-  NEGATIONS,
   OWN_TICKET_TAGS,
   PRIZE_NOUNS,
   SUPERLATIVES,
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
-import { filterTerms, hasTag, isLocative, isTagged, omitTerms, type Term } from '../terms/term';
+import { filterTerms, hasSequence, hasTag, isLocative, omitTerms, type Term } from '../terms/term';
 import { inheritGoal, inheritPrize } from './inheritPrize';
-import { markBudget, readPrices } from './readPrices';
+import { readGames, readPreferences, readUnknownGames } from './readGames';
+import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
@@ -34,56 +33,6 @@ const readTopic: ContextReader = (clause, askingTerms) => {
   const refersBack = hasTag(askingTerms, 'likeThat');
   if (hasOwnTopic || (hasOwnScope && !refersBack)) return [];
   return hasTag(clause, ...TOPIC_TAGS, ...UNSUPPORTED_TAGS) ? clause : [];
-};
-
-/** In a story, "lucky" or "perfect" is a game only before a word such as "ticket". */
-function isDeliberateName(term: Term, nextTerm: Term | undefined): boolean {
-  if (term.tag !== 'gameName') return term.tag === 'unknownGameNumber';
-  return (
-    term.exactGames.length > 0 ||
-    !getCommonWords().has(term.text) ||
-    isTagged(nextTerm, ...GAME_NOUNS)
-  );
-}
-
-const readGames: ContextReader = (clause, askingTerms) => {
-  if (hasTag(askingTerms, 'gameName') && !hasTag(askingTerms, 'it')) return [];
-  const needsGames =
-    selectSubject(askingTerms) === 'games'
-      ? !isListQuestion(askingTerms) || !hasTag(askingTerms, ...GAME_NOUNS, 'quantity', 'any')
-      : !hasTag(
-          askingTerms,
-          'location',
-          'nearMe',
-          'total',
-          'statewide',
-          'games',
-          ...OWN_TICKET_TAGS,
-        );
-  const refersBack = hasTag(askingTerms, 'it', 'those') || hasTag(clause, 'only');
-  if (!needsGames && !refersBack) return [];
-
-  const prices = filterQuantities(clause, 'price');
-  return clause.flatMap((term, index) => {
-    if (!isDeliberateName(term, clause[index + 1])) return [];
-    const [previous, next] = [clause[index - 1], clause[index + 1]];
-    return [
-      ...prices.filter((price) => price === previous),
-      term,
-      ...(next?.tag === 'games' ? [next] : []),
-    ];
-  });
-};
-
-/** "I only like games with odds better than 1 in 4." */
-const readPreferences: ContextReader = (clause, askingTerms) => {
-  const start = clause.findIndex(
-    (term, index) => term.tag === 'connector' && isTagged(clause[index - 1], 'games', 'tickets'),
-  );
-  const refersBack = hasTag([...clause, ...askingTerms], 'only', 'those', 'likeThat');
-  return start > 0 && refersBack && isListQuestion(askingTerms)
-    ? [...filterTerms(clause.slice(0, start), ...NEGATIONS), ...clause.slice(start - 1)]
-    : [];
 };
 
 /** "Any big winners lately?" is about the user's area when the lead-in names one. */
@@ -118,6 +67,22 @@ const readReportedWin: ContextReader = (clause, askingTerms) => {
     : [];
 };
 
+/** "How many were sold in Austin? I only care about the million dollar ones." */
+const readClaimAmount: ContextReader = (clause, askingTerms) =>
+  ['claims', 'changes'].includes(selectSubject(askingTerms)) &&
+  hasTag(clause, 'only') &&
+  !hasTag(askingTerms, 'quantity')
+    ? filterQuantities(clause, 'prizeAmount', 'topPrizeAmount')
+    : [];
+
+/** "I play Powerball. What is the jackpot?" */
+const readDrawGame: ContextReader = (clause, askingTerms) =>
+  selectSubject(askingTerms) !== 'games' ||
+  isListQuestion(askingTerms) ||
+  hasTag(askingTerms, 'gameName', 'thisGame', 'define', ...GAME_NOUNS)
+    ? []
+    : filterTerms(clause, 'drawGame');
+
 /** "If I buy a whole pack, what is the least I get back?" */
 const readPack: ContextReader = (clause, askingTerms) =>
   hasTag(askingTerms, 'fewest', 'atLeast', 'price') ||
@@ -128,7 +93,8 @@ const readPack: ContextReader = (clause, askingTerms) =>
 /** "I was away yesterday. What was claimed that day?" and "I have been away since May. What is new?" */
 const readPeriod: ContextReader = (clause, askingTerms) => {
   const periods = filterTerms(clause, 'period');
-  if (hasTag(askingTerms, 'thatTime')) return periods;
+  const isStated = hasSequence(clause, ['only'], ['period']) && !hasTag(askingTerms, 'period');
+  if (isStated || hasTag(askingTerms, 'thatTime')) return periods;
   const lacksPeriod =
     hasTag(askingTerms, 'start', 'new', 'change', 'claimed', ...OWN_TICKET_TAGS) &&
     !hasTag(askingTerms, 'period', 'vaguePeriod', 'when', 'gameName', 'left', 'all', 'total');
@@ -163,6 +129,8 @@ const CONTEXT_READERS = [
   readPreferences,
   readLocation,
   readReportedWin,
+  readClaimAmount,
+  readDrawGame,
   readPack,
   readOwnTickets,
   readPeriod,
@@ -170,21 +138,22 @@ const CONTEXT_READERS = [
   readOtherState,
 ];
 
-/** Adds to the asking terms what they leave to the lead-in, and ignores the rest of it. */
+function addContext(terms: Term[], clauses: readonly Term[][], readContext: ContextReader): Term[] {
+  const additions = clauses
+    .map((clause) => readContext(clause, terms).filter((term) => !terms.includes(term)))
+    .filter((clause) => clause.length > 0);
+  return joinClauses([...additions, terms]);
+}
+
+/** Adds to the asking terms the conditions of the other clauses, and ignores the rest of them. */
 export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Term[] {
   const clauses = contextClauses.map((clause) =>
-    omitTerms(markBudget(clause), 'narration', 'unknown', 'vaguePeriod'),
+    omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'),
   );
-  const ownTerms = inheritGoal(
-    inheritPrize(removeNeutralWords(askingTerms), clauses.flat()),
-    contextClauses,
+  const ownTerms = inheritPrize(removeNeutralWords(askingTerms), clauses.flat());
+  const terms = CONTEXT_READERS.reduce(
+    (currentTerms, readContext) => addContext(currentTerms, clauses, readContext),
+    inheritGoal(ownTerms, contextClauses),
   );
-  return CONTEXT_READERS.reduce((currentTerms, readContext) => {
-    const additions = clauses
-      .map((clause) =>
-        readContext(clause, currentTerms).filter((term) => !currentTerms.includes(term)),
-      )
-      .filter((clause) => clause.length > 0);
-    return joinClauses([...additions, currentTerms]);
-  }, ownTerms);
+  return addContext(terms, contextClauses, readUnknownGames);
 }

@@ -11,7 +11,7 @@ import {
 } from '../terms/term';
 
 const GOAL_WORDS = buildWordSet(
-  'only care{,s} matter{,s} interested chasing aiming hunting goal hop{e,es,ing} dream{,s,ing} shooting settle target',
+  'care{,s} matter{,s} interested chasing aiming hunting goal hop{e,es,ing} dream{,s,ing} shooting settle target',
 );
 
 /** "the odds of that" and "of hitting one" refer to a prize; "the odds on it" refers to a game. */
@@ -54,6 +54,11 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
   return index < 0 || hasOwnPrize ? [...terms] : terms.toSpliced(index, 0, ...prizeTerms);
 }
 
+/** "I have $500" and "it must have a jackpot" name no goal. */
+function isGoal({ previousWord }: Term): boolean {
+  return !['have', 'got'].includes(previousWord);
+}
+
 /** Returns the kind of win that a clause says the user is playing for. */
 function listGoalTerms(clause: readonly Term[]): Term[] {
   if (hasTag(clause, ...NEGATIONS)) {
@@ -61,17 +66,13 @@ function listGoalTerms(clause: readonly Term[]): Term[] {
   }
   const statesGoal = clause.some(
     ({ text, tag, previousWord }) =>
-      GOAL_WORDS.has(text) || (tag === 'win' && previousWord === 'to'),
+      tag === 'only' || GOAL_WORDS.has(text) || (tag === 'win' && previousWord === 'to'),
   );
   if (!statesGoal || hasTag(clause, ...PRIZE_STATES, ...OWN_TICKET_TAGS, 'games', 'tickets'))
     return [];
   return hasTag(clause, 'quantity')
-    ? createPrizePhrase(
-        filterQuantities(clause, 'prizeAmount').filter(
-          ({ previousWord }) => !['have', 'got'].includes(previousWord),
-        ),
-      )
-    : filterTerms(clause, 'topPrize');
+    ? createPrizePhrase(filterQuantities(clause, 'prizeAmount').filter(isGoal))
+    : filterTerms(clause, 'topPrize', 'profit').filter(isGoal);
 }
 
 /** After "I only care about the jackpot", plain "odds" are the odds of the top prize. */

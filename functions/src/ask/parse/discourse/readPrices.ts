@@ -17,13 +17,6 @@ const INTENT_VERBS = buildWordSet(
   'want{,s} need{,s} prefer{,s} buy{,s,ing} get{,ting} play{,s,ing}',
 );
 
-const BUDGET_WORDS = buildWordSet('cap spare burn blow pocket wallet purse swing');
-
-/** Tags the words that mean spending only in a lead-in: "I have got $5 to spare". */
-export function markBudget(clause: readonly Term[]): Term[] {
-  return clause.map((term) => (BUDGET_WORDS.has(term.text) ? { ...term, tag: 'spend' } : term));
-}
-
 /** "I have $5", "$5 is my limit", "I can spend $5" */
 function isBudget(price: TermOf<'quantity'>, clause: readonly Term[]): boolean {
   return (
@@ -45,11 +38,12 @@ export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
   const lacksScope =
     selectSubject(askingTerms) === 'games' &&
     !hasTag(askingTerms, 'gameName', 'statewide', 'but', ...SINGULAR_REFERENCES);
-  const isMaximum = lacksScope && isBudget(price, clause);
+  const isMaximum = lacksScope && isBudget(price, clause) && !hasTag(askingTerms, 'exactly');
   const namesPricePoint =
     price.unit === 'plural' ||
     clause[0]?.text === 'if' ||
-    hasTag(askingTerms, 'those') ||
+    price.previousWord === 'paying' ||
+    hasTag(askingTerms, 'those', 'exactly') ||
     (isTagged(conditions[0], ...GAME_NOUNS, 'price') && INTENT_VERBS.has(price.previousWord));
   const isRestriction =
     price.comparator !== null ||

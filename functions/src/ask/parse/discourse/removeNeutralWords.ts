@@ -1,19 +1,13 @@
 import { isEnglishWord } from '../../text/englishWords';
 import { buildWordSet } from '../../text/phraseIndex';
 import { ATTITUDE_WORDS, NEUTRAL_WORDS, RESTRICTIVE_LY_WORDS } from '../../vocabulary/neutralWords';
-import {
-  GAME_NOUNS,
-  PRIZE_NOUNS,
-  PUNCTUATION,
-  STORE_NOUNS,
-  SUPERLATIVES,
-} from '../terms/tagGroups';
+import { GAME_NOUNS, PUNCTUATION, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
 import { areAdjacent, hasTag, isTagged, type Term } from '../terms/term';
+import { resolveFalseTopics } from './resolveFalseTopics';
 
 const ATTITUDE_WORD_SET = buildWordSet(ATTITUDE_WORDS);
 const NEUTRAL_WORD_SET = buildWordSet(NEUTRAL_WORDS);
 const RESTRICTIVE_LY_WORD_SET = buildWordSet(RESTRICTIVE_LY_WORDS);
-const STOCK_VERBS = buildWordSet('carry carries carrying');
 const POSSESSIVES = buildWordSet('my our his her');
 const PURPOSE_PREPOSITIONS = buildWordSet('for as');
 
@@ -69,20 +63,9 @@ function isNeutralGroup(group: [Term, ...Term[]], terms: readonly Term[]): boole
   return !extendsName && (hasNeutralClass || stressesSuperlative || isTrailingPurpose);
 }
 
-/** "What odds does it carry?" is not about stock, and "if I won, when…" checks no ticket. */
-function isFalseTopic({ text }: Term, terms: readonly Term[]): boolean {
-  if (text === 'if i won')
-    return hasTag(terms, 'when', 'deadline', 'lastDay', 'redeem', 'topPrize');
-  return (
-    STOCK_VERBS.has(text) &&
-    hasTag(terms, 'odds', 'return', 'score', 'price', ...PRIZE_NOUNS) &&
-    !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe', 'where')
-  );
-}
-
 /** Removes the words that cannot change the answer, by their class or their position. */
 export function removeNeutralWords(terms: readonly Term[]): Term[] {
-  return groupUnknownTerms(terms.filter((term) => !isFalseTopic(term, terms)))
+  return groupUnknownTerms(resolveFalseTopics(terms))
     .filter((group) => !isNeutralGroup(group, terms))
     .flat();
 }

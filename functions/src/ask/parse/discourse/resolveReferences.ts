@@ -2,7 +2,7 @@ import { GAMES_ON_SALE, getDataQuery, type GameSelection } from '../../query';
 import { isListQuestion } from '../games/isListQuestion';
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
-import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
+import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import {
   createImpliedTerm,
   hasSequence,
@@ -50,7 +50,9 @@ function createSelectionTerm(selection: GameSelection): Term {
 function resolveResultIndex(terms: readonly Term[], { query, citedGameIds }: Turn): Term[] {
   const index = terms.findIndex(
     (term, termIndex) =>
-      RESULT_INDEXES.has(term.text) && isTagged(terms[termIndex + 1], 'pronoun', 'game'),
+      RESULT_INDEXES.has(term.text) &&
+      (isTagged(terms[termIndex + 1], 'pronoun', 'game') ||
+        (term.tag === 'quantity' && term === terms.at(-1))),
   );
   const resultIndex = RESULT_INDEXES.get(terms[index]?.text ?? '');
   if (resultIndex === undefined || query.subject !== 'games' || citedGameIds.length < 2) {
@@ -104,6 +106,13 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
   const games = previousTurn && getPluralAntecedent(previousTurn);
   const hasOwnScope = hasTag(terms, 'favorites') || filterQuantities(terms, 'price').length > 0;
   if (hasSequence(terms, ['than', ...COMPARATIVES], SINGULAR_REFERENCES)) return game;
+  // "How many is that in all?"
+  if (
+    hasTag(terms, 'howMany') &&
+    hasTag(terms, 'it') &&
+    !hasTag(terms, ...TOPIC_TAGS, 'tickets', 'quantity')
+  )
+    return games ?? game;
   if (hasTag(terms, 'those') && !hasOwnScope) return games ?? detailGame;
   if (isAboutOneGame(terms)) {
     if (hasTag(terms, ...SINGULAR_REFERENCES)) return game;

@@ -13,6 +13,7 @@ import {
 } from '../terms/term';
 import { isConstraint, isRestriction } from './isConstraint';
 import { listClauses, type Clause } from './listClauses';
+import { markPreferences } from './markPreferences';
 
 const CONTINUATION_WORDS = buildWordSet('in among within at under over with and that but though');
 const CONDITION_TAGS: Tag[] = ['quantity', 'gameName', 'games', 'location', 'closing', 'topPrize'];
@@ -92,7 +93,9 @@ export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): 
   );
   return {
     askingTerms,
-    contextClauses: listTerms(clauses.filter((clause) => !askingClauses.includes(clause))),
+    contextClauses: clauses
+      .filter((clause) => !askingClauses.includes(clause))
+      .map((clause) => markPreferences(clause, tokens)),
     leadInEnd: firstAddress === clauses[0] ? 0 : (firstAddress?.start ?? 0),
   };
 }

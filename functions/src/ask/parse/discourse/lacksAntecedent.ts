@@ -1,0 +1,43 @@
+import { COMPARATIVES, SINGULAR_REFERENCES } from '../terms/tagGroups';
+import { filterTerms, hasSequence, hasTag, hasText, isTagged, type Term } from '../terms/term';
+
+/** In "compare it with Cowboys", no earlier turn has replaced "it" by a game. */
+function lacksComparedGame(terms: readonly Term[]): boolean {
+  const [first, second, ...others] = filterTerms(
+    terms,
+    ...SINGULAR_REFERENCES,
+    'gameName',
+    'selection',
+  );
+  return (
+    isTagged(first, ...SINGULAR_REFERENCES) &&
+    second?.tag === 'gameName' &&
+    others.length === 0 &&
+    hasTag(terms, 'than', ...COMPARATIVES) &&
+    ['with', 'to', 'than', 'against', 'vs', 'versus'].includes(second.previousWord)
+  );
+}
+
+/** "Which of those" with no games in the message or in an earlier turn. */
+function lacksChoices(terms: readonly Term[]): boolean {
+  return (
+    hasSequence(terms.slice(0, 2), ['which'], ['those']) &&
+    hasText(terms, 'of the 2', 'those') &&
+    !hasTag(terms, 'gameName', 'selection', 'quantity', 'favorites', 'games')
+  );
+}
+
+/** "Is Cowboys newer than the other?" */
+function lacksOtherGame(terms: readonly Term[]): boolean {
+  const lastTerm = terms.at(-1);
+  return (
+    lastTerm?.text === 'other' &&
+    lastTerm.previousWord === 'than' &&
+    filterTerms(terms, 'gameName', 'selection', 'pronoun').length === 1
+  );
+}
+
+/** Returns true when resolved terms still refer to a game that nothing names. */
+export function lacksAntecedent(terms: readonly Term[]): boolean {
+  return lacksComparedGame(terms) || lacksChoices(terms) || lacksOtherGame(terms);
+}

@@ -1,0 +1,36 @@
+import { buildWordSet } from '../../text/phraseIndex';
+import { PRIZE_NOUNS, STORE_NOUNS } from '../terms/tagGroups';
+import { createImpliedTerm, hasTag, hasText, type Term } from '../terms/term';
+
+const STOCK_VERBS = buildWordSet('carry carries carrying');
+
+/** "What odds does it carry?" is not about stock, and "if I won, when…" checks no ticket. */
+function isFalseTopic({ text }: Term, terms: readonly Term[]): boolean {
+  if (text === 'if i won') return hasTag(terms, 'when', 'deadline', 'lastDay', 'redeem');
+  return (
+    STOCK_VERBS.has(text) &&
+    hasTag(terms, 'odds', 'return', 'score', 'price', ...PRIZE_NOUNS) &&
+    !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe', 'where')
+  );
+}
+
+/** "Did any store sell a winner?" is about a past sale. */
+function isPastSale({ tag, text }: Term, terms: readonly Term[]): boolean {
+  return (
+    tag === 'stock' &&
+    text.endsWith(' sell') &&
+    hasText(terms, 'did') &&
+    hasTag(terms, ...PRIZE_NOUNS)
+  );
+}
+
+/** Resolves the wordings of unsupported topics that the rest of the question contradicts. */
+export function resolveFalseTopics(terms: readonly Term[]): Term[] {
+  return terms
+    .filter((term) => !isFalseTopic(term, terms))
+    .flatMap((term): Term[] =>
+      isPastSale(term, terms)
+        ? [{ ...term, tag: 'stores' }, createImpliedTerm({ tag: 'sold' })]
+        : [term],
+    );
+}
