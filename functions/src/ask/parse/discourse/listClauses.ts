@@ -6,6 +6,7 @@ import { hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term'
 
 const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
 const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
+const WORDS_BEFORE_MAIN_VERB = buildWordSet('not never only');
 
 const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
 const QUESTION_OPENERS: Tag[] = [...QUESTION_WORDS, 'auxiliary', 'any', 'define', 'sortBy', 'than'];
@@ -51,7 +52,9 @@ function opensClause(
 ): boolean {
   const isOpener = isTagged(term, ...CLAUSE_OPENERS) || INTERROGATIVE_TEXT.test(term.text);
   if (isNarration(segment, tokens)) {
-    return isOpener || (term.tag === 'auxiliary' && isTagged(next, ...QUESTION_SUBJECTS));
+    // "Do" is the main verb in "I do not do crosswords".
+    const isAuxiliary = term.tag === 'auxiliary' && !WORDS_BEFORE_MAIN_VERB.has(term.previousWord);
+    return isOpener || (isAuxiliary && isTagged(next, ...QUESTION_SUBJECTS));
   }
   const followsConjunction = segment.terms.length === 1 && hasTag(segment.terms, 'and', 'but');
   return isOpener && !followsConjunction;
