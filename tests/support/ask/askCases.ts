@@ -1,5 +1,6 @@
 import { CHANGE_CASES } from './cases/changeCases';
 import { CONVERSATION_CASES } from './cases/conversationCases';
+import { DISCOURSE_CASES } from './cases/discourseCases';
 import { FACT_CASES } from './cases/factCases';
 import { LIST_CASES } from './cases/listCases';
 import { LOOKUP_CASES } from './cases/lookupCases';
@@ -14,6 +15,7 @@ import { STORE_CASES } from './cases/storeCases';
 export const ASK_CASES = [
   ...CHANGE_CASES,
   ...CONVERSATION_CASES,
+  ...DISCOURSE_CASES,
   ...FACT_CASES,
   ...LIST_CASES,
   ...LOOKUP_CASES,

@@ -23,7 +23,7 @@ const LINKING_VERBS = `
   suit{,s} falls belong{,s} possess{,es} retain{,s} maintain{,s} keeps kept
   advertis{e,es,ing} promis{e,es,ing} tout{,s} posts display{s,ed} publish{,es} quote{,s,d}
   manag{e,es,ed} tend{,s} appear{,s} continue{,s} prove{,s} turn{,s,ed} receiv{e,es,ed} earn{,s,ed}
-  achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded produce{,s}
+  achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded hand produce{,s}
   bring{,s} present{,ed} deliver{,ing} provid{ed,ing} grant{,s} report{,ing} shows stay{,s} linger{,s,ing}
 `;
 
@@ -39,7 +39,7 @@ const CONVERSATION_WORDS = `
   warn enlighten educate fill catch walk remind update share recap review outline enumerate read text
 `;
 
-/** Neutral except before a noun: "family games" are a kind of game. */
+/** Neutral except before a noun: "team games" are a kind of game. */
 export const NEUTRAL_WORDS = [PERSON_NOUNS, LINKING_VERBS, CONVERSATION_WORDS].join(' ');
 
 /** Words in "-ly" that state a time, a rate or a degree, or that are no adverbs. */

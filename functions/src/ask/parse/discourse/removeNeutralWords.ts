@@ -55,7 +55,7 @@ function isNeutralGroup(group: [Term, ...Term[]], terms: readonly Term[]): boole
     first.article === 'the' && isTagged(next, ...SUPERLATIVES) && areAdjacent(first, next);
   const isTrailingPurpose =
     opensPurpose(first) &&
-    hasTag(earlierTerms, ...GAME_NOUNS, 'gameName', 'which') &&
+    hasTag(earlierTerms, ...GAME_NOUNS, 'gameName', 'thisGame', 'which') &&
     (!next || isTagged(next, ...PUNCTUATION));
   const isModifier =
     isTagged(next, ...GAME_NOUNS, ...STORE_NOUNS) && areAdjacent(group.at(-1), next);
