@@ -135,6 +135,8 @@ function describeAbsence(figure: Figure, metric: Metric): string {
 export function describeMetric(game: Game, metric: Metric, records: RestrictedRecords): string {
   const figure = getFigure(game, metric, records);
   const absence = describeAbsence(figure, metric);
+  if (figure.tier.total === 0)
+    return `has ${absence}, whose top prize is ${formatDollars(game.topPrizeAmount)}`;
   if (absence) return `has ${absence}`;
   return PREDICATES[metric.id]?.(figure) ?? `has ${getMetricLabel(metric)}: ${figure.value}`;
 }

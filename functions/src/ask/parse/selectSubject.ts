@@ -39,7 +39,8 @@ function isAboutClaims(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
     return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold');
   }
-  if (hasTag(terms, 'odds', 'left', 'return')) return false;
+  if (hasTag(terms, 'odds', 'left', 'return') || hasSequence(terms, ['lastDay'], STORE_NOUNS))
+    return false;
   if (hasTag(terms, ...STORE_NOUNS, 'where', 'city', 'zipCode')) return true;
   const hasClaimWord = hasTag(terms, ...PRIZE_NOUNS, 'sold', 'claimed', 'win');
   return (
@@ -54,6 +55,13 @@ function isAboutChanges(terms: readonly Term[]): boolean {
   const hasClaimWord =
     hasTag(terms, 'claimed', 'dead') ||
     (hasTag(terms, 'gone', 'sold') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
+  // "Games from November" are chosen by their start date.
+  if (
+    !hasClaimWord &&
+    hasSequence(terms, GAME_NOUNS, ['period']) &&
+    filterTerms(terms, 'period')[0]?.previousWord === 'from'
+  )
+    return false;
   const asksForDate =
     hasTag(terms, 'when') || hasSequence(terms, ['newest'], [...PRIZE_NOUNS, 'claimed', 'gone']);
   const isAboutToday = hasSequence(terms, ['claimed'], ['period']) && !hasTag(terms, 'not');

@@ -52,10 +52,11 @@ function listSpellings({ name, price }: CatalogGame): string[] {
   const spokenName = name.replace(/\$?(\d+(?:,\d{3})*)\b,?/g, (_, digits: string) =>
     numbered.stringify(Number(digits.replaceAll(',', ''))),
   );
+  const joinedName = name.replace(/(?<=[a-z]) (?=[a-z])/gi, '');
   const variants = NAME_VARIANTS.map(([pattern, variant]) => name.replace(pattern, variant));
   // In "the $20 Million Dollar Loteria", the price and the first word read as one number.
   const pricedNames = /^million /i.test(name) ? [`$${price} ${name}`] : [];
-  return [...new Set([name, spokenName, ...variants, ...pricedNames])];
+  return [...new Set([name, joinedName, spokenName, ...variants, ...pricedNames])];
 }
 
 export function buildGameNameIndex(games: readonly CatalogGame[]): GameNameIndex {

@@ -22,6 +22,8 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)|(?<![\d-])(\d+)[-–](?=\d+ ?(?:dollar|buck|\$))/gi, '$1$2 to '],
   // "$5,000s" and "25ks" → "$5,000 prizes" and "25k prizes"
   [/(?<=\d,\d{3}|\dk)s\b/gi, ' prizes'],
+  // "from $500 up" → "$500 or more"
+  [/\bfrom (\$?[\d,]+k?) up(?:wards?)?\b(?! to)/gi, '$1 or more'],
   // "5$" → "5 dollars"
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
   // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"

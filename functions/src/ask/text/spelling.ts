@@ -48,7 +48,10 @@ function findTransposition(word: string, domainWords: ReadonlySet<string>): stri
 /** Restores a missing space: "shouldi". */
 function splitJoinedWords(word: string, domainWords: ReadonlySet<string>): string | undefined {
   const isPart = (part: string): boolean =>
-    part === 'i' || (part.length > 1 && domainWords.has(part) && getCommonWords().has(part));
+    part === 'i' ||
+    (part.length > 1 &&
+      domainWords.has(part) &&
+      (part.length > MIN_CORRECTION_LENGTH || getCommonWords().has(part)));
   return Array.from(word, (_, index) => [word.slice(0, index), word.slice(index)])
     .find((parts) => parts.every(isPart))
     ?.join(' ');

@@ -45,7 +45,8 @@ export const FIGURE_CONCEPTS = {
     1 in {x,n} | strike rate | success rate
     unlikely | how {tough,difficult,common,improbable,probable} | 1 {in,out of} {,every} {what,how many}
     tickets {,does,would,will,do} {it take,it takes} | {does,would} it take {,on average} to {win,hit,get,land,find}
-    ticket{,s} {per,for each,for every}`,
+    ticket{,s} {per,for each,for every}
+    {winners,wins} per ticket | crack at | stab at | prospects`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
@@ -70,17 +71,21 @@ export const FIGURE_CONCEPTS = {
     pays | {,expected} value per {dollar,$1,buck} | hold {percent,percentage}
     average {payout,win,winnings} | generous | loss rate
     rate of return | {return,payback,pay back,pay out} {rate,ratio,percent,percentage} | dollar for dollar | {,the} {state,house,lottery} {keep,keeps,cut,take}
-    {$1,dollar} {spent,played,wagered}`,
+    {$1,dollar} {spent,played,wagered}
+    pay me | see {again,back} | recoup | recover
+    average loss | worth on average`,
   valueRatio: `value ratio | ratio`,
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
     {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}`,
   price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
-    {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me`,
+    {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me
+    the damage {for,on} | cost me | sticker price | price tag`,
   spend: `pay | paying | spend | spending | afford`,
   percent: `percent | percentage | % | share | fraction | portion | proportion`,
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
     used up | {running,run} out of tickets
-    depletion | {ran,run,burned} through | sold down | sale progress`,
+    depletion | {ran,run,burned} through | sold down | sale progress
+    being sold out | mostly {sold,gone}`,
   pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}
     package{,s} | sleeve`,
   guarantee: `guarantee{,s,d} | glep`,
@@ -94,21 +99,26 @@ export const FIGURE_CONCEPTS = {
     uncashed | unredeemed | unwon | unhit | on the table | unaccounted for | alive | unpaid | intact | uncollected
     still out there
     to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking
-    undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}`,
+    undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}
+    owed | hiding | unfound | unawarded`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
     scooped | nabbed | bagged | snatched | landed | {taken,took} home | been {paid,sold off}
     {hit,won} {,it} big | struck {gold,it rich} | got lucky | took`,
   gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
-    lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted`,
+    lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted
+    can {not,no longer} be {won,hit,had} | can {not,no longer} {win,hit} the | unwinnable | no longer winnable
+    {stripped,emptied,drained} of | off the table`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
-    cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}`,
+    cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
+    zombies`,
   untouched: `untouched | full set | {every,each} {,single} 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved
     racked up | chalked up | handed out | turned out`,
-  win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable`,
+  win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable
+    {take,taking,bring,bringing} home | {walk,walking} away with | nab{,bing} | snag{,ging} | bagging`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
     {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
     when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
@@ -123,7 +133,8 @@ export const FIGURE_CONCEPTS = {
     {show,showed} up | arrive{,d} | premiere{,d} | {was,were} {it,they} put out | been {sold,selling} for
     {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market
     {put,placed} on {sale,the market,the shelves} | {been,become,became} available | {make,made} its debut | kick{,ed} off | roll out
-    1th {went,go} on sale`,
+    1th {went,go} on sale
+    {bring,brought} out | lunch date | {come,came} on the market`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
@@ -131,7 +142,8 @@ export const FIGURE_CONCEPTS = {
     discontinue | {be,is it} {over,done} | wrap{,s} up | {sales,they} stop | {take,taking} {it,them} off
     end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}
     {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}
-    off the {shelves,shelf,market}`,
+    off the {shelves,shelf,market}
+    {kill,killed} {,off} | pull the plug`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
@@ -143,11 +155,13 @@ export const FIGURE_CONCEPTS = {
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
     {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}
-    in the stores`,
+    in the stores
+    {active,open} {or,and,plus} closing`,
   deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
     still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by
     {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time
-    void | worthless | how late`,
+    void | worthless | how late
+    {clock,time} {run,runs,ran} out`,
   redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
     turn {,it,them,this,that} in | get paid`,
   lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
@@ -155,15 +169,18 @@ export const FIGURE_CONCEPTS = {
 
   store: `store | retailer | shop | location | place | spot | {gas,filling,service} station | station
     {convenience,grocery,corner,liquor} store | seller | vendor | outlet | business | address
-    establishment | merchant`,
+    establishment | merchant
+    outfit | dealer | supermarket | grocer`,
   stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
     {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses
-    establishments | merchants | markets | by {retailer,store} | stops | marts | bodegas`,
+    establishments | merchants | markets | by {retailer,store} | stops | marts | bodegas
+    outfits | dealers | supermarkets | grocers`,
   city: `{which,what} {,texas} {city,cities,town,towns} | cities | towns | by city | {city,town} with`,
   zipCode: `{which,what} {zip,zipcode} {,code,codes} | zip codes | zips | by zip {,code}`,
   nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
     nearby | near by | close by | nearest | closest | local{,ly} | my {area,town,city,neighborhood,zip,zip code,side of town,part of town,county,hood}
-    my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}`,
+    my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
+    {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
@@ -179,7 +196,8 @@ export const FIGURE_CONCEPTS = {
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
     spent | {cost,costing} me {so far,this,last} | my damage | the damage | out of pocket | i {,have} put into
-    {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}`,
+    {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
+    my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}

@@ -3,7 +3,8 @@ const RELATIVE = `{wife,husband,spouse,mom,mother,dad,father,son,daughter,brothe
 
 /** The words that ask, compare, negate, refer back and join phrases. */
 export const GRAMMAR_CONCEPTS = {
-  howMany: `how many | {,total} {number,count} of | count`,
+  howMany: `how many | {,total} {number,count} of | count
+    {quantity,tally} of`,
   howMuch: `how much`,
   which: `which {,1}`,
   what: `what`,
@@ -28,9 +29,11 @@ export const GRAMMAR_CONCEPTS = {
     inputs | components | factors | weighted | weighting | made {up,} of | based off | what is {an,meant} | eli 5`,
 
   best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest
-    leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}`,
+    leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
+    number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
-    slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails`,
+    slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
+    sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
     heftiest | hugest | juiciest | grandest | heaviest`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending

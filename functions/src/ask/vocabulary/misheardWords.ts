@@ -41,6 +41,7 @@ export const MISHEARD_WORDS: Record<string, string> = {
   'one dollar': 'won dollar',
   'three dollar': '{tree,free} dollar',
   'ten dollar': '{tin,tan} dollar',
+  'i buy': 'i {by,bye}',
   'prize money': 'price money',
   'the odds': 'the {adds,ads,odes,olds}',
   'best odds': 'best {adds,ads,odes,olds} | {bets,beast,bast} odds',

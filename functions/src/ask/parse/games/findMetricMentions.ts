@@ -1,6 +1,7 @@
 import type { Metric } from '../../query';
 import { CLOSE_TAGS } from '../terms/tagGroups';
 import {
+  areAdjacent,
   createImpliedTerm,
   filterTerms,
   findTerm,
@@ -63,7 +64,14 @@ function applyRules(
     if (!terms) continue;
     const prizes = filterTerms(terms, 'prizeAmount')[0]?.prizes;
     mentions.push({ metric: { id: rule.metricId, ...(prizes && { prizes }) }, terms, phrase });
-    unusedTerms = unusedTerms.filter((term) => !terms.includes(term));
+    // The superlative of "highest return" cannot also make a "highest prize".
+    unusedTerms = unusedTerms.filter(
+      (term) =>
+        !terms.some(
+          (own) =>
+            own === term || (isTagged(term, 'highest', 'lowest', 'best') && areAdjacent(term, own)),
+        ),
+    );
   }
   return mentions;
 }

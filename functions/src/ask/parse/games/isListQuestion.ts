@@ -1,5 +1,13 @@
 import { CLOSE_TAGS, GAME_NOUNS, SINGULAR_REFERENCES } from '../terms/tagGroups';
-import { hasSequence, hasTag, hasText, omitTerms, type Tag, type Term } from '../terms/term';
+import {
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Tag,
+  type Term,
+} from '../terms/term';
 import { filterQuantities } from './quantityRoles';
 
 const PLURAL_TAGS: Tag[] = ['which', 'games', 'favorites', 'anyPrice', 'unlocked'];
@@ -50,7 +58,13 @@ export function isListQuestion(terms: readonly Term[]): boolean {
   const wording = omitTerms(terms, 'quantity');
   if (hasSequence(wording, ['what'], GAME_NOUNS)) return true;
   if (hasSequence(wording, ['any', 'earliest'], ['game'])) return true;
-  if (hasTag(terms, ...SINGULAR_REFERENCES)) return false;
+  // In "a game that has all its jackpots", "its" refers to no earlier game.
+  const referenceIndex = terms.findIndex((term) => isTagged(term, ...SINGULAR_REFERENCES));
+  if (referenceIndex >= 0) {
+    return (
+      terms[referenceIndex]?.text === 'its' && hasIndefiniteSubject(terms.slice(0, referenceIndex))
+    );
+  }
   return (
     hasTag(terms, ...RANKING_TAGS) ||
     filterQuantities(terms, 'price').length > 0 ||

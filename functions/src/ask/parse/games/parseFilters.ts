@@ -5,6 +5,7 @@ import { isLowerBetter, METRICS, type MetricUnit } from '../../metrics/metricTab
 import type { Filter } from '../../query';
 import { NEGATIONS } from '../terms/tagGroups';
 import {
+  areAdjacent,
   filterTerms,
   hasSequence,
   hasTag,
@@ -49,7 +50,16 @@ function readThreshold(quantity: TermOf<'quantity'>, context: FilterContext): Fi
   const candidates = mentions.filter(({ metric }) =>
     COMPATIBLE_UNITS[quantity.unit].includes(METRICS[metric.id].unit),
   );
-  const mention = findNearestMention(quantity, candidates, terms);
+  // In "score over 80 return over 70", the figure after the first number has a number of its own.
+  const index = terms.indexOf(quantity);
+  const [previous, afterNext] = [terms[index - 1], terms[index + 2]];
+  const followsFigure =
+    previous &&
+    afterNext?.tag === 'quantity' &&
+    candidates.some((candidate) => candidate.terms.includes(previous)) &&
+    areAdjacent(previous, quantity) &&
+    quantity.comparator !== null;
+  const mention = findNearestMention(followsFigure ? previous : quantity, candidates, terms);
   if (!mention) return [];
 
   const { metric } = mention;

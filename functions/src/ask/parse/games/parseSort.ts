@@ -47,7 +47,7 @@ function getDirection(term: Term, { metric, terms, phrase }: MetricMention): Sor
 }
 
 function readSort(term: Term, mentions: MetricMention[], terms: readonly Term[]): SortMention[] {
-  const intrinsicSort = INTRINSIC_SORTS[term.tag];
+  const intrinsicSort = INTRINSIC_SORTS[term.text === 'cheaper than' ? 'cheapest' : term.tag];
   const candidates = mentions.filter(({ metric, phrase }) => {
     const isDate = METRICS[metric.id].unit === 'date';
     if (isTagged(term, ...DATE_SUPERLATIVES)) return isDate && phrase.includes(term);

@@ -51,10 +51,15 @@ function isTicketNickname({ quantity, isBare, terms }: Surroundings): boolean {
 function isResultCount({ quantity, isBare, previous, noun }: Surroundings): boolean {
   if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
   const followsSuperlative = isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity);
+  const precedesPrice =
+    quantity.article === 'the' && noun?.tag === 'quantity' && noun.unit === 'dollars';
   const isRequested =
     isTagged(noun, 'games', 'tickets') && isTagged(previous, 'request', 'which', 'auxiliary');
   return (
-    followsSuperlative || isRequested || isTagged(noun, ...SUPERLATIVES, ...STORE_NOUNS, 'city')
+    followsSuperlative ||
+    isRequested ||
+    precedesPrice ||
+    isTagged(noun, ...SUPERLATIVES, ...STORE_NOUNS, 'city')
   );
 }
 
@@ -103,9 +108,11 @@ function isStatedPrice({ isPriceSized, isMoney, noun, head, terms }: Surrounding
 }
 
 /** "over $50M in prize money", "a score above 80" */
-function isBesideMetric({ isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+  const isPriceWording = isMoney || (quantity.unit === 'plural' && quantity.previousWord !== 'in');
   return (
-    !(isMoney && isPriceSized) && [noun, head].some((term) => isTagged(term, ...THRESHOLD_NOUNS))
+    !(isPriceWording && isPriceSized) &&
+    [noun, head].some((term) => isTagged(term, ...THRESHOLD_NOUNS))
   );
 }
 
@@ -173,7 +180,14 @@ const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
 /** `term` is an element of `terms`. */
 export function getQuantityRole(term: Term, terms: readonly Term[]): QuantityRole {
   if (term.tag !== 'quantity') return 'threshold';
+  // In "over 2 but under 6 top prizes", both bounds share the noun.
+  const [conjunction, bound] = terms.slice(terms.indexOf(term) + 1);
+  const areBounds = [term, bound].every(
+    (part) => part?.tag === 'quantity' && part.unit === 'none' && part.comparator,
+  );
   const surroundings = describeSurroundings(term, terms);
+  if (bound && areBounds && !surroundings.head && isTagged(conjunction, 'and', 'but'))
+    return getQuantityRole(bound, terms);
   return ROLE_RULES.find(([applies]) => applies(surroundings))?.[1] ?? 'threshold';
 }
 

@@ -1,13 +1,14 @@
-import { GAME_NOUNS, NEGATIONS, PRIZE_NOUNS, PRIZE_STATES, SUPERLATIVES } from '../terms/tagGroups';
+import { buildWordSet } from '../../text/phraseIndex';
 import {
-  areAdjacent,
-  hasTag,
-  isTagged,
-  omitTerms,
-  type Meaning,
-  type Tag,
-  type Term,
-} from '../terms/term';
+  GAME_NOUNS,
+  NEGATIONS,
+  PRIZE_NOUNS,
+  PRIZE_STATES,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+} from '../terms/tagGroups';
+import { hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term';
+import { mergePairs } from './mergePairs';
 
 const PHRASE_OPENERS: Tag[] = [
   'comma',
@@ -19,6 +20,7 @@ const PHRASE_OPENERS: Tag[] = [
   'when',
   'sortBy',
 ];
+const MAIN_VERBS = buildWordSet('has have give{,s} offer{,s} get{,s}');
 /** A phrase with only these continues the one before it: "prizes | that are not claimed". */
 const CONTINUATION_TAGS: Tag[] = [
   ...PHRASE_OPENERS,
@@ -35,80 +37,6 @@ const CONTINUATION_TAGS: Tag[] = [
   'selection',
   'period',
 ];
-
-/** Returns the one meaning of two consecutive terms, or null when they have two. */
-type PairRule = (first: Term, second: Term, phrase: readonly Term[]) => Meaning | null;
-
-const PAIR_RULES: PairRule[] = [
-  // "prizes not claimed" are the prizes left; "not claimed a prize" is a negation.
-  (first, second, phrase) => {
-    const earlierTerms = phrase.slice(0, phrase.indexOf(first));
-    const hasSubject = hasTag(
-      earlierTerms,
-      ...PRIZE_NOUNS,
-      'prizeAmount',
-      'money',
-      'howMany',
-      'percent',
-    );
-    return first.tag === 'not' && isTagged(second, 'claimed', 'sold') && hasSubject
-      ? { tag: 'left' }
-      : null;
-  },
-  // not counting break-even prizes; more than my money back
-  (first, second) =>
-    isTagged(first, ...NEGATIONS, 'above', 'betterThan') && second.tag === 'breakEven'
-      ? { tag: 'profit' }
-      : null,
-  // a $500 payout
-  (first, second) => (first.tag === 'prizeAmount' && second.text === 'payout' ? first : null),
-  // the second prize; the third largest
-  (first, second, phrase) =>
-    first.tag === 'quantity' &&
-    first.unit === 'ordinal' &&
-    isTagged(second, ...PRIZE_NOUNS, 'highest') &&
-    hasTag(phrase, 'prize')
-      ? { tag: 'prizeAmount', prizes: { kind: 'rank', rank: Math.max(...first.values) } }
-      : null,
-  // the odds of the biggest prize
-  (first, second, phrase) =>
-    first.tag === 'highest' && second.tag === 'prize' && hasTag(phrase, 'odds', 'howMany')
-      ? { tag: 'topPrize' }
-      : null,
-  // the highest number of
-  (first, second) => {
-    if (second.tag !== 'howMany' || !areAdjacent(first, second)) return null;
-    if (isTagged(first, 'highest', 'most')) return { tag: 'most' };
-    return isTagged(first, 'lowest', 'fewest') ? { tag: 'fewest' } : null;
-  },
-  // "Forget the jackpot" only says what is not asked.
-  (first, second, phrase) =>
-    first.tag === 'exclude' &&
-    isTagged(
-      second,
-      'topPrize',
-      'odds',
-      'printed',
-      'overall',
-      'score',
-      'return',
-      'price',
-      'priciest',
-      'cheapest',
-    ) &&
-    !hasTag(phrase.slice(phrase.indexOf(second)), 'gone', 'quantity', 'prizeAmount')
-      ? { tag: 'filler' }
-      : null,
-];
-
-function mergePairs(terms: readonly Term[]): Term[] {
-  const phrase = omitTerms(terms, 'auxiliary', 'only');
-  return phrase.reduce<Term[]>((result, term) => {
-    const last = result.at(-1);
-    const meaning = last && PAIR_RULES.map((rule) => rule(last, term, phrase)).find(Boolean);
-    return meaning ? result.with(-1, { ...last, ...meaning, end: term.end }) : [...result, term];
-  }, []);
-}
 
 /** "Without break-even prizes, which has the best odds?" names one metric in two phrases. */
 function qualifiesOdds(phrase: readonly Term[], oddsPhrase: readonly Term[]): boolean {
@@ -151,11 +79,28 @@ function continuesPhrase(phrase: readonly Term[], previousPhrase: readonly Term[
   );
 }
 
+/** "Which game with jackpots left has | the highest score?" */
+function endsRelativeClause(term: Term, piece: readonly Term[], terms: readonly Term[]): boolean {
+  return (
+    isTagged(term, ...SUPERLATIVES) &&
+    term.article === 'the' &&
+    MAIN_VERBS.has(term.previousWord) &&
+    isTagged(piece[0], 'connector') &&
+    hasTag(piece, ...TOPIC_TAGS, 'prizeAmount') &&
+    isTagged(terms[terms.indexOf(term) + 1], ...TOPIC_TAGS, 'overall', 'prizeAmount')
+  );
+}
+
 /** Splits the terms into phrases, so that the words of two conditions do not combine. */
 export function splitPhrases(terms: readonly Term[]): Term[][] {
   const pieces: Term[][] = [];
   for (const term of terms) {
-    if (pieces.length === 0 || isTagged(term, ...PHRASE_OPENERS)) pieces.push([]);
+    if (
+      pieces.length === 0 ||
+      isTagged(term, ...PHRASE_OPENERS) ||
+      endsRelativeClause(term, pieces.at(-1) ?? [], terms)
+    )
+      pieces.push([]);
     pieces.at(-1)?.push(term);
   }
   return pieces

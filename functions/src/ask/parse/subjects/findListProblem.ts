@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@prizetally/domain/dates';
+import { groupBy } from '../../collections';
 import type { Problem } from '../../query';
 import type { FilterContext, FilterMention } from '../games/parseFilters';
 import type { SortMention } from '../games/parseSort';
@@ -8,6 +9,17 @@ import { hasPastPeriod } from './parseLookup';
 
 /** "The best odds this week" asks for the current figures. */
 const MAX_CURRENT_PERIOD_AGE_DAYS = 6;
+
+/** "60%" and "2" do not bound one figure, so one of them belongs to a figure that was missed. */
+function findMixedUnits(filters: readonly FilterMention[]): Term[] {
+  return [...groupBy(filters, ({ mention }) => mention).values()].flatMap((group) => {
+    const [first, ...others] = filterTerms(
+      group.flatMap(({ usedTerms }) => usedTerms),
+      'quantity',
+    );
+    return others.filter(({ unit }) => unit !== first?.unit);
+  });
+}
 
 /** Returns the terms that could change the list and that no filter or sort accounts for. */
 function findUnclearTerms(
@@ -33,11 +45,13 @@ function findUnclearTerms(
     ...filterTerms(unusedTerms, ...NEGATIONS).filter((term) => !isStatusNegation(term)),
     ...filterTerms(unusedTerms, 'period').filter(
       ({ futureRange }) =>
-        countDaysBetween(futureRange.startDate ?? today, today) > MAX_CURRENT_PERIOD_AGE_DAYS,
+        Math.abs(countDaysBetween(futureRange.startDate ?? today, today)) >
+        MAX_CURRENT_PERIOD_AGE_DAYS,
     ),
     ...filterTerms(terms, 'prizeAmount', 'money', 'percent', 'redeem').filter(
       (term) => !mentions.some((mention) => mention.terms.includes(term)),
     ),
+    ...findMixedUnits(filters),
     // A list has one order, and its filters combine with "and" only.
     ...sorts.filter(({ metric }) => metric.id !== sorts[0]?.metric.id).map(({ term }) => term),
     ...filterTerms(filters.length > 1 ? terms : [], 'or'),

@@ -1,4 +1,4 @@
-import type { GameQuery, Problem } from '../../query';
+import type { Problem } from '../../query';
 import type { MetricMention } from '../games/findMetricMentions';
 import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
 import { STORE_NOUNS } from '../terms/tagGroups';
@@ -9,7 +9,7 @@ function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] 
   const amounts = filterTerms(terms, 'prizeAmount');
   return [
     // With no word for a figure, the unknown word may be that word.
-    ...filterTerms(isFallback ? phrase : [], 'unknown'),
+    ...filterTerms(isFallback && !hasTag(phrase, 'when') ? phrase : [], 'unknown'),
     // A comparison that did not attach to its amount would leave one prize tier for several.
     ...filterTerms(
       phrase,
@@ -25,23 +25,11 @@ function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] 
 
 /** Returns the problem of a lookup whose figures may not be the ones asked for. */
 export function findLookupProblem(
-  { selection }: GameQuery,
   terms: readonly Term[],
   mentions: readonly MetricMention[],
 ): Problem | null {
   if (hasSequence(terms, ['which', 'what'], STORE_NOUNS)) {
     return { kind: 'unsupportedTopic', topic: 'stock' };
-  }
-  // "Compare it with Cowboys" needs a second game.
-  const comparesGames =
-    hasSequence(terms, ['than'], ['it']) || hasSequence(terms, ['it'], ['than']);
-  if (
-    comparesGames &&
-    hasTag(terms, 'gameName') &&
-    selection.namedGameIds.length === 1 &&
-    mentions.length === 0
-  ) {
-    return { kind: 'missingGame' };
   }
   const [unclearTerm] = mentions.flatMap(findUnclearTerms);
   return unclearTerm ? { kind: 'unclearWords', text: unclearTerm.text } : null;

@@ -13,7 +13,9 @@ function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['
   if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
   if (!hasTag(terms, 'period')) return hasTag(terms, 'change') ? 'claimed' : 'latestClaim';
   const asksForCount = hasTag(terms, 'left', 'still') || hasText(terms, 'have', 'count');
-  return asksForCount && !hasTag(terms, 'claimed', 'gone', 'change') ? 'remaining' : 'claimed';
+  return asksForCount && !hasTag(terms, 'claimed', 'gone', 'sold', 'change')
+    ? 'remaining'
+    : 'claimed';
 }
 
 export function parseChangeQuery(

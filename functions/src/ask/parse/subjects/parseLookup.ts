@@ -7,7 +7,7 @@ import {
   type Metric,
   type Query,
 } from '../../query';
-import { findMetricMentions } from '../games/findMetricMentions';
+import { findMetricMentions, type MetricMention } from '../games/findMetricMentions';
 import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
 import { PAST_AUXILIARIES } from '../terms/tagGroups';
@@ -23,6 +23,12 @@ function separateAmounts(metric: Metric): Metric[] {
     id: metric.id,
     prizes: { kind: 'amount', condition: { operator: 'oneOf', values: [value] } },
   }));
+}
+
+/** A "when" with no known verb gets both of the game's dates. */
+function listReadings({ metric, phrase, isFallback }: MetricMention): Metric[] {
+  const isUndecided = isFallback && metric.id === 'closeDate' && hasTag(phrase, 'when');
+  return isUndecided ? [{ id: 'startDate' }, metric] : [metric];
 }
 
 export function hasPastPeriod(
@@ -48,10 +54,13 @@ export function parseLookup(
 ): Query {
   const mentions = findMetricMentions(phrases, true);
   // A comma can part the words of one metric: "for the top prize, what are the odds?"
-  const joinedOdds = findMetricMentions([phrases.flat()], true).filter(
-    ({ metric }) => METRICS[metric.id].unit === 'odds',
+  const joinedMentions = findMetricMentions([phrases.flat()], true).filter(
+    ({ metric }) =>
+      METRICS[metric.id].unit === 'odds' || mentions.every(({ isFallback }) => isFallback),
   );
-  const metrics = [...joinedOdds, ...mentions, ...topPrizeFilters].map(({ metric }) => metric);
+  const metrics = [...joinedMentions, ...mentions]
+    .flatMap(listReadings)
+    .concat(topPrizeFilters.map(({ metric }) => metric));
   const rank = parseSorts(phrases.flat(), mentions).find(
     ({ term }) =>
       selection.namedGameIds.length > 1 ||
@@ -84,7 +93,7 @@ export function parseLookup(
     if (hasTag(terms, 'unknown', 'vaguePeriod'))
       return rejectQuery({ kind: 'missingMetric' }, query);
   }
-  const problem = findLookupProblem(query, terms, mentions);
+  const problem = findLookupProblem(terms, mentions);
   if (problem) return rejectQuery(problem, query);
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
   const when = terms.find(

@@ -26,7 +26,7 @@ const MIN_WORD_SIMILARITY = 0.6;
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
 const GENERIC_ADJECTIVES = buildWordSet(
-  'big high easy fabulous spectacular super miss mrs lottery number times triple',
+  'big high easy fabulous spectacular super miss mrs lottery number times triple slot',
 );
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');

@@ -12,10 +12,11 @@ import type { Candidate } from './term';
 
 const MAX_LOCATION_TOKEN_COUNT = 7;
 const MIN_CHAIN_STORE_COUNT = 20;
+const MAX_ABBREVIATION_LENGTH = 3;
 const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
 const NUMERIC_CHAIN_NAME = /^7 ?11s?$/;
 const WORDS_BEFORE_CITY = buildWordSet(LOCATION_PREPOSITIONS);
-const WORDS_AFTER_CITY = buildWordSet('tx texas area stores');
+const WORDS_AFTER_CITY = buildWordSet('tx texas area store{,s} retailer{,s} shops locations');
 const WORDS_BEFORE_STORE = buildWordSet('at');
 
 function findStores(
@@ -66,8 +67,11 @@ function findStoreName(span: Span, index: LocationIndex): Location | null {
   if (!stores) return null;
   const { tokens, previousText } = span;
   const hasOwnWord = tokens.some(({ text }) => !getVocabularyWords().has(text));
+  // Among thousands of stores, most short non-words start some store's name.
+  const isAbbreviation =
+    joinTokens(tokens).length <= MAX_ABBREVIATION_LENGTH && stores.length < MIN_CHAIN_STORE_COUNT;
   const isUsedAsStore =
-    tokens.some(isProperNoun) ||
+    (tokens.some(isProperNoun) && !isAbbreviation) ||
     (tokens.length > 1 && isDistinctiveWord(tokens.at(-1)?.text ?? '')) ||
     NUMERIC_CHAIN_NAME.test(joinTokens(tokens)) ||
     (hasOwnWord && tokens.length > 1 && stores.length >= MIN_CHAIN_STORE_COUNT) ||
