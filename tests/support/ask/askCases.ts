@@ -4,6 +4,7 @@ import { DISCOURSE_CASES } from './cases/discourseCases';
 import { FACT_CASES } from './cases/factCases';
 import { LIST_CASES } from './cases/listCases';
 import { LOOKUP_CASES } from './cases/lookupCases';
+import { MEANING_CASES } from './cases/meaningCases';
 import { OUTCOME_CASES } from './cases/outcomeCases';
 import { PLAYER_CASES } from './cases/playerCases';
 import { STORE_CASES } from './cases/storeCases';
@@ -19,6 +20,7 @@ export const ASK_CASES = [
   ...FACT_CASES,
   ...LIST_CASES,
   ...LOOKUP_CASES,
+  ...MEANING_CASES,
   ...OUTCOME_CASES,
   ...PLAYER_CASES,
   ...STORE_CASES,

@@ -85,7 +85,8 @@ export const FIGURE_CONCEPTS = {
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
     used up | {running,run} out of tickets
     depletion | {ran,run,burned} through | sold down | sale progress
-    being sold out | mostly {sold,gone}`,
+    being sold out | mostly {sold,gone}
+    how {depleted,drained,exhausted}`,
   pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}
     package{,s} | sleeve`,
   guarantee: `guarantee{,s,d} | glep`,
@@ -116,7 +117,8 @@ export const FIGURE_CONCEPTS = {
   untouched: `untouched | full set | {every,each} {,single} 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved
-    racked up | chalked up | handed out | turned out`,
+    racked up | chalked up | handed out | turned out
+    produces`,
   win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable
     {take,taking,bring,bringing} home | {walk,walking} away with | nab{,bing} | snag{,ging} | bagging`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}

@@ -104,7 +104,8 @@ export const GRAMMAR_CONCEPTS = {
 
   and: `and | also | as well as | along with`,
   or: `or`,
-  but: `but | though | however`,
+  but: `but | though | however
+    yet {still,has,have}`,
   connector: `with | that | whose | having | among | amongst | while | if`,
   narration: `{i,we,he,she} {,just,usually,always,normally,mostly,recently,finally,also,already,once,really} {bought,got,found,picked up,grabbed,heard,saw,read,noticed,went,drove,live,work,moved,play,plays,buy,buys,like,likes,love,loves,think,thought,know,remember,keep,used to,stopped,scratched,received,said,says,told,had,played}
     {i am,we are,he is,she is,i was,we were,he was,she was,i have been,we have been,i have not,i have a,i have an,i have got,i will be}

@@ -3,7 +3,7 @@ export const MEANING_CASES = [
     chats: [
       'games above $20 and below $5',
       'which $5 game dominates on return',
-      'anything closing before juneteenth',
+      'which games close before graduation',
       'how much does rodeo roundup weigh',
       'games with a return of 70',
       'games cheaper than longhorn loot with better odds',
@@ -84,5 +84,5 @@ export const MEANING_CASES = [
     substrings: ['started on'],
   },
   { chats: ['top prizes claimed 18 Dec 2026'], substrings: ['on Dec 18, 2026'] },
-  { chats: ['what is the most i have won at once'], substrings: ['Your biggest win'] },
+  { chats: ['what is the most i have won on one ticket'], substrings: ['Your biggest win'] },
 ];

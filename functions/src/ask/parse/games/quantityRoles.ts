@@ -1,6 +1,6 @@
 import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
 import { GAME_NOUNS, PRIZE_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
-import { areAdjacent, filterTerms, hasTag, isTagged, type Term, type TermOf } from '../terms/term';
+import { areAdjacent, filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
 import {
   describeSurroundings,
   THRESHOLD_NOUNS,
@@ -181,7 +181,7 @@ const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
 export function getQuantityRole(term: Term, terms: readonly Term[]): QuantityRole {
   if (term.tag !== 'quantity') return 'threshold';
   // In "over 2 but under 6 top prizes", both bounds share the noun.
-  const [conjunction, bound] = terms.slice(terms.indexOf(term) + 1);
+  const [conjunction, bound] = omitTerms(terms.slice(terms.indexOf(term) + 1), 'comma');
   const areBounds = [term, bound].every(
     (part) => part?.tag === 'quantity' && part.unit === 'none' && part.comparator,
   );

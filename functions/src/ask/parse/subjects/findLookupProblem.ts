@@ -9,7 +9,7 @@ function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] 
   const amounts = filterTerms(terms, 'prizeAmount');
   return [
     // With no word for a figure, the unknown word may be that word.
-    ...filterTerms(isFallback && !hasTag(phrase, 'when') ? phrase : [], 'unknown'),
+    ...filterTerms(isFallback && !hasTag(phrase, 'when', 'onSale') ? phrase : [], 'unknown'),
     // A comparison that did not attach to its amount would leave one prize tier for several.
     ...filterTerms(
       phrase,
