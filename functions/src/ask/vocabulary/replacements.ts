@@ -99,12 +99,12 @@ export const REPLACEMENTS: Record<string, string> = {
   'second prize': 'runner up prize | next {biggest,largest,highest} prize',
   'five hundred dollar prizes': '{five,5} hundreds',
   'two hundred dollar prizes': '{two,2} hundreds',
-  'money left': 'not {paid out yet,yet paid out}',
   'should i': 'shouldi',
   'not claimed a top prize':
     'not {had,produced,lost,paid,given up} {a,any,a single,one} {jackpot,top prize,grand prize}{,s} {,winner,winners}',
   'at least one hundred dollars': '{three,3} figure{,s} | triple digits',
-  'top prize odds': 'tickets {,are,remain} {,left} {per,for each,for every} {,remaining} {jackpot,top prize,grand prize} {,left,are left,remain}',
+  'top prize odds':
+    'tickets {,are,remain} {,left} {per,for each,for every} {,remaining} {jackpot,top prize,grand prize} {,left,are left,remain}',
   amount: 'amt | amnt',
   count: 'cnt | qty',
   remaining: 'rem | rmng',

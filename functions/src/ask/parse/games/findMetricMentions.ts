@@ -11,7 +11,8 @@ import {
   type Quantity,
   type Term,
 } from '../terms/term';
-import { FALLBACK_METRIC_RULES, METRIC_RULES, SHARED_TAGS, type MetricRule } from './metricRules';
+import { FALLBACK_METRIC_RULES } from './fallbackMetricRules';
+import { METRIC_RULES, SHARED_TAGS, type MetricRule } from './metricRules';
 
 export interface MetricMention {
   metric: Metric;

@@ -1,6 +1,14 @@
 import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
 import { GAME_NOUNS, PRIZE_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
-import { areAdjacent, filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+import {
+  areAdjacent,
+  filterTerms,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+  type TermOf,
+} from '../terms/term';
 import {
   describeSurroundings,
   THRESHOLD_NOUNS,

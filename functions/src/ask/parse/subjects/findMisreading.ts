@@ -38,7 +38,7 @@ const findLostComparison: Guard = ({ selection, sort }, terms) => {
   return exactFilter && filterTerms(terms, 'quantity').findLast(({ comparator }) => !comparator);
 };
 
-/** A figure that neither orders nor filters the list was meant to, by a word that was missed. */
+/** A metric that neither sorts nor filters implies an unrecognized superlative or comparison. */
 const findLostOrder: Guard = ({ selection, metrics, sort, aggregate }, terms) => {
   const hasUnusedMetric = metrics.some(
     ({ id }) =>
@@ -55,21 +55,15 @@ const findLostOrder: Guard = ({ selection, metrics, sort, aggregate }, terms) =>
   return findTerm(terms, 'unknown') ?? (asksForOne ? findTerm(terms, 'which') : undefined);
 };
 
-/** Every game on sale, in no order, answers no question that names a figure. */
+/** A query with a metric but no filter, sort or aggregate has lost a condition. */
 const findLostCondition: Guard = ({ selection, metrics, sort, aggregate }, terms) => {
   const hasCondition =
     selection.filters.length + selection.nameFilters.length > 0 ||
     selection.isFavoritesOnly ||
     selection.status !== 'onSale';
-  if (
-    sort ||
-    aggregate ||
-    hasCondition ||
-    metrics.length === 0 ||
-    hasTag(terms, 'new', 'all', 'each', 'unlocked')
-  )
-    return undefined;
-  return findTerm(terms, ...TOPIC_TAGS);
+  if (sort || aggregate || hasCondition || metrics.length === 0) return undefined;
+  const asksForEveryGame = hasTag(terms, 'new', 'all', 'each', 'unlocked');
+  return asksForEveryGame ? undefined : findTerm(terms, ...TOPIC_TAGS);
 };
 
 const GUARDS: Guard[] = [

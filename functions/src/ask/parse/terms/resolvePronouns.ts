@@ -35,8 +35,8 @@ function isRelativePronoun(
 ): boolean {
   return (
     term.text === 'where' &&
-    isTagged(previous, ...GAME_NOUNS, 'any', 'onSale') &&
-    !isTagged(next, 'auxiliary')
+    isTagged(previous, ...GAME_NOUNS, 'any', 'onSale', 'quantity') &&
+    !(isTagged(next, 'auxiliary') && areAdjacent(term, next))
   );
 }
 
