@@ -143,6 +143,12 @@ export function findUnknownWords(
   );
   if (subject === 'claims' && location) return createProblem('unknownLocation', location);
 
+  // "in my hometown"
+  const hasOwnLocation = unknownRuns.some(({ terms: [first] }) => first?.previousWord === 'my');
+  if (subject === 'claims' && hasOwnLocation && !hasTag(terms, 'location', 'gameName')) {
+    return { kind: 'missingLocation' };
+  }
+
   const askedWord = unknownRuns.find((run) => isAskedFor(run, hasTag(terms, 'odds', 'money')));
   if (askedWord) return createProblem('unclearWords', askedWord);
 

@@ -8,7 +8,11 @@ export function isAboutRecords(terms: readonly Term[]): boolean {
     filterTerms(terms, 'gameName').some(
       ({ exactGames, text }) => exactGames.length > 0 || !/^luck/.test(text),
     ) ||
-    hasSequence(omitTerms(terms, 'closed', 'new'), ['what', 'request'], ['games']) ||
+    hasSequence(
+      omitTerms(terms, 'closed', 'new').filter(({ article }) => article !== 'a'),
+      ['what', 'request'],
+      ['games'],
+    ) ||
     hasTag(terms, 'which', 'location', 'favorites', ...OWN_TICKET_TAGS) ||
     filterQuantities(terms, 'price').some(({ unit }) => unit === 'dollars')
   );

@@ -7,7 +7,7 @@ import { findMetricMentions } from './games/findMetricMentions';
 import { splitPhrases } from './games/splitPhrases';
 import { isAboutRecords } from './isAboutRecords';
 import { GAME_NOUNS, SINGULAR_REFERENCES, SUPERLATIVES } from './terms/tagGroups';
-import { filterTerms, hasTag, hasText, omitTerms, type Term } from './terms/term';
+import { filterTerms, hasSequence, hasTag, hasText, omitTerms, type Term } from './terms/term';
 
 const hasDefinitionCue = createRuleTest([[DEFINITION_CUES], [METHOD_CUES]]);
 const hasMethodCue = createRuleTest([[METHOD_CUES]]);
@@ -68,7 +68,8 @@ export function parseImpliedDefinition(
   );
   const asksForFigure =
     hasTag(terms, 'howMany', 'howMuch', ...SUPERLATIVES) && !hasMethodCue(tokens);
-  if (refersToGame(terms) || asksForFigure) return null;
+  const asksForDate = hasSequence(terms, ['when'], ['auxiliary']) || hasTag(terms, 'onSale');
+  if (refersToGame(terms) || asksForFigure || asksForDate) return null;
 
   const namesAppMetric =
     hasText(terms, 'score', 'value ratio') &&

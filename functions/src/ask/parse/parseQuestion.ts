@@ -66,6 +66,11 @@ function isUnconditionalList(query: Query): boolean {
   );
 }
 
+/** The tokenizer drops the apostrophe of "a game's score". */
+function namesGames(terms: readonly Term[]): boolean {
+  return terms.some(({ tag, article }) => tag === 'games' && article !== 'a');
+}
+
 function parseRecordQuery(terms: readonly Term[], today: IsoDate): Query {
   if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
   const query = parseDataQuery(terms, today);
@@ -91,7 +96,8 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
   const terms = resolveReferences(ownTerms, conversation);
   const query = parseRecordQuery(terms, calendar.today);
   const definitionQuery =
-    isUnconditionalList(query) || hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
+    (isUnconditionalList(query) && !namesGames(terms)) ||
+    hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
       ? parseImpliedDefinition(tokens, allTerms)
       : null;
   return { query: definitionQuery ?? query, terms, requestText };

@@ -12,7 +12,7 @@ export const DEFINITION_CUES = `mean{,s,ing} | explain{,ed,ing} | define | defin
   {point,purpose,use} of | idea behind | {used,good} for | {all,supposed to} {about,be} | deal with | up with
   {tell,tells,telling} {me,you,us} {when,anything} | {does,do} {it,that,they} {tell,show} | telling {me,us}
   measur{e,es,ing} | represent{,s} | indicate{,s} | signif{y,ies} | refer{,s} to | {i,you,to} read
-  differ{,s,ent,ence} | based on | come{,s} from | how you {get,got} | arrive at | math behind | go{,es} into
+  differ{,s,ence} | different {from,than} | based on | come{,s} from | how you {get,got} | arrive at | math behind | go{,es} into
   what {makes,affects,drives,moves,decides,raises,lowers}`;
 
 /** Wordings that ask how a figure is obtained. */

@@ -80,6 +80,20 @@ export const DISCOURSE_CASES = [
     chats: ['how could anyone know how many tickets are left'],
     substrings: ['Tickets left and percent sold are estimates'],
   },
+  {
+    chats: ['I never play the $50 games. How many of those are there?'],
+    substrings: ['ticket price $50'],
+  },
+  {
+    chats: ['I avoid games that are closing. Which ones are those?'],
+    substrings: ['close date announced'],
+  },
+  {
+    chats: ['how many top prizes were sold in my hometown'],
+    outcome: 'clarification',
+    substrings: ['Which city'],
+  },
+  { chats: ["what affects a game's score"], substrings: ['The score runs from'] },
   { chats: ['list the $10 games >> how many is that'], substrings: ['ticket price $10'] },
   {
     chats: [
@@ -95,6 +109,7 @@ export const DISCOURSE_CASES = [
       'what are the odds on the sparkly ticket',
       'odds on the green one',
       'whats the top prize on the red one',
+      'I got a different ticket. When does it close?',
       'compare it to Longhorn Loot',
       'which of those has the best odds',
       'is Longhorn Loot older than the other',

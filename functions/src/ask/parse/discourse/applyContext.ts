@@ -15,6 +15,7 @@ import { inheritGoal, inheritPrize } from './inheritPrize';
 import { readGames, readPreferences, readUnknownGames } from './readGames';
 import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
+import { resolveExclusion } from './resolveExclusion';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
 /** Returns the terms of one context clause that the asking terms lack and need. */
@@ -148,7 +149,7 @@ function addContext(terms: Term[], clauses: readonly Term[][], readContext: Cont
 /** Adds to the asking terms the conditions of the other clauses, and ignores the rest of them. */
 export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Term[] {
   const clauses = contextClauses.map((clause) =>
-    omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'),
+    resolveExclusion(omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'), askingTerms),
   );
   const ownTerms = inheritPrize(removeNeutralWords(askingTerms), clauses.flat());
   const terms = CONTEXT_READERS.reduce(

@@ -8,6 +8,7 @@ import { resolveFalseTopics } from './resolveFalseTopics';
 const ATTITUDE_WORD_SET = buildWordSet(ATTITUDE_WORDS);
 const NEUTRAL_WORD_SET = buildWordSet(NEUTRAL_WORDS);
 const RESTRICTIVE_LY_WORD_SET = buildWordSet(RESTRICTIVE_LY_WORDS);
+const RANK_WORDS = buildWordSet('penultimate previous prior former');
 const POSSESSIVES = buildWordSet('my our his her');
 const PURPOSE_PREPOSITIONS = buildWordSet('for as');
 
@@ -52,7 +53,10 @@ function isNeutralGroup(group: [Term, ...Term[]], terms: readonly Term[]): boole
       (areAdjacent(term, first) || areAdjacent(group.at(-1), term)),
   );
   const stressesSuperlative =
-    first.article === 'the' && isTagged(next, ...SUPERLATIVES) && areAdjacent(first, next);
+    first.article === 'the' &&
+    !RANK_WORDS.has(first.text) &&
+    isTagged(next, ...SUPERLATIVES) &&
+    areAdjacent(first, next);
   const isTrailingPurpose =
     opensPurpose(first) &&
     hasTag(earlierTerms, ...GAME_NOUNS, 'gameName', 'thisGame', 'which') &&
