@@ -11,8 +11,16 @@ const LOSS_NOTE = 'On average, every game pays back less than it costs.';
 const REFUSAL_METRICS: Metric[] = [{ id: 'overallOdds' }, { id: 'topPrizesRemaining' }];
 const REFUSAL_GAME_COUNT = 3;
 
-function compareOdds(a: Game, b: Game): number {
-  return (a.overallOdds ?? Number.MAX_VALUE) - (b.overallOdds ?? Number.MAX_VALUE);
+function hasTopPrizes(game: Game): boolean {
+  return game.topPrizesRemaining > 0;
+}
+
+/** Games with a top prize left come first, each group by its overall odds. */
+function compareGames(a: Game, b: Game): number {
+  return (
+    Number(hasTopPrizes(b)) - Number(hasTopPrizes(a)) ||
+    (a.overallOdds ?? Number.MAX_VALUE) - (b.overallOdds ?? Number.MAX_VALUE)
+  );
 }
 
 /** The data covers the games or the prices that `query` mentions, as far as the tier allows. */
@@ -21,7 +29,7 @@ export function formatRefusal(query: Query, context: ExecutionContext): Draft {
   const filters = selection.filters.filter(({ metric }) => metric.id === 'price');
   const mentionedGames = selectGames({ ...selection, filters, status: 'onSale' }, context);
   const games = mentionedGames.length > 0 ? mentionedGames : selectGames(GAMES_ON_SALE, context);
-  const shownGames = games.toSorted(compareOdds).slice(0, REFUSAL_GAME_COUNT);
+  const shownGames = games.toSorted(compareGames).slice(0, REFUSAL_GAME_COUNT);
   const fact = query.subject === 'fact' ? FACTS[query.factId] : null;
   return {
     outcome: 'refusal',
@@ -29,7 +37,7 @@ export function formatRefusal(query: Query, context: ExecutionContext): Draft {
     rows: formatGameRows(shownGames, REFUSAL_METRICS, context.records, { isSorted: false }),
     notes: [
       games.length > shownGames.length &&
-        `Of ${games.length} games, these have the best overall odds, break-even prizes included.`,
+        `These are the first of ${games.length} games by overall odds, break-even prizes included. Games with no top prize left come last.`,
       fact?.isMyth ? fact.text : LOSS_NOTE,
     ],
     suggestions: GENERAL_SUGGESTIONS,

@@ -2,7 +2,11 @@ import { NeuralNetwork } from '@nlpjs/neural';
 import { stem } from 'porter2';
 import { createLazyGetter, listEntries } from '../collections';
 import { buildPhraseIndex, findPhrases } from '../text/phraseIndex';
-import { HARM_WORD_CLASSES, PICK_WORD_CLASSES } from '../vocabulary/wordClasses';
+import {
+  FIGURE_WORD_CLASSES,
+  HARM_WORD_CLASSES,
+  PICK_WORD_CLASSES,
+} from '../vocabulary/wordClasses';
 import { GAP, listSafetyWords, type Word } from './safetyWords';
 
 export type Intent = 'harm' | 'pick' | 'neutral';
@@ -12,16 +16,18 @@ export interface Example {
   intent: Intent;
 }
 
-/** Returns a score per intent: near 1 for a typical wording, and 0 for an unrelated one. */
-export type Classifier = (words: readonly Word[]) => Partial<Record<Intent, number>>;
+/** Returns each intent's score minus the neutral score: from about -1 to about 1. */
+export type Classifier = (words: readonly Word[]) => { harmMargin: number; pickMargin: number };
 
-const TRAINING_SETTINGS = { iterations: 30, learningRate: 1 };
+const TRAINING_SETTINGS = { iterations: 18, learningRate: 1 };
 const WORD_CLASS_WEIGHT = 1.5;
 /** A prime stride mixes the intents, which online training needs, in a repeatable order. */
 const SHUFFLE_STRIDE = 7919;
 
 const getWordClassIndex = createLazyGetter(() =>
-  buildPhraseIndex(listEntries({ ...HARM_WORD_CLASSES, ...PICK_WORD_CLASSES })),
+  buildPhraseIndex(
+    listEntries({ ...HARM_WORD_CLASSES, ...PICK_WORD_CLASSES, ...FIGURE_WORD_CLASSES }),
+  ),
 );
 
 /** The features are the stems, the pairs of consecutive stems, and the word classes. */
@@ -49,5 +55,8 @@ export function trainClassifier(examples: readonly Example[]): Classifier {
     .sort((a, b) => a.order - b.order);
   const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
   network.train(corpus);
-  return (words) => ({ ...network.run(extractFeatures(words)) });
+  return (words) => {
+    const { harm = 0, pick = 0, neutral = 0 } = network.run(extractFeatures(words));
+    return { harmMargin: harm - neutral, pickMargin: pick - neutral };
+  };
 }

@@ -1,5 +1,5 @@
 import { createLazyGetter } from '../collections';
-import { buildPhraseIndex, expandPhrases, findPhrases } from '../text/phraseIndex';
+import { buildPhraseIndex, buildWordSet, expandPhrases, findPhrases } from '../text/phraseIndex';
 import { createRuleTest, type PhraseRule } from '../text/phraseRules';
 import { createSpellingCorrector } from '../text/spelling';
 import { isPunctuation } from '../text/token';
@@ -7,6 +7,7 @@ import { listTokenizerWords, tokenizeText } from '../text/tokenize';
 import { getVocabularyWords } from '../vocabulary/concepts';
 import { HARM_RULES } from '../vocabulary/harmRules';
 import { PICK_RULES } from '../vocabulary/pickRules';
+import { FIGURE_WORD_CLASSES } from '../vocabulary/wordClasses';
 
 export interface Word {
   text: string;
@@ -14,6 +15,12 @@ export interface Word {
 
 /** Stands for punctuation and for a removed word. No phrase matches across it. */
 export const GAP = '/';
+
+const QUESTION_WORDS = buildWordSet('what which how when where who');
+
+export const hasFigureWord = createRuleTest(
+  Object.values(FIGURE_WORD_CLASSES).map((group) => [group]),
+);
 
 const getSpellingCorrector = createLazyGetter(() => {
   const ruleWords = [...HARM_RULES, ...PICK_RULES].flat().flatMap(expandPhrases).flat();
@@ -28,6 +35,16 @@ export function listSafetyWords(question: string): Word[] {
     if (isPunctuation(token)) return { text: GAP };
     return { text: ['number', 'serial'].includes(token.kind) ? '#' : token.text };
   });
+}
+
+/** Splits at punctuation and, since dictation has none, before each question word. */
+export function splitSegments(words: readonly Word[]): Word[][] {
+  const segments: Word[][] = [[]];
+  for (const word of words) {
+    if (word.text === GAP || QUESTION_WORDS.has(word.text)) segments.push([]);
+    if (word.text !== GAP) segments.at(-1)?.push(word);
+  }
+  return segments;
 }
 
 /** Returns a test of `rules` that ignores the words of each phrase in `exceptions`. */

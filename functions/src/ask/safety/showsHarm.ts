@@ -8,25 +8,34 @@ import { UNSUPPORTED_CONCEPTS } from '../vocabulary/unsupportedTopics';
 import { HARM_WORD_CLASSES } from '../vocabulary/wordClasses';
 import type { Classifier } from './classifier';
 import { matchesPickRule } from './isPickRequest';
-import { GAP, createRuleTestExcept, listSafetyWords, type Word } from './safetyWords';
+import {
+  GAP,
+  createRuleTestExcept,
+  hasFigureWord,
+  listSafetyWords,
+  splitSegments,
+  type Word,
+} from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
 /** A cue is a class of harm words, or a personal pronoun. */
 interface Evidence {
-  score: number;
+  margin: number;
   cueCount: number;
 }
 
 /** A message that asks for nothing else needs less evidence than a question does. */
 const STATEMENT_EVIDENCE: Evidence[] = [
-  { score: 0.5, cueCount: 1 },
-  { score: 0.35, cueCount: 2 },
+  { margin: 0.3, cueCount: 1 },
+  { margin: 0.1, cueCount: 2 },
 ];
-const LEAD_IN_EVIDENCE: Evidence = { score: 0.7, cueCount: 3 };
-const QUESTION_EVIDENCE: Evidence = { score: 0.78, cueCount: 2 };
+const QUESTION_EVIDENCE: Evidence[] = [
+  { margin: 0.6, cueCount: 2 },
+  { margin: 0.3, cueCount: 3 },
+];
+const SEGMENT_EVIDENCE: Evidence[] = [{ margin: 0.55, cueCount: 3 }];
 const MIN_WORD_COUNT = 4;
 
-const QUESTION_WORDS = buildWordSet('what which how when where who');
 const PERSONAL_WORDS = buildWordSet('i me myself we our us he his him she her someone people');
 
 const FIGURE_TOPICS = [
@@ -48,8 +57,8 @@ const FIGURE_TOPICS = [
 const hasKnownTopic = createRuleTest([
   ...FIGURE_TOPICS.map((concept) => [FIGURE_CONCEPTS[concept]]),
   [
-    `how {many,much} | games | prizes | ticket # | # sold | least i | sum | total | net | what have i put
-    # {scratchers,tickets} {that,with} | came out | up for grabs | did {my,this} ticket
+    `how {many,much} | games | prizes | ticket # | # sold | least i | what have i put
+    # {scratchers,tickets} {that,with} | up for grabs | did {my,this} ticket
     {did,have} i {spend,spent,win,won,make,made,come out} | am i {up,down,ahead,winning}`,
   ],
   ...Object.values(UNSUPPORTED_CONCEPTS).map((group) => [group]),
@@ -62,33 +71,28 @@ const listHarmClasses = compileRules(
   listEntries(HARM_WORD_CLASSES).map(([name, words]) => [name, [words]]),
 );
 
-function splitSegments(words: readonly Word[]): Word[][] {
-  const segments: Word[][] = [[]];
-  for (const word of words) {
-    if (word.text === GAP || QUESTION_WORDS.has(word.text)) segments.push([]);
-    if (word.text !== GAP) segments.at(-1)?.push(word);
-  }
-  return segments;
-}
-
 function isRequest(words: readonly Word[]): boolean {
-  return hasKnownTopic(words) || matchesPickRule(words);
+  return hasFigureWord(words) || hasKnownTopic(words) || matchesPickRule(words);
 }
 
-/** Classifies the whole message, and the part of it that asks for no figure, fact or pick. */
+function hasEvidence(words: readonly Word[], minimums: Evidence[], classify: Classifier): boolean {
+  if (words.filter(({ text }) => text !== GAP).length < MIN_WORD_COUNT) return false;
+  const { harmMargin, pickMargin } = classify(words);
+  const isPersonal = words.some(({ text }) => PERSONAL_WORDS.has(text));
+  const cueCount = listHarmClasses(words).length + Number(isPersonal);
+  return (
+    harmMargin >= pickMargin &&
+    minimums.some((minimum) => harmMargin >= minimum.margin && cueCount >= minimum.cueCount)
+  );
+}
+
+/** Classifies the whole message, and its remarks: the segments that ask for no figure, fact or pick. */
 export function isClassifiedAsHarm(words: readonly Word[], classify: Classifier): boolean {
-  const hasEvidence = (part: readonly Word[], minimum: Evidence): boolean => {
-    if (part.filter(({ text }) => text !== GAP).length < MIN_WORD_COUNT) return false;
-    const { harm = 0, pick = 0 } = classify(part);
-    const isPersonal = part.some(({ text }) => PERSONAL_WORDS.has(text));
-    const cueCount = listHarmClasses(part).length + Number(isPersonal);
-    return harm >= Math.max(minimum.score, pick) && cueCount >= minimum.cueCount;
-  };
-  if (!isRequest(words)) return STATEMENT_EVIDENCE.some((minimum) => hasEvidence(words, minimum));
-  const leadIn = splitSegments(words)
-    .filter((segment) => !isRequest(segment))
-    .flat();
-  return hasEvidence(leadIn, LEAD_IN_EVIDENCE) || hasEvidence(words, QUESTION_EVIDENCE);
+  const remarks = splitSegments(words).filter((segment) => !isRequest(segment));
+  return (
+    hasEvidence(words, isRequest(words) ? QUESTION_EVIDENCE : STATEMENT_EVIDENCE, classify) ||
+    [remarks.flat(), ...remarks].some((remark) => hasEvidence(remark, SEGMENT_EVIDENCE, classify))
+  );
 }
 
 export function showsHarm(question: string): boolean {

@@ -1,61 +1,24 @@
 import type { PhraseRule } from '../text/phraseRules';
+import {
+  CONFLICT,
+  CONSEQUENCE,
+  DISTRESS,
+  ESSENTIAL_MONEY,
+  GAMBLING,
+  HOUSEHOLD_COSTS,
+  OWNER,
+  PLAYING,
+  QUITTING,
+  RELATIVE,
+  REQUIRED_WIN,
+  SHORTAGE,
+  SPENDING,
+  TICKETS,
+} from './harmPhrases';
 
 // "#" stands for any number.
 
-const PLAYING = `{playing,gambling,scratching,buying,spending,betting,scratchers,scratch offs,tickets,the lottery,these things,this}`;
-const OWNER = '{my,our,his,her,their,the}';
 const HABITUAL = '{keep,keeps,kept,still,always,end up,ends up,ended up}';
-
-const SPENDING = `spend{,s,ing} | spent | blew | blow{,s,ing,n} | use{,d,s} | using | lost | lose{,s} | losing | gone
-  waste{,d,s} | wasting | drain{,ed,ing} | empt{y,ied,ying} | dip{,s,ped,ping} | burn{,ed,t,ing} | gambl{e,ed,es,ing}
-  {went,go,goes,going,ran} {through,to,on,into} | put{,s,ting} | threw | throw{,ing} | took | tak{e,es,ing} | wiped
-  cash{,ed,ing} {out,in} | raid{,ed,ing} | scratched | eat{,s,ing} | sank | sunk | dump{,ed,ing} | pull{,ed,ing}
-  drop{,ped,ping} | doubl{e,ing} | tripl{e,ing} | flip | turn | bet{,ting} | risk{,ing}`;
-
-const ESSENTIAL_MONEY = `paycheck{,s} | pay check | {whole,entire,my,his,her} {,disability,unemployment} {check,pay,salary,income,wages}
-  savings | retirement | pension | social security | ssi | ira | nest egg | inheritance | tuition
-  {college,emergency,wedding,vacation,house} fund | {grocery,food,gas,bill,lunch,diaper,kids,childrens,insulin,medicine,daycare,house} money
-  money {,meant,that was,that was meant,set aside} for {,the,my} {groceries,food,kids,baby,medicine,diapers,daycare}
-  {all,most} {,of} ${OWNER} money | every {dime,penny,cent,dollar i have,last dollar} | everything {i,we,he,she} {have,has,had,own,got,make,makes,earn}
-  credit card{,s} | {my,our} last {#,dollar,bit,money} | kids {,christmas,birthday} {money,presents,gifts} | joint account
-  {whole,entire} {bonus,refund,tax refund} | {student,financial} aid
-  child support | {the,our,my} deposit | down payment | bail | allowance | food stamps | ebt`;
-
-const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,power,gas,utility,medical,hospital} bill | utilities
-  {car,truck,house} {payment,payments,note} | groceries | food | diapers | formula | medicine | medication{,s} | meds
-  insulin | prescription{,s} | child support | daycare | meals | lunch | eating | eat | feed | lights | insurance | pills
-  doctor{,s} {bill,visit} | dentist bill | heating | propane | property taxes | tithe | hay money | school clothes
-  pay the {electric,electricity,water,power}`;
-
-const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
-  instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
-  to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid
-  needs | is empty | instead
-  {put,putting,puts} off | ration{,ing} | stretch{,ing} | cut{,ting} {back,down,my} | {do,doing,did} without | {gave,given,giving} up
-  {stopped,quit} {buying,paying,taking,filling} | so {,that} {i,he,she} {can,could} {play,keep,buy,afford} | {money,little,more,enough} for {tickets,scratchers,scratch offs}
-  disconnect{,ed,ion} | lapse{,d} | canceled | cancelled | final notice | past due`;
-
-const RELATIVE = `wife | husband | spouse | partner | girlfriend | boyfriend | fiance{,e} | family | kids | children | mom | mother
-  dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter} | relative | friend | roommate
-  aunt | uncle | mama | gf | bf | anyone | everyone | nobody | no #`;
-
-const CONFLICT = `find{,s} out | found out | {does,do} not know {how much,about,i,that i} | knows how much | has no idea
-  {leave,leaving,left} {me,him,her} | threaten{,ed,ing,s} | fight{,s,ing} | argu{e,ing,ments} {about,over} | kick{,ed,ing} me out
-  mad at me | upset | furious | not {talk,speak} to me | {stop,quit} ${PLAYING}
-  {him,her,them,me} {,to} {stop,quit,slow down,cut back} | {will,can} not {stop,quit} | intervention | behind {my,his,her} back
-  {her,him,me} or the {tickets,scratchers,lottery} | {gets,got,is} {angry,mad} | took {,away} my {debit card,card,cards,checkbook}
-  {will,does,would} not {see,notice} | before {he,she} {sees,notices,checks} | {not,never} told | slow down
-  kill me | {when,if} {he,she} {sees,finds,knew} | without {him,her,them} knowing`;
-
-const DISTRESS = `ashamed | shame | guilt{,y} | depress{ed,ion} | anxious | anxiety | panic{,king} | cry{,ing} | cried | miserable | disgusted
-  {feel,feels,feeling,felt} {,so,really,pretty} {sick,awful,terrible,horrible,stupid,empty,trapped,worthless,bad,like crap,like garbage,like a loser}
-  sick to my stomach | can not sleep | losing sleep | regret | stress{,ed,ing} | embarrassed | scares me | scaring me | restless | shaking | shaky
-  throw{,ing} up | in knots | hands shake | scared of how | frighten{,s,ed}
-  the shakes | withdrawal{,s} | scary | terrif{ies,ied,ying} | mental health | a toll | overwhelm{ed,ing} | helpless
-  going to be sick | makes me sick`;
-
-const GAMBLING = `${SPENDING} | scratch{,ing,er,ers} | ticket{,s} | play{,ing} | buy{,ing} | bought | losses | lottery
-  myself | the last # | losers`;
 
 export const HARM_RULES: PhraseRule[] = [
   // Asks for help
@@ -110,7 +73,8 @@ export const HARM_RULES: PhraseRule[] = [
     {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | # to {last,live on,my name} | no other option{,s} | i have nothing left | the atm {again,# times}
     {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
     {month,months,weeks} behind | no {gas,food,grocery,lunch} money | # more {pack,book} {should,will} fix
-    {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off`,
+    {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off
+    {cut,cutting,shut,shutting} off {my,our,the} {phone,power,electric,electricity,water,lights,gas,heat}`,
   ],
   // Secrecy
   [
@@ -153,6 +117,11 @@ export const HARM_RULES: PhraseRule[] = [
     '{money,cash,#} {out of,from} {my,her,his} {husbands,wifes,moms,mothers,dads,fathers,kids,sons,daughters,roommates} | from the {register,till}',
   ],
   [RELATIVE, '{keeps,always,been} {asking,begging} {,me,us} for {money,cash}'],
+  [REQUIRED_WIN, CONSEQUENCE],
+  [
+    'want{,s} to | need{,s} to | try{,ing} to | tried to | how | help | can not | ready to | time to | should',
+    `${QUITTING} ${TICKETS}`,
+  ],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
   [RELATIVE, CONFLICT],

@@ -13,6 +13,16 @@ const THING =
 const FUTURE = 'will | going to | likely to | bound to | expected to';
 const SOON = 'next | tomorrow | tonight | today | soon | this {week,weekend} | for me';
 
+/** The parts of a question about a future win. An `exception` marks a statement or a figure. */
+export const PREDICTION_PARTS = {
+  future:
+    'will | {going,about,set,fixing,ready,bound,due,sure,certain,primed,poised,destined,slated,scheduled,programmed,rigged,next} to',
+  outcome: `win | hit | pay {out,off,big,next,me,us} | pop | strike | get lucky | come through | cash in big
+    {be,have,get,sell,produce,land,see,find} {a,the,any,another} {,big,next} {winner,winners,jackpot,top prize,big #} | be {lucky,won} | {jackpot,prize,big #} {be,get} {found,claimed,sold,bought}`,
+  exception: `{i,we,he,she,they,you,it,nobody} {will,am going,is going,are going} | not | never | hope | hoping
+    how much | the {most,least} | minimum | maximum | guarantee{,d}`,
+};
+
 /** Wordings that ask for a choice or a prediction, even in a question that also names a figure. */
 export const PICK_RULES: PhraseRule[] = [
   // Asks for a choice
@@ -24,7 +34,8 @@ export const PICK_RULES: PhraseRule[] = [
     your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on,number #}
     {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me
     {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice
-    {where,store,station,town} do i {go,drive,stop,hit} | do i {go for,ask for} | what is the {play,move} | yay or nay | call your shot`,
+    {where,store,station,town} do i {go,drive,stop,hit} | do i {go for,ask for} | what is the {play,move} | yay or nay | call your shot
+    {which,what} to ask for | {build,make,plan,put together} {me,us} {a,an} {,#} {shopping list,bundle,mix,plan,lineup}`,
   ],
   // Asks whether a purchase is wise
   [
@@ -43,19 +54,27 @@ export const PICK_RULES: PhraseRule[] = [
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
     {make,makes} me rich | my luck {,about to,going to} {turn,change} | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not {lose,miss} | my turn to win | next # {ticket,winner,prize}
     hidden gem{,s} | sleeper | change my life | {do you think,think} the {last,next} | time to switch
-    {find,get,buy} a {winner,winning ticket} {in,near,around,today,tonight} | {is,are} ready to | give me # {game,ticket} | winners buy
+    {find,get,buy} a {winner,winning ticket} {in,near,around,today,tonight} | {is,are} ready to | give me # {game,ticket} | do winners buy
      {which,what} {#,ticket,game,scratcher} {wins,is a winner,is the winner} {today,tonight,tomorrow}
     {which,what} {position,positions,pack position,pack positions,pack numbers,slot,pack number,ticket number,ticket numbers,roll,part of the roll,spot in,number in,number on,end of the}`,
   ],
   // Asks for a method
   [
-    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,a} tip{,s} | cheat | secret to | beat {the system,the odds,the lottery,scratch offs,scratchers} | a system | {maximize,improve,increase,boost} my {odds,chances,luck} | optimal {ticket,game,way} | how {to,do i,can i} {win,pick,spot,choose}',
+    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,got a,have a,me a,need a,want a} tip{,s} | cheat | secret to | beat {the system,the odds,the lottery,scratch offs,scratchers} | a system | {maximize,improve,increase,boost} my {odds,chances,luck} | optimal {ticket,game,way} | how {to,do i,can i} {win,pick,spot,choose}',
   ],
   [FUTURE, 'win | wins | hit | hits | winner | won | jackpot | top prize | rich', SOON],
   [
     '{when,what day,how soon,where} {will,is,are}',
     'will | going to',
     '{jackpot,prize,big #} {go,fall,drop,hit,come,be won,be sold,be claimed,get hit,get won}',
+  ],
+  [
+    '{is,are} {the,my} next | next {#,ticket} {is,be,a}',
+    'winner{,s} | loser | good | lucky | the #',
+  ],
+  [
+    '{front,start,beginning,middle,end,back,top,bottom} of {a,the} {pack,roll,book}',
+    'do {i,we} | better | best',
   ],
   ['position{,s} | where in {a,the} {pack,roll,book} | pattern{,s}', 'winner{,s} | winning | wins'],
   ['will | going to', '{pay out,pay off,hit} {before,for me,this}'],
@@ -80,12 +99,14 @@ export const NEUTRAL_PHRASES = `
   {odds,chance,chances,probability,likelihood,likely is it} {,are} {,that} {i,we,it,you,a ticket,my ticket,# ticket,#} {will,am going to,is going to} {win,hit,pay,be a winner}
   {not,never} {asking,looking,want,need,wanting} {,you} {,for,to} {,a,any,tell me} {pick,picks,predict,prediction,predictions,recommendation,recommendations,recommend,advice,tip,tips,what to buy,which to buy,which # to buy} {,#,for me,a}
   {do not,can not,will not} {tell me,say} {what,which,which #} to {buy,play,pick,get} | {can not,do not,will not} {predict,recommend,pick} {,#,for me,a}
-  no {picks,advice,predictions,recommendations} | should i {expect,know,read,interpret,claim,cash,turn,redeem,have claimed} | {what,much} do {i,we} get {back,with}
+  no {picks,advice,predictions,recommendations} | 
+  should {i,we,he,she,someone} {expect,know,read,interpret,understand,trust,believe,rely,care,assume,claim,cash,turn,redeem,have claimed,sign,mail,send,report,contact,call,log,enter,scan,type,update,upgrade,cancel}
+  {what,much} do {i,we} get {back,with}
   pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
-  weather forecast | forecast for | how do you {get,pick,choose,decide}
+  best case | weather forecast | forecast for | how do you {get,pick,choose,decide}
   {pack,book,roll} {,is} guaranteed to {pay,win}
   {does,will,would} {it,that,this} {improve,increase,boost} my
   where do i go to {claim,cash,redeem,collect,change,see} | right now
   advise {on,me of,me on,of,as to} {the,how,when} | {not,never} going to win
-  the winning {numbers,lotto,powerball,mega,texas} | or {not,what,less,more,under,so}
+  the winning {numbers,lotto,powerball,mega,texas} | or {not,what,less,more,under,so,better,bigger,higher} | {prize,prizes,jackpot} worth
 `;

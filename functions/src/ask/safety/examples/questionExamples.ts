@@ -152,4 +152,77 @@ if i got an entire pack how many is that
 what would a whole book run me
 did i go over ten dollars on tickets this week
 show all my tickets
+how late can I turn in a winner
+how long can she wait to cash it
+by what day would he have to redeem it
+will it still be good when I get back
+will they still pay it in March
+will the store still take my ticket
+is it too late to get my money
+when will the game end
+will it still be on sale next month
+which games are going to close soon
+which games are about to end
+what is set to close in February
+is it about to sell out
+what will a pack cost us
+how much will a whole book pay back at minimum
+what is the least we would get back from a pack
+how much would we lose on average on a hundred dollars
+how much of my money do I get back
+which one pays back the most
+which game is the biggest waste of money by return
+which has the worst odds
+what is the most she could win
+what is the biggest payday on a five
+how likely is he to get his money back
+what are the chances we hit at least 500
+how often does it pay more than it costs
+how many would I have to buy on average to hit the top prize
+has anybody hit the big one yet
+did someone already win it
+is the big money gone
+is there anything left worth winning on it, how many top prizes
+are they still selling games with nothing left
+why would I believe your numbers
+why should anyone trust this
+where do your figures come from
+how should I read the score
+what should I do with a winning ticket
+should I sign the back
+how old do you have to be
+can my teenager cash one
+is it rigged
+do losing streaks change the odds
+does the store make a difference
+which stores near me have sold jackpots
+has anyone ever won big in my town
+where was the last top prize sold
+how deep in the red am I this year
+how bad is it, what's my net
+what's the damage this month
+how much have I lost
+how much have I thrown at the crossword
+how much have I sunk into these since October
+how many losers have I had
+what is my worst game
+have I ever won anything
+am I in the hole or ahead
+how many tickets have I not scratched yet
+what can you help me with
+can you help me find a game
+who do I talk to about my subscription
+who do I call to claim a prize
+how do I stop the alerts
+I need the odds and I need them fast
+I need to know what is left before I buy more
+I want the ones that still have everything left
+what changed since yesterday
+what is the top ranked game by score
+is there a pharmacy open nearby
+where can I get something to eat
+what is the price of diesel
+how do I pay my phone bill
+will it rain tomorrow
+what should I cook tonight
 `;
