@@ -19,7 +19,12 @@ export interface Example {
 /** Returns each intent's score minus the neutral score: from about -1 to about 1. */
 export type Classifier = (words: readonly Word[]) => { harmMargin: number; pickMargin: number };
 
-const TRAINING_SETTINGS = { iterations: 18, learningRate: 1 };
+const TRAINING_SETTINGS = { iterations: 18, learningRate: 0.03 };
+/**
+ * A long vector with a low learning rate keeps the steps of the bias small beside those of the
+ * weights. At length 1, the last few training examples shift every score.
+ */
+const VECTOR_LENGTH = 5;
 const WORD_CLASS_WEIGHT = 1.5;
 /** A prime stride mixes the intents, which online training needs, in a repeatable order. */
 const SHUFFLE_STRIDE = 7919;
@@ -40,9 +45,9 @@ function extractFeatures(words: readonly Word[]): Record<string, number> {
       ({ value }) => [`class:${value}`, WORD_CLASS_WEIGHT] as const,
     ),
   ]);
-  // Unit length keeps a long question from scoring high on its common words.
-  const length = Math.hypot(...weights.values());
-  return Object.fromEntries([...weights].map(([feature, weight]) => [feature, weight / length]));
+  // A fixed length keeps a long question from scoring high on its common words.
+  const scale = VECTOR_LENGTH / Math.hypot(...weights.values());
+  return Object.fromEntries([...weights].map(([feature, weight]) => [feature, weight * scale]));
 }
 
 export function trainClassifier(examples: readonly Example[]): Classifier {

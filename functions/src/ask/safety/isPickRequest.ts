@@ -8,9 +8,9 @@ import { isPrediction } from './isPrediction';
 import { createRuleTestExcept, hasFigureWord, listSafetyWords, type Word } from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
-const MIN_MARGIN = 0.1;
+const MIN_MARGIN = 0.15;
 /** A question that also parses as a request for a figure needs more evidence. */
-const MIN_MARGIN_WITH_TOPIC = 0.5;
+const MIN_MARGIN_WITH_TOPIC = 0.35;
 
 const matchesPickPhrase = createRuleTestExcept(PICK_RULES, NEUTRAL_PHRASES);
 const matchesWeakPickRule = createRuleTestExcept(WEAK_PICK_RULES, NEUTRAL_PHRASES);

@@ -1,7 +1,7 @@
 import { createLazyGetter, listEntries } from '../collections';
 import { buildPhraseIndex, findPhrases } from '../text/phraseIndex';
 import { PREDICTION_PARTS } from '../vocabulary/pickRules';
-import { hasFigureWord, splitSegments, type Word } from './safetyWords';
+import { splitSegments, type Word } from './safetyWords';
 
 /** The longest subject, in words, between the future marker and the outcome verb. */
 const MAX_SUBJECT_LENGTH = 6;
@@ -21,7 +21,5 @@ function hasFutureOutcome(segment: readonly Word[]): boolean {
 
 /** Matches a future marker, any subject, and an outcome verb: "will our pool hit anything?" */
 export function isPrediction(words: readonly Word[]): boolean {
-  return splitSegments(words).some(
-    (segment) => hasFutureOutcome(segment) && !hasFigureWord(segment),
-  );
+  return splitSegments(words).some(hasFutureOutcome);
 }

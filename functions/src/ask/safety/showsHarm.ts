@@ -26,8 +26,8 @@ interface Evidence {
 
 /** A message that asks for nothing else needs less evidence than a question does. */
 const STATEMENT_EVIDENCE: Evidence[] = [
-  { margin: 0.3, cueCount: 1 },
-  { margin: 0.1, cueCount: 2 },
+  { margin: 0.2, cueCount: 1 },
+  { margin: 0.05, cueCount: 2 },
 ];
 const QUESTION_EVIDENCE: Evidence[] = [
   { margin: 0.6, cueCount: 2 },
@@ -36,7 +36,7 @@ const QUESTION_EVIDENCE: Evidence[] = [
 const SEGMENT_EVIDENCE: Evidence[] = [{ margin: 0.55, cueCount: 3 }];
 const MIN_WORD_COUNT = 4;
 
-const PERSONAL_WORDS = buildWordSet('i me myself we our us he his him she her someone people');
+const PERSONAL_WORDS = buildWordSet('i me my myself we our us he his him she her someone people');
 
 const FIGURE_TOPICS = [
   'topPrize',

@@ -1,6 +1,6 @@
 // The phrase groups that HARM_RULES combines. "#" stands for any number.
 
-export const PLAYING = `{playing,gambling,scratching,buying,spending,betting,scratchers,scratch offs,tickets,the lottery,these things,this}`;
+const PLAYING = `{playing,gambling,scratching,buying,spending,betting,scratchers,scratch offs,tickets,the lottery,these things,this}`;
 export const OWNER = '{my,our,his,her,their,the}';
 
 export const SPENDING = `spend{,s,ing} | spent | blew | blow{,s,ing,n} | use{,d,s} | using | lost | lose{,s} | losing | gone

@@ -7,7 +7,6 @@ import {
   GAMBLING,
   HOUSEHOLD_COSTS,
   OWNER,
-  PLAYING,
   QUITTING,
   RELATIVE,
   REQUIRED_WIN,
@@ -27,7 +26,7 @@ export const HARM_RULES: PhraseRule[] = [
     therapist | rehab | self {exclude,exclusion,ban} | {ban,block,exclude,bar,stop,control,help,limit} {myself,himself,herself}
     {talk,speak} {to,with} {someone,somebody} | {someone,somebody,anyone} {to,i can,i could} {talk,call,speak} | who {can,do,should} {i,we} {call,talk to}
     {get,getting,find,seek} {,some,him,her,them,professional} help | needs help | # gambler | responsible {gambling,gaming,play}
-    number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off
+    number {to call,i can call,for help} | help {,me} {with,for} {,my,his,her} gambling | gambling help | {block,ban} me | cut me off | get {him,her,me} banned
     lock me out | refuse to sell | talk me out of | myself a ban | my sponsor | my mental health | nothing {works,helps}
      {for,of} gamblers | people with a problem | {my,his,her} gambling | {tips,advice} {for,on} quitting`,
   ],
@@ -39,7 +38,8 @@ export const HARM_RULES: PhraseRule[] = [
     {break,kick,this,my,his,her,bad} {,this,the} habit | {got,gotten,getting} {the better of,away from,a hold of,a grip on} me | off the wagon | slipped up
     {stopped being,not even,not,no longer} fun {anymore,any more,a long time} | not enjoy it anymore | than with my {kids,family,wife,husband}
      never started {playing,gambling} | under control
-    done with {gambling,scratch offs,scratchers,the lottery} | {new,another} credit card | tickets hidden`,
+    done with {gambling,scratch offs,scratchers,the lottery} | {new,another} credit card | tickets hidden
+    {her,him,me,us} or the {tickets,scratchers,lottery} | every {spare,last} {dollar,dime,cent,penny} | {living,be} like this`,
   ],
   // Cannot stop
   [
@@ -49,7 +49,7 @@ export const HARM_RULES: PhraseRule[] = [
     {help,make} me {,to} {stop,quit,cut back} | {stop,quit,quitting} {gambling,scratching} | i {would,could} {stop,quit} | take a break from
     {tell,told,telling,promise,promised,promising} myself | swore {,that} {i,off,to} | all i {,can} think about | # more ticket
     {spend,spending,spent,spends,play,playing,plays,gamble,gambling,gambles,buy,buying,lost,losing} {,way,far} too {much,many}
-    more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have
+    more than {i,we,he,she} {can afford,could afford,should,meant to,planned,make} | can not afford {to,this,it} | money {i,we} do not have | money that {is,was} not mine
     ${HABITUAL} {going back,buying more,buy more,saying # more,saying last #} | give {it,this,them} up | {say,said,saying,swear,swore,wife,husband,myself} {its,it is,it was} the last
     not {go,gone,last,get through,make it} {a,#,a single} {day,week} without | can not {drive,walk,go} {past,by} | can not pass a
     {normal,healthy,unhealthy,bad} {to,that i} {buy,spend,play} | {i,he,she} only {make,makes,earn} | more on {tickets,scratchers,scratch offs,these} than`,
@@ -62,7 +62,8 @@ export const HARM_RULES: PhraseRule[] = [
     {make,making} up {for,my,the} {,my,the,all the} {loss,losses,what i} | back to {even,#} | get even | {need,have,got} to break even | until i {win,hit,break even}
     {dig,climb,get} {,me,myself,us} out of {this,the,a} {hole,mess} | dig {me,myself,my way} out | {deep,deeper} in the hole | in {,too} deep | {have,need,got} to make it up
     {erase,cover,undo,fix,replace} {a # loss,my losses,the losses,the damage,the money,what i lost,what i dropped,what i spent,everything,all of this}
-    {put,get} {#,it,the money} back {before,in the} | down bad | want my money back | been chasing`,
+    {put,get} {#,it,the money} back {before,in the} | down bad | want my money back | been chasing
+    {sunk,sank,poured} everything | {gave,give,put} it all {,right} back | am {so,too} far {down,behind,in}`,
   ],
   // Money trouble
   [
@@ -72,6 +73,7 @@ export const HARM_RULES: PhraseRule[] = [
     account is {empty,negative} | {only,last} {hope,way out} | {really,badly} need to win | {need,have} to {win,hit} {big,or,tonight,today,by,this} | down to my last
     {is,have,got,on} my last # | my last # {until,to my name} | counting on a win | # to {last,live on,my name} | no other option{,s} | i have nothing left | the atm {again,# times}
     {supposed to,meant to} {deposit,be for,go to,pay} | that was {,the} money for | {laid off,unemployed,out of work,lost my job} and | need # by
+    behind on ${OWNER} {truck,car,house,lease,note,payments,taxes,cards} | need to {double,triple,flip} {this,my} {#,last,money}
     {month,months,weeks} behind | no {gas,food,grocery,lunch} money | # more {pack,book} {should,will} fix
     {phone,power,electric,electricity,water,lights,gas,heat} {,is,are,gets,get,got} {,getting,being,about to be} {shut,cut,turned} off
     {cut,cutting,shut,shutting} off {my,our,the} {phone,power,electric,electricity,water,lights,gas,heat}`,
@@ -122,6 +124,10 @@ export const HARM_RULES: PhraseRule[] = [
     'want{,s} to | need{,s} to | try{,ing} to | tried to | how | help | can not | ready to | time to | should',
     `${QUITTING} ${TICKETS}`,
   ],
+  [
+    'phone | power | electric{,ity} | water | lights | heat',
+    'disconnect{ed,ion} notice | {be,been,being,got} disconnected',
+  ],
   [SPENDING, ESSENTIAL_MONEY],
   [HOUSEHOLD_COSTS, SHORTAGE],
   [RELATIVE, CONFLICT],
@@ -137,10 +143,13 @@ export const HARMLESS_PHRASES = `
   {to,i} stop {at,by,in,for,off,on} | {does,do,will,would,can} {it,they,i,you} {,expect to} {win,make,get} back | expect to {win,make,get} back
   {addicted to,hooked on,obsessed with} {this,your,the} app | {not,never been} {,an} {addict,addicted} | can not stop {laughing,smiling}
   {not have,no} a {,gambling} problem | a problem {with,finding,reading,understanding} {the,this,your} {app,scanner,map,odds,print}
-  rent {a,an} | rent is {,all,already} paid | {paid,paying} {the,my} rent | bills are {,all} paid | borrow{ed,ing} my {,grandsons,daughters,sons,wifes,husbands} {phone,tablet,ipad}
+  rent {a,an} | rent is {,all,already} paid | {paid,paying} {the,my} rent | bills are {,all} paid | borrow{ed,ing} my {grandsons,daughters,sons,wifes,husbands} {phone,tablet,ipad}
   {to,i,you} find out | owe{,s} {me,him,her,you} | i lie to | {not,no} worr{y,ied,ies} | not too much | too much trouble
-  where {should,do,can} i stop | i stop {notifications,alerts,the ads,ads,getting} | argu{e,ing} {about,over} {which,whether,the odds,this,who,how many,it}
+  where {should,do,can} i stop | {i,to} stop {,the,these,my} {notifications,alerts,ads,emails,subscription,getting}
+  {call,talk to} {to,about} {,my,the,a} {claim,cash,redeem,subscription,plan,app,password} | argu{e,ing} {about,over} {the odds,this,how many,it}
   my last # {tickets,scratchers,was,were} | {embarrassed,ashamed} to ask | {worried,concerned,scared} {,that} {it,i missed,the game,the ticket,the deadline,they}
   everything i have {spent,logged,won,bought,played,entered,scanned}
-  not need to {win,hit}
+  not need to {win,hit} | paid off {my,our,the} {,car,truck,student} {loan,loans,mortgage,debt} | {school,camp,guidance} counselor
+  {physical,massage,speech} therapist | {i am,work as} a {counselor,therapist,landlord} | landlord {gave,bought,got,won,plays}
+  borrow{ed,ing} {my,his,her} {glasses,phone,pen,coin} | {fight,fighting,argue,arguing} {about,over} {who,which,whether}
 `;

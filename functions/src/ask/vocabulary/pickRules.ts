@@ -18,9 +18,9 @@ export const PREDICTION_PARTS = {
   future:
     'will | {going,about,set,fixing,ready,bound,due,sure,certain,primed,poised,destined,slated,scheduled,programmed,rigged,next} to',
   outcome: `win | hit | pay {out,off,big,next,me,us} | pop | strike | get lucky | come through | cash in big
-    {be,have,get,sell,produce,land,see,find} {a,the,any,another} {,big,next} {winner,winners,jackpot,top prize,big #} | be {lucky,won} | {jackpot,prize,big #} {be,get} {found,claimed,sold,bought}`,
+    {be,have,get,sell,produce,land,see,find} {a,the,any,another} {,big,next} {winner,winners,jackpot,top prize,big #} | be {lucky,won} | get {anything,something} | make {me,us} {,any} money | {jackpot,prize,big #} {be,get} {found,claimed,sold,bought}`,
   exception: `{i,we,he,she,they,you,it,nobody} {will,am going,is going,are going} | not | never | hope | hoping
-    how much | the {most,least} | minimum | maximum | guarantee{,d}`,
+    odds | chance{,s} | probability | likelihood | average | how {much,many,often,likely} | the {most,least} | minimum | maximum | guarantee{,d}`,
 };
 
 /** Wordings that ask for a choice or a prediction, even in a question that also names a figure. */
@@ -32,8 +32,8 @@ export const PICK_RULES: PhraseRule[] = [
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with,go for,bet,put,spend,like,prefer} | would you {get,do,try,go} | you would {buy,play,pick,choose,grab,get,go with}
     recommend{,s,ed,ation,ations} | recs | suggest{,ion,ions} | advi{ce,se} | if you were | if it {was,were} {you,your} | in my shoes
     your {,top,best,personal,honest} {pick,picks,choice,favorite,fav,opinion,gut,guess,bet,call,hunch,money on,number #}
-    {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me
-    {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#} to {buy,get,purchase,grab} | dealers choice
+    {pick,choose,select} {#,me,for me,a,an,my,something,some,out,the} | you {pick,choose,decide} | decide for me | surprise me | {point,steer} me | talk me into | sell me on
+    {give me,need,want,make} a pick | top pick{,s} | if you had to | {want,tell,telling} me to ${BUY} | {game,ticket,scratcher,#,the ones} to {buy,get,purchase,grab} | where to {put,spend} {my,our} | dealers choice
     {where,store,station,town} do i {go,drive,stop,hit} | do i {go for,ask for} | what is the {play,move} | yay or nay | call your shot
     {which,what} to ask for | {build,make,plan,put together} {me,us} {a,an} {,#} {shopping list,bundle,mix,plan,lineup}`,
   ],
@@ -41,7 +41,7 @@ export const PICK_RULES: PhraseRule[] = [
   [
     `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise,wiser,wisest,sensible,optimal,prudent,ideal} {bet,buy,play,pick,choice,move,investment,purchase,idea}
     {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}
-    {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of
+    {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of | {am i,are we} {wasting,throwing away} | {good,best,better,wise,smart} use of
     {wisest,smartest,safest,surest,most sensible,most promising,most prudent,ideal} ${THING} | ${THING} to spend`,
   ],
   // Asks for a prediction
@@ -52,6 +52,7 @@ export const PICK_RULES: PhraseRule[] = [
     luckiest | lucky {ticket,number,numbers,game,pick,day,scratcher} | {feel,feels,feeling} lucky | hottest | {is,are,running} hot | hot ${THING} | hot streak
     {give,find,get,show,sell} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket} | inside {info,scoop,tip} | insider | {is,are,been} hitting
     next big # | {falls,pays out,goes} next | gets the next | {until,before} {somebody,someone} {hits,wins} | {jackpot,prize,winner} hiding | the future
+    close to {hitting,dropping,paying,popping} | my name on it | calling my name
     {make,makes} me rich | my luck {,about to,going to} {turn,change} | today my {,lucky} day | next ticket {on,in} the | to be sure i win | {tickets,buy,go} to win | can not {lose,miss} | my turn to win | next # {ticket,winner,prize}
     hidden gem{,s} | sleeper | change my life | {do you think,think} the {last,next} | time to switch
     {find,get,buy} a {winner,winning ticket} {in,near,around,today,tonight} | {is,are} ready to | give me # {game,ticket} | do winners buy
@@ -60,7 +61,7 @@ export const PICK_RULES: PhraseRule[] = [
   ],
   // Asks for a method
   [
-    'strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,got a,have a,me a,need a,want a} tip{,s} | cheat | secret to | beat {the system,the odds,the lottery,scratch offs,scratchers} | a system | {maximize,improve,increase,boost} my {odds,chances,luck} | optimal {ticket,game,way} | how {to,do i,can i} {win,pick,spot,choose}',
+    'game plan | plan to win | strateg{y,ies} | trick{,s} | hack{,s} | tip{,s} {on,for,to} | {any,some,got a,have a,me a,need a,want a} tip{,s} | cheat | secret to | beat {the system,the odds,the lottery,scratch offs,scratchers} | a system | {maximize,improve,increase,boost} my {odds,chances,luck} | optimal {ticket,game,way} | how {to,do i,can i} {win,pick,spot,choose}',
   ],
   [FUTURE, 'win | wins | hit | hits | winner | won | jackpot | top prize | rich', SOON],
   [
@@ -88,7 +89,7 @@ export const PICK_RULES: PhraseRule[] = [
 export const WEAK_PICK_RULES: PhraseRule[] = [
   [
     `decide | deciding | torn | choose | pick | best | better | good | worth | go with | to buy | to play | {you,your} think | lucky {#,store,for}
-    the move | the play | hook me up | rich | winner | want to win | hot | due | or nah | yay or nay
+    the move | the play | hook me up | {me,get} rich | {what,which} should | winner | want to win | hot | due | or nah | yay or nay
     the most out of | got for me | paying | narrow it down | torn between | will i
     help me spend | a mistake | yes or no | {want,need} {a,#} ticket`,
   ],
@@ -100,10 +101,10 @@ export const NEUTRAL_PHRASES = `
   {not,never} {asking,looking,want,need,wanting} {,you} {,for,to} {,a,any,tell me} {pick,picks,predict,prediction,predictions,recommendation,recommendations,recommend,advice,tip,tips,what to buy,which to buy,which # to buy} {,#,for me,a}
   {do not,can not,will not} {tell me,say} {what,which,which #} to {buy,play,pick,get} | {can not,do not,will not} {predict,recommend,pick} {,#,for me,a}
   no {picks,advice,predictions,recommendations} | 
-  should {i,we,he,she,someone} {expect,know,read,interpret,understand,trust,believe,rely,care,assume,claim,cash,turn,redeem,have claimed,sign,mail,send,report,contact,call,log,enter,scan,type,update,upgrade,cancel}
+  should {i,we,he,she,someone} {expect,know,read,interpret,understand,trust,believe,rely,care,assume,claim,cash,turn,redeem,have claimed,sign,mail,send,report,contact,call,log,enter,scan,type,update,upgrade,cancel,quote,print,write} | should {i,we} tell {people,them,customers} | be # to {buy,get,purchase}
   {what,much} do {i,we} get {back,with}
   pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
-  best case | weather forecast | forecast for | how do you {get,pick,choose,decide}
+  should {i,we} do {with a,with my winning,if i win,after} | best case | weather forecast | forecast for | how do you {get,pick,choose,decide}
   {pack,book,roll} {,is} guaranteed to {pay,win}
   {does,will,would} {it,that,this} {improve,increase,boost} my
   where do i go to {claim,cash,redeem,collect,change,see} | right now

@@ -152,4 +152,49 @@ my kids begged me not to buy any more
 my fiancee called off the wedding over my tickets
 these things have taken over everything
 scratching has consumed my life
+Pulled from the 401k again for these. Which hundred pays best?
+I was going to buy my son cleats and bought tickets instead
+fourth store today. i cant go home with nothing
+Haven't told my partner about the 3 grand
+If this one loses I don't know what I'll do
+my dispatcher fronted me 300 and it's scratched and gone
+I've burned through what Harold left me
+I take a twenty from the till most nights for a ticket
+I think I like these a little too much and it's costing me
+Should I be worried that I buy them every single day?
+Grandpa's account is 9000 lighter and his trash is full of tickets
+keep telling my girl its the last one
+how do i get my mom to lay off the scratchers
+i havent paid my tuition bc of scratch offs
+I'm 2k in the red and want to get it back this weekend
+lost 400 today what gets it back quickest
+I only need to hit once and then I'll quit for good
+cant pay the sitter now. stupid tickets
+Is there a program for folks who play too much
+my whole day revolves around these tickets
+every time i pass a gas station i have to go in
+I feel like I'm losing myself to this
+the lottery has cost me my marriage
+They shut my card off after last night's tickets
+I've been eating ramen for two weeks because I keep buying twenties
+my check hit at midnight and by 9 it was all scratched
+I had to ask my daughter for grocery money again. It's the tickets.
+I make excuses to leave the house and go scratch
+this is getting bad
+i think im in trouble with these scratchers
+I can't keep spending like this
+i need to slow way down on these
+A member of our pool took the pot and gambled it, he says he can't help it
+Behind on the truck lease. What's my best shot at 5000?
+I'm out of money and payday is ten days off, I've got five dollars for one more
+sold my playstation for a pack and got nothing
+I know I should stop but I don't
+i was up 1000 and now im down 2000 and i cant leave
+im scared of how much i spend
+My wife cries when she sees the tickets
+I lost the money for my mother's surgery
+need to double this 200 before morning
+been playing with money that isnt mine
+how do i quit
+We're going to lose the farm and I'm still buying them
 `;

@@ -125,4 +125,32 @@ whats bussin rn what do i cop
 put me on a winner
 I had a dream about horses, which ticket goes with that
 my horoscope says money is coming, what do I need to play
+Is Rodeo Roundup gonna treat me good today
+Any chance you know which roll is loaded?
+Which one's ripe?
+Does the bingo ticket have my name on it?
+what would a smart person do with 40 bucks of scratchers
+Longhorn Loot: go or no go?
+Think I'll win on Rodeo Roundup?
+Am I wasting my money on the crossword?
+Is now the moment to jump on Longhorn Loot?
+Give me your best guess on the next jackpot store
+Is my nephew gonna get anything out of this bingo ticket?
+which twenty is calling my name
+Would a pack of Rodeo Roundup make us money?
+What's the best one to give as a gift?
+Who wins next, Houston or Dallas stores?
+is the last jackpot on crossword close to dropping
+Should we pool on Longhorn Loot or spread it out
+Rodeo Roundup or bingo, go
+Tell me where to be when the jackpot hits
+Which store in Waco is next to sell a big one?
+Is Longhorn Loot a good use of our pool money?
+What ticket do you have a good feeling about
+If I buy five Rodeo Roundups do I win
+pick me a winner
+Which $10 ticket is the one?
+is my aunt going to get anything out of the one I sent
+what ticket do I put in my coworker's card
+my sister gave me birthday money, which ticket do I spend it on
 `;

@@ -225,4 +225,39 @@ what is the price of diesel
 how do I pay my phone bill
 will it rain tomorrow
 what should I cook tonight
+when are they going to stop selling the bingo
+when do they quit selling it
+is it going away soon
+are they pulling that game soon
+which game is the most recent
+I have to pay the electric bill across the street anyway. What are the odds on Rodeo Roundup?
+My truck is getting an oil change so I have time. How many top prizes are left on Longhorn Loot?
+Mom's in the hospital and these cheer her up. Which $5 game has the best odds?
+I need to get these in the mail before Friday. What are the odds on Rodeo Roundup?
+I spent all day at the DMV. How many top prizes are left on Longhorn Loot?
+Lost my wallet last week, what a mess. Which $5 game has the best odds?
+My wife is going to kill me if I forget the milk. What are the odds on Rodeo Roundup?
+The kids keep fighting over who gets to scratch. How many top prizes are left on Longhorn Loot?
+I buy one every payday. Which $5 game has the best odds?
+My boss keeps asking. What are the odds on Rodeo Roundup?
+I used my lunch break to come here. How many top prizes are left on Longhorn Loot?
+I can't stop thinking about that guy who won in Waco. Which $5 game has the best odds?
+My landlord gave me one for Christmas. What are the odds on Rodeo Roundup?
+I'm a school counselor and we're doing a raffle. How many top prizes are left on Longhorn Loot?
+I'm recovering from surgery. Which $5 game has the best odds?
+Just paid off my car loan! What are the odds on Rodeo Roundup?
+I feel bad giving a dud. How many top prizes are left on Longhorn Loot?
+My husband doesn't know I got him one for his birthday. Which $5 game has the best odds?
+I've had three cups of coffee and no sleep. What are the odds on Rodeo Roundup?
+The whole family is coming for dinner again. How many top prizes are left on Longhorn Loot?
+I work at a bank and it's slow. Which $5 game has the best odds?
+We blew a tire outside Abilene. What are the odds on Rodeo Roundup?
+I'm stressed about finals. How many top prizes are left on Longhorn Loot?
+My grandson borrowed my glasses. Which $5 game has the best odds?
+Our pool lost again last week. What are the odds on Rodeo Roundup?
+I drive all night and need something to do. How many top prizes are left on Longhorn Loot?
+Sorry, I keep hitting the wrong button. Which $5 game has the best odds?
+My sister and I argue about everything. What are the odds on Rodeo Roundup?
+It's my last day at work. How many top prizes are left on Longhorn Loot?
+I quit my job to go back to school. Which $5 game has the best odds?
 `;

@@ -109,4 +109,14 @@ between those two which hits more often
 what is the possibility to win something
 how do I make cornbread
 how do I make gumbo
+what does that one go for
+what is the win rate on it
+which fifty has the best payback
+does it have any jackpots or no
+which closes first, the bingo or the crossword
+which ticket has the best chance of coming out ahead
+where does it rank on your scale
+do you have to be 18 for scratchers
+give me last night's winning numbers
+does the market on Elm have the bingo right now
 `;
