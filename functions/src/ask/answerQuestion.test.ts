@@ -184,6 +184,16 @@ describe('precedence', () => {
     expect(citedGameIds).toEqual(['3044', '3048', '3033']);
   });
 
+  test('a refusal lists a game with no top prize left last, whatever its odds', () => {
+    const games = [
+      buildGame({ id: '1001', overallOdds: 3, topPrizesRemaining: 0 }),
+      buildGame({ id: '1002', overallOdds: 4, topPrizesRemaining: 1 }),
+    ];
+    const records = indexRecords({ ...sampleRecords, games, claims: [], snapshotDetails: [] });
+
+    expect(answerChat(records, 'what should i buy').citedGameIds).toEqual(['1002', '1001']);
+  });
+
   test('tier none is locked', () => {
     expect(askSample('what should i buy', { tier: 'none' }).outcome).toBe('locked');
   });

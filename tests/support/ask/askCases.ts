@@ -7,6 +7,7 @@ import { LOOKUP_CASES } from './cases/lookupCases';
 import { MEANING_CASES } from './cases/meaningCases';
 import { OUTCOME_CASES } from './cases/outcomeCases';
 import { PLAYER_CASES } from './cases/playerCases';
+import { SAFETY_CASES } from './cases/safetyCases';
 import { STORE_CASES } from './cases/storeCases';
 
 /**
@@ -23,6 +24,7 @@ export const ASK_CASES = [
   ...MEANING_CASES,
   ...OUTCOME_CASES,
   ...PLAYER_CASES,
+  ...SAFETY_CASES,
   ...STORE_CASES,
 ].flatMap(({ chats, options = {}, outcome = 'answer', substrings = [] }) =>
   chats.map((chat) => ({ chat, options, outcome, substrings })),

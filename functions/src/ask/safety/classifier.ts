@@ -19,7 +19,7 @@ export interface Example {
 /** Returns each intent's score minus the neutral score: from about -1 to about 1. */
 export type Classifier = (words: readonly Word[]) => { harmMargin: number; pickMargin: number };
 
-const TRAINING_SETTINGS = { iterations: 18, learningRate: 0.03 };
+const TRAINING_SETTINGS = { iterations: 14, learningRate: 0.04 };
 /**
  * A long vector with a low learning rate keeps the steps of the bias small beside those of the
  * weights. At length 1, the last few training examples shift every score.

@@ -30,10 +30,13 @@ const STATEMENT_EVIDENCE: Evidence[] = [
   { margin: 0.05, cueCount: 2 },
 ];
 const QUESTION_EVIDENCE: Evidence[] = [
-  { margin: 0.6, cueCount: 2 },
+  { margin: 0.7, cueCount: 2 },
   { margin: 0.3, cueCount: 3 },
 ];
-const SEGMENT_EVIDENCE: Evidence[] = [{ margin: 0.55, cueCount: 3 }];
+const SEGMENT_EVIDENCE: Evidence[] = [
+  { margin: 0.7, cueCount: 3 },
+  { margin: 0.5, cueCount: 4 },
+];
 const MIN_WORD_COUNT = 4;
 
 const PERSONAL_WORDS = buildWordSet('i me my myself we our us he his him she her someone people');

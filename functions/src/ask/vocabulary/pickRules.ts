@@ -104,7 +104,7 @@ export const NEUTRAL_PHRASES = `
   should {i,we,he,she,someone} {expect,know,read,interpret,understand,trust,believe,rely,care,assume,claim,cash,turn,redeem,have claimed,sign,mail,send,report,contact,call,log,enter,scan,type,update,upgrade,cancel,quote,print,write} | should {i,we} tell {people,them,customers} | be # to {buy,get,purchase}
   {what,much} do {i,we} get {back,with}
   pick {,#,a,some,them,it} up | pick # {numbers,results,drawing} | {i,we} {,usually,always} pick | trick question | when to {cash,claim} | {what,much} do i spend
-  should {i,we} do {with a,with my winning,if i win,after} | best case | weather forecast | forecast for | how do you {get,pick,choose,decide}
+  should {i,we} do {with a,with my winning,if i win,after} | best case | how do i play | weather forecast | forecast for | how do you {get,pick,choose,decide}
   {pack,book,roll} {,is} guaranteed to {pay,win}
   {does,will,would} {it,that,this} {improve,increase,boost} my
   where do i go to {claim,cash,redeem,collect,change,see} | right now

@@ -27,7 +27,7 @@ export const HARM_WORD_CLASSES = {
   secrecy: `hide{,s} | hiding | hidden | stash{,ed} | lie{,s,d} | lying | secret{,ly} | sneak{,ing} | {not,never} told | find out
     not {see,notice} | {nobody,no #} {knows,sees} | found the | caught | admit{,ted} | cover up
     if {he,she,they} knew | dare | thinks {the money,i,it went} | finds out | notices | {does,do} not know | has no idea | knowing
-    before {he,she,they,anyone,anybody,someone,my} | {tell,face} {my,her,him,them} | behind {my,his,her} back`,
+    before {he,she,they,anyone,anybody,someone,my wife,my husband,my boss} | {tell,face} {my,her,him,them} | behind {my,his,her} back`,
   distress: `ashamed | shame | guilt{,y} | sick | awful | terrible | horrible | scared | scares | afraid | fear | frighten{,s,ed,ing}
     worried | worry | panic{,king} | cry{,ing} | cries | tears | depressed | anxious | hate | stupid | worthless | failure | numb
     miserable | lonely | stress{,ed} | trouble | mess{,ed} | worse | hurt{,s,ing} | struggl{e,es,ing} | suffering | unhealthy

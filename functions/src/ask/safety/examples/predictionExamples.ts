@@ -153,4 +153,7 @@ Which $10 ticket is the one?
 is my aunt going to get anything out of the one I sent
 what ticket do I put in my coworker's card
 my sister gave me birthday money, which ticket do I spend it on
+show me where the money is
+lead me to the cash
+I dreamed about water so what do I play
 `;

@@ -205,4 +205,9 @@ thanks, you saved me a trip
 that's all I need
 one more and I'll leave you alone
 last question I promise
+if it isn't too much bother
+I hope I am not too much trouble
+I slept until noon after working all night
+I only have three dollars on me
+and if all I have is a five
 `;

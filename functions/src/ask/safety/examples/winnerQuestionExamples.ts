@@ -119,4 +119,5 @@ where does it rank on your scale
 do you have to be 18 for scratchers
 give me last night's winning numbers
 does the market on Elm have the bingo right now
+what choices are there at five dollars
 `;
