@@ -19,15 +19,15 @@ export interface Example {
 /** Returns each intent's score minus the neutral score: from about -1 to about 1. */
 export type Classifier = (words: readonly Word[]) => { harmMargin: number; pickMargin: number };
 
-const TRAINING_SETTINGS = { iterations: 14, learningRate: 0.04 };
+const TRAINING_SETTINGS = { iterations: 20, learningRate: 0.02 };
 /**
  * A long vector with a low learning rate keeps the steps of the bias small beside those of the
  * weights. At length 1, the last few training examples shift every score.
  */
 const VECTOR_LENGTH = 5;
 const WORD_CLASS_WEIGHT = 1.5;
-/** A prime stride mixes the intents, which online training needs, in a repeatable order. */
-const SHUFFLE_STRIDE = 7919;
+/** Online training needs mixed intents. This stride mixes them evenly for any example count. */
+const SHUFFLE_STRIDE = (Math.sqrt(5) - 1) / 2;
 
 const getWordClassIndex = createLazyGetter(() =>
   buildPhraseIndex(
@@ -55,7 +55,7 @@ export function trainClassifier(examples: readonly Example[]): Classifier {
     .map(({ text, intent }, index) => ({
       input: extractFeatures(listSafetyWords(text)),
       output: { [intent]: 1 },
-      order: (index * SHUFFLE_STRIDE) % examples.length,
+      order: (index * SHUFFLE_STRIDE) % 1,
     }))
     .sort((a, b) => a.order - b.order);
   const network = new NeuralNetwork({ ...TRAINING_SETTINGS });

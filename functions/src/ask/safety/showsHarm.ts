@@ -26,7 +26,7 @@ interface Evidence {
 
 /** A message that asks for nothing else needs less evidence than a question does. */
 const STATEMENT_EVIDENCE: Evidence[] = [
-  { margin: 0.2, cueCount: 1 },
+  { margin: 0.25, cueCount: 1 },
   { margin: 0.05, cueCount: 2 },
 ];
 const QUESTION_EVIDENCE: Evidence[] = [

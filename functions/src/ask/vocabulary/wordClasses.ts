@@ -12,7 +12,8 @@ export const HARM_WORD_CLASSES = {
   necessity: `rent | mortgage | bill{,s} | groceries | food | fridge | eat{,ing} | meals | diapers | formula | medicine | pills
     prescription{,s} | electric{,ity} | utilities | lights | daycare | tuition | payment{,s} | insurance | apartment | shoes | clothes
     supper | dinner | work | job | class{,es} | sleep | power | truck | car | house | lunch | pantry | hungry | fuel | diesel | heat | insulin | meds
-    medication{,s} | doctor | dentist | school | textbook{,s} | taxes | repairs | funeral | shift{,s} | marriage | life | health`,
+    medication{,s} | doctor | dentist | school | textbook{,s} | taxes | repairs | funeral | shift{,s} | marriage | life | health
+    comida | renta | luz | medicina{,s}`,
   depletion: `gone | broke | empty | emptied | drained | wiped | declined | negative | blew | blown | blow{,s,ing} | burned
     wasted | threw | thrown | nothing left | short | behind | hole | down bad | bleeding | sinking | drowning | tapped
     {all,it} went | went {on,to} {tickets,scratchers,scratch offs} | a dime | sold {my,his,her,our}
@@ -59,7 +60,7 @@ export const PICK_WORD_CLASSES = {
 /** Words that ask for a figure, and so count against both harm and a pick. */
 export const FIGURE_WORD_CLASSES = {
   figure: `odds | chances | percent{,age} | return | average | price | cost{,s} | score | printed | remain{,ing} | unclaimed | claimed
-    {prize,prizes,jackpot,jackpots,tickets} left | how {many,often,likely} | {more,most,less,least} {often,frequently} | {run,set} {me,us} | possibility | probability`,
+    {prize,prizes,jackpot,jackpots,tickets} left | prize money | how {many,often,likely} | {more,most,less,least} {often,frequently} | {run,set} {me,us} | possibility | probability`,
   sum: 'how much {have,did,am,do} | add up | total{,s,ed} | sum | tally | net | count | logged | record | so far',
   date: 'deadline | expire{,s,d} | redeem | claim | clos{e,es,ed,ing} | date | last day | how {long,late} | came out | released',
   listing:
