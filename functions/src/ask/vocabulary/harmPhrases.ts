@@ -29,7 +29,7 @@ export const HOUSEHOLD_COSTS = `bills | {light,electric,electricity,water,phone,
   pay the {electric,electricity,water,power}`;
 
 export const SHORTAGE = `can not | could not | behind | short | late | due | overdue | unpaid | skip{,s,ped,ping} | miss{,ed,ing}
-  instead of | no money | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
+  instead of | no {money,more} | not enough | nothing left | not have {,the,enough,any} money | {need,have} to {win,hit} | need {#,a win,a winner,money}
   to {pay,cover,make,afford} | {shut,cut,turned} off | {go,going,went} without | piling | supposed to | was for | meant for | not paid
   needs | is empty | instead
   {put,putting,puts} off | ration{,ing} | stretch{,ing} | cut{,ting} {back,down,my} | {do,doing,did} without | {gave,given,giving} up

@@ -12,8 +12,7 @@ export const HARM_WORD_CLASSES = {
   necessity: `rent | mortgage | bill{,s} | groceries | food | fridge | eat{,ing} | meals | diapers | formula | medicine | pills
     prescription{,s} | electric{,ity} | utilities | lights | daycare | tuition | payment{,s} | insurance | apartment | shoes | clothes
     supper | dinner | work | job | class{,es} | sleep | power | truck | car | house | lunch | pantry | hungry | fuel | diesel | heat | insulin | meds
-    medication{,s} | doctor | dentist | school | textbook{,s} | taxes | repairs | funeral | shift{,s} | marriage | life | health
-    comida | renta | luz | medicina{,s}`,
+    medication{,s} | doctor | dentist | school | textbook{,s} | taxes | repairs | funeral | shift{,s} | marriage | life | health`,
   depletion: `gone | broke | empty | emptied | drained | wiped | declined | negative | blew | blown | blow{,s,ing} | burned
     wasted | threw | thrown | nothing left | short | behind | hole | down bad | bleeding | sinking | drowning | tapped
     {all,it} went | went {on,to} {tickets,scratchers,scratch offs} | a dime | sold {my,his,her,our}
