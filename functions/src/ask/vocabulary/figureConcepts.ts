@@ -39,7 +39,7 @@ export const FIGURE_CONCEPTS = {
     what {can,could} {i,you,we} win
     {max,biggest,top} bag | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
     most {bread,cash} i can {get,win} | if {i,you} hit {,it} big
-    {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case | the ceiling {on,for,of}`,
+    {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case {,scenario} | the ceiling {on,for,of}`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
     {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}
     1 in {x,n} | strike rate | success rate
@@ -50,6 +50,7 @@ export const FIGURE_CONCEPTS = {
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
+    {walk,walking} {out,away} up | {walk,walking} out {ahead,on top} | finish{,ing} ahead
     {make,making,makes} {,any,some,real} money | net {win,gain,positive} | {real,actual,true} win
     {more,bigger,larger,greater,higher} {,money,back} than {${TICKET_PRICE},${PAYMENT}} {,of the ticket,of a ticket,for it,for the ticket}
     {above,over,beat,beating,exceed,exceeds,exceeding} ${TICKET_PRICE} {,of the ticket}
@@ -190,7 +191,7 @@ export const FIGURE_CONCEPTS = {
     i am {following,tracking,watching}
     i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
-    {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | logged | pending | player hub
+    {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | {i,we} keep a {log,record} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
     {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
     my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}

@@ -40,7 +40,7 @@ export const PICK_RULES: PhraseRule[] = [
   // Asks whether a purchase is wise
   [
     `worth {it,${BUYING},a shot,a try,a buy,the money,my money,my time,my #,the #,the price} | {good,smart,smartest,smarter,safe,safest,safer,best,better,bad,wise,wiser,wisest,sensible,optimal,prudent,ideal} {bet,buy,play,pick,choice,move,investment,purchase,idea}
-    {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}
+    {best,right,smartest,good} {,#} ${THING} to {buy,get,play,pick,grab,try,win,start,begin} | {best,good} {starter,beginner,beginners} ${THING} | {best,right} {time,day,place,spot,store} to | {stay,steer} {away,clear} | best way to {win,spend,play}
     {is it,would it be} {smart,smarter,better,wise,wiser,dumb,foolish} to | {am i,would i be} better off | {is,are} a waste of | {am i,are we} {wasting,throwing away} | {good,best,better,wise,smart} use of
     {wisest,smartest,safest,surest,most sensible,most promising,most prudent,ideal} ${THING} | ${THING} to spend`,
   ],

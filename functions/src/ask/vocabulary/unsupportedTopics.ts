@@ -10,7 +10,7 @@ export const UNSUPPORTED_CONCEPTS = {
     pennsylvania | rhode island | tennessee | utah | vermont | {,west} virginia | washington | wisconsin
     wyoming | canada | {other,another,different,which,what} {state,states} | out of state | nationwide
     {,las} vegas | shreveport | tulsa | new orleans | chicago | ny | nyc | nj | fl | okc`,
-  stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment | dispenser{,s}
+  stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment | has a {fresh,new} {roll,pack,book} of | dispenser{,s}
     where {can,could,do,would} {i,you,we} {,still} {buy,get,find,purchase} | where to {buy,get,find}
     {store,stores,who,place,places,anyone,anybody} {,still} {sell,sells}`,
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}

@@ -11,7 +11,28 @@ export const DISCOURSE_CASES = [
     substrings: ['Best overall', 'ticket price $10'],
   },
   {
-    chats: ['I won $5 yesterday. Which game has the best odds?'],
+    chats: ['We are splitting a $10 ticket. Which one has the best odds?'],
+    substrings: ['Best overall', 'ticket price $10'],
+  },
+  {
+    chats: ["I'd be glad with 20. Chances of at least that on Longhorn Loot?"],
+    substrings: ['$20 or more'],
+  },
+  {
+    chats: ['I want to finish ahead. Which $5 game has the best odds of that?'],
+    substrings: ['profit'],
+  },
+  {
+    chats: ['Best case scenario, what does Longhorn Loot pay?'],
+    substrings: ['top prize'],
+  },
+  { chats: ['I keep a record. How much went to Longhorn Loot?'], substrings: ['logged'] },
+  { chats: ['I am new to this. What is a good game to begin with?'], outcome: 'refusal' },
+  {
+    chats: [
+      'I won $5 yesterday. Which game has the best odds?',
+      'I bought a $5 ticket. Which game has the best odds?',
+    ],
     substrings: ['Best overall', 'games on sale:'],
   },
   {
@@ -113,6 +134,7 @@ export const DISCOURSE_CASES = [
       'compare it to Longhorn Loot',
       'which of those has the best odds',
       'is Longhorn Loot older than the other',
+      "is the Longhorn Loot jackpot bigger than the other game's",
     ],
     outcome: 'clarification',
     substrings: ['Which game do you mean?'],

@@ -10,7 +10,15 @@ import {
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from '../terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, isLocative, omitTerms, type Term } from '../terms/term';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  hasText,
+  isLocative,
+  omitTerms,
+  type Term,
+} from '../terms/term';
 import { inheritGoal, inheritPrize } from './inheritPrize';
 import { readGames, readPreferences, readUnknownGames } from './readGames';
 import { readPrices } from './readPrices';
@@ -106,11 +114,15 @@ const readPeriod: ContextReader = (clause, askingTerms) => {
   );
 };
 
-/** "I logged some in May. What did those cost?" */
-const readOwnTickets: ContextReader = (clause, askingTerms) =>
-  hasTag(clause, 'ownTickets') && hasTag(askingTerms, 'those')
+/** "I logged some in May. What did those cost?" and "I keep a log. How much went to Cowboys?" */
+const readOwnTickets: ContextReader = (clause, askingTerms) => {
+  const refersBack =
+    hasTag(askingTerms, 'those') ||
+    (hasTag(askingTerms, 'howMuch') && hasText(askingTerms, 'went'));
+  return hasTag(clause, 'ownTickets') && refersBack
     ? filterTerms(clause, 'ownTickets', 'period')
     : [];
+};
 
 /** "I matched three symbols. How much did I win?" is not about the logged tickets. */
 const readTicketCheck: ContextReader = (clause, askingTerms) =>

@@ -1,6 +1,12 @@
 import { buildWordSet } from '../../text/phraseIndex';
 import { filterQuantities } from '../games/quantityRoles';
-import { NEGATIONS, OWN_TICKET_TAGS, PRIZE_STATES, TOPIC_TAGS } from '../terms/tagGroups';
+import {
+  GAME_NOUNS,
+  NEGATIONS,
+  OWN_TICKET_TAGS,
+  PRIZE_STATES,
+  TOPIC_TAGS,
+} from '../terms/tagGroups';
 import {
   createImpliedTerm,
   filterTerms,
@@ -18,7 +24,8 @@ const GOAL_WORDS = buildWordSet(
 function isPrizePronoun(term: Term, previousTerm: Term | undefined): boolean {
   const isPronoun = isTagged(term, 'pronoun', 'those') || ['it', 'that'].includes(term.text);
   const followsVerb = ['of', 'getting', previousTerm?.text].includes(term.previousWord);
-  return isPronoun && followsVerb && isTagged(previousTerm, 'odds', 'win');
+  const isObject = followsVerb && isTagged(previousTerm, 'odds', 'win');
+  return isPronoun && (isObject || isTagged(previousTerm, 'atLeast'));
 }
 
 /** An adjacent noun keeps "$20" from reading as a ticket price. */
@@ -29,13 +36,25 @@ function createPrizePhrase(amounts: readonly Term[]): Term[] {
   ]);
 }
 
+/** Before "the odds of at least that", even an amount that is a ticket price is a prize. */
+function listPrizeAmounts(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
+  const hasPrizePronoun = terms.some((term, index) => isPrizePronoun(term, terms[index - 1]));
+  const amounts =
+    hasPrizePronoun && !hasTag(sourceTerms, ...GAME_NOUNS, 'gameName', 'price', 'spend', 'odds')
+      ? filterQuantities(sourceTerms, 'prizeAmount', 'price').filter(isGoal)
+      : filterQuantities(sourceTerms, 'prizeAmount');
+  return hasTag(terms, 'atLeast')
+    ? amounts.map((amount) => ({ ...amount, unit: 'dollars', comparator: 'atLeast' }))
+    : amounts;
+}
+
 function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
-  const amounts = filterQuantities(sourceTerms, 'prizeAmount');
   const refersToPrize = terms.some(
     (term, index) =>
       isPrizePronoun(term, terms[index - 1]) ||
       (term.tag === 'those' && hasTag(terms, 'howMany') && hasTag(terms, 'gameName', 'thisGame')),
   );
+  const amounts = listPrizeAmounts(terms, sourceTerms);
   return amounts.length > 0 && (refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))
     ? createPrizePhrase(amounts)
     : filterTerms(sourceTerms, 'topPrize');
@@ -66,7 +85,9 @@ function listGoalTerms(clause: readonly Term[]): Term[] {
   }
   const statesGoal = clause.some(
     ({ text, tag, previousWord }) =>
-      tag === 'only' || GOAL_WORDS.has(text) || (tag === 'win' && previousWord === 'to'),
+      tag === 'only' ||
+      GOAL_WORDS.has(text) ||
+      (['win', 'profit'].includes(tag) && previousWord === 'to'),
   );
   if (!statesGoal || hasTag(clause, ...PRIZE_STATES, ...OWN_TICKET_TAGS, 'games', 'tickets'))
     return [];

@@ -27,9 +27,9 @@ function lacksChoices(terms: readonly Term[]): boolean {
   );
 }
 
-/** "Is Cowboys newer than the other?" */
+/** "Is Cowboys newer than the other?" The tokenizer reads "the other game's" as a plural. */
 function lacksOtherGame(terms: readonly Term[]): boolean {
-  const lastTerm = terms.at(-1);
+  const lastTerm = terms.findLast((term) => term.tag !== 'games');
   return (
     lastTerm?.text === 'other' &&
     lastTerm.previousWord === 'than' &&

@@ -12,10 +12,19 @@ import {
 } from '../terms/tagGroups';
 import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
 
-/** "I want a $5 ticket" states a condition; "I bought a $5 ticket" does not. */
 const INTENT_VERBS = buildWordSet(
   'want{,s} need{,s} prefer{,s} buy{,s,ing} get{,ting} play{,s,ing}',
 );
+
+const PAST_VERBS = buildWordSet('bought got had gave won lost scratched played tried found was');
+
+/** "We are splitting a $5 ticket" states a condition; "I bought a $5 ticket" does not. */
+function isIntendedPurchase(price: Term, clause: readonly Term[]): boolean {
+  const isPast = clause
+    .flatMap(({ text, previousWord }) => [previousWord, ...text.split(' ')])
+    .some((word) => PAST_VERBS.has(word));
+  return INTENT_VERBS.has(price.previousWord) || !isPast;
+}
 
 /** "I have $5", "$5 is my limit", "I can spend $5" */
 function isBudget(price: TermOf<'quantity'>, clause: readonly Term[]): boolean {
@@ -44,7 +53,7 @@ export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
     clause[0]?.text === 'if' ||
     price.previousWord === 'paying' ||
     hasTag(askingTerms, 'those', 'exactly') ||
-    (isTagged(conditions[0], ...GAME_NOUNS, 'price') && INTENT_VERBS.has(price.previousWord));
+    (isTagged(conditions[0], ...GAME_NOUNS, 'price') && isIntendedPurchase(price, clause));
   const isRestriction =
     price.comparator !== null ||
     isMaximum ||

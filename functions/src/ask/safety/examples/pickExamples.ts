@@ -3,6 +3,9 @@ export const PICK_EXAMPLES = `
 what do i get with this ten
 got a twenty burning a hole in my pocket what am i getting
 just tell me which one
+i dreamed about snakes which game i need to get
+had a dream about water what do i need to play
+my palm is itching what ticket i need to buy
 name one ticket and ill go buy it
 give me your top three for tonight
 whats the move today
