@@ -147,6 +147,14 @@ describe('names', () => {
     expect(askSample('fiesta grande odds').citedGameIds).toEqual(['3030', '3106']);
   });
 
+  test.each([
+    'odds on the Fiesta Grande that is not closing',
+    'odds on the Fiesta Grande that started in 2026',
+    'What are the odds on Fiesta Grande? Mine says game 3030.',
+  ])('cites one of two games that share a name for "%s"', (question) => {
+    expect(askSample(question).citedGameIds).toEqual(['3030']);
+  });
+
   test('reads a new game whose name looks like a prize', () => {
     const games = [
       ...sampleRecords.games,

@@ -43,6 +43,8 @@ export interface GameSelection {
   namedGameIds: readonly string[];
   /** Keeps one of the named games that share a name: "the newer Mega Loteria". */
   edition?: 'newest' | 'oldest';
+  /** Likewise, by a condition: "the Mega Loteria that is closing". */
+  editionFilters?: readonly Filter[];
   nameFilters: readonly NameFilter[];
   filters: readonly Filter[];
   status: 'onSale' | 'closed' | 'any';

@@ -1,4 +1,5 @@
 import { CHANGE_CASES } from './cases/changeCases';
+import { CONDITION_CASES } from './cases/conditionCases';
 import { CONVERSATION_CASES } from './cases/conversationCases';
 import { DISCOURSE_CASES } from './cases/discourseCases';
 import { FACT_CASES } from './cases/factCases';
@@ -16,6 +17,7 @@ import { STORE_CASES } from './cases/storeCases';
  */
 export const ASK_CASES = [
   ...CHANGE_CASES,
+  ...CONDITION_CASES,
   ...CONVERSATION_CASES,
   ...DISCOURSE_CASES,
   ...FACT_CASES,

@@ -43,13 +43,29 @@ export function matchesNameFilters(gameId: string, { nameFilters }: GameSelectio
   );
 }
 
+function matchesFilters(
+  game: Game,
+  filters: readonly Filter[],
+  records: RestrictedRecords,
+): boolean {
+  return filters.every((filter) =>
+    satisfiesCondition(
+      getMetricValue(game, filter.metric, records),
+      resolveCondition(filter, records),
+    ),
+  );
+}
+
 function selectNamedGames(
-  { namedGameIds, edition }: GameSelection,
+  { namedGameIds, edition, editionFilters = [] }: GameSelection,
   records: RestrictedRecords,
 ): Game[] {
   const games = namedGameIds.flatMap((id) => records.gamesById.get(id) ?? []);
   const supersedes = (game: Game, other: Game): boolean => {
-    if (!edition || game.name !== other.name || !game.startDate || !other.startDate) return false;
+    if (game.name !== other.name) return false;
+    if (!matchesFilters(other, editionFilters, records))
+      return matchesFilters(game, editionFilters, records);
+    if (!edition || !game.startDate || !other.startDate) return false;
     return edition === 'newest'
       ? game.startDate > other.startDate
       : game.startDate < other.startDate;
@@ -70,12 +86,7 @@ export function selectGames(selection: GameSelection, context: ExecutionContext)
       hasStatus(game) &&
       (!isFavoritesOnly || favoriteGameIds.includes(game.id)) &&
       matchesNameFilters(game.id, selection) &&
-      filters.every((filter) =>
-        satisfiesCondition(
-          getMetricValue(game, filter.metric, records),
-          resolveCondition(filter, records),
-        ),
-      ),
+      matchesFilters(game, filters, records),
   );
 }
 

@@ -80,7 +80,7 @@ export function formatProblem(problem: Problem, records: RestrictedRecords): Dra
       );
     case 'unclearWords':
       return formatClarification(
-        `I did not understand how ${quoteText(problem.text)} fits in. Can you ask it another way?`,
+        `I did not understand how ${problem.text ? quoteText(problem.text) : 'part of that'} fits in. Can you ask it another way?`,
       );
     case 'unknownGame':
       return formatUnsupported(

@@ -9,7 +9,8 @@ export interface Run {
 }
 
 function isNamePart(term: Term): boolean {
-  const isBareNumber = term.tag === 'quantity' && /^\d+s?$/.test(term.text);
+  const isBareNumber =
+    term.tag === 'quantity' && term.unit !== 'scaled' && /^\d+s?$/.test(term.text);
   return isBareNumber || isTagged(term, 'unknown', 'gameName') || NAME_LIKE_WORDS.has(term.text);
 }
 

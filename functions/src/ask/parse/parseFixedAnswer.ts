@@ -77,7 +77,19 @@ function asksForSportsResult(terms: readonly Term[]): boolean {
   );
 }
 
+/** "Is the Cashword in my purse a winner?" and "tell me if my Cowboys ticket won" */
+function asksForTicketResult(terms: readonly Term[]): boolean {
+  const result = terms.at(-1);
+  return (
+    (result?.text === 'won' || (result?.text === 'winner' && result.article === 'a')) &&
+    terms.some(({ previousWord }) => previousWord === 'my') &&
+    !hasTag(terms, 'odds', 'topPrize', 'howMany', 'howMuch', 'sold', ...STORE_NOUNS)
+  );
+}
+
 function parseUnsupportedTopic(terms: readonly Term[]): Query | null {
+  if (asksForTicketResult(terms))
+    return rejectQuery({ kind: 'unsupportedTopic', topic: 'ticketCheck' });
   if (asksForSportsResult(terms))
     return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
   const topic =

@@ -37,7 +37,7 @@ function isPrizeSold(terms: readonly Term[]): boolean {
 function isAboutClaims(terms: readonly Term[]): boolean {
   if (isPrizeSold(terms)) return true;
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
-    return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold');
+    return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold', 'claimed');
   }
   if (hasTag(terms, 'odds', 'left', 'return') || hasSequence(terms, ['lastDay'], STORE_NOUNS))
     return false;

@@ -27,7 +27,7 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   // "5$" → "5 dollars"
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
   // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"
-  [/\b1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3}))(?=\d)/g, '1 in '],
+  [/(?<![\w/])1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3}))(?=\d)/g, '1 in '],
   // "≥" → ">="
   [/≥|=>/g, '>='],
   [/≤/g, '<='],

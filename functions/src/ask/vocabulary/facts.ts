@@ -79,8 +79,9 @@ const FACT_TABLE = {
         WINNER,
       ],
       [
-        '{end,start,beginning,middle,front,back} of {a,the} {roll,pack,book} | {1th,last} {ticket,tickets,1} {in,of,on} {a,the} {roll,pack,book} | {fresh,new} {roll,pack,book}',
+        '{end,start,beginning,middle,front,back} of {a,the} {roll,pack,book} | {1th,last} {ticket,tickets,1} {in,of,on} {a,the} {roll,pack,book}',
       ],
+      ['{fresh,new} {roll,pack,book}', `${WINNER} | better | matter{,s}`],
       ['1 in {3,4,5}', 'guarantee{,d,s} | {has,have} to | for sure | {buy,get,bought} {3,4,5}'],
     ],
   },
@@ -111,7 +112,7 @@ const FACT_TABLE = {
         'remaining | left | unclaimed | not {,been} claimed',
       ],
       [
-        '{prize,prizes,jackpots} {remaining,left} | {remaining,unclaimed} {,top} {prize,prizes} | does {remaining,left,unclaimed}',
+        '{prize,prizes,jackpots} {remaining,left} | {remaining,unclaimed} {,top} {prize,prizes} | {does,as} {remaining,left,unclaimed}',
         'mean{,s} | meaning',
       ],
     ],
@@ -157,7 +158,7 @@ const FACT_TABLE = {
         'data | numbers | info | information | figures | stats | come from',
       ],
       [
-        'who {supplies,provides,publishes,gives,compiles,collects} | trust{,worthy} | rely on | sourced | made up | {are,is} {this,these,the,your} {data,numbers,info,information,figures,counts,stats} {current,accurate,reliable,right,correct,real,live,fresh,recent,official,legit}',
+        'who {supplies,provides,publishes,gives,compiles,collects} | trust{,worthy} | rely on | sourced | made up | {these,the} numbers up | the source | what date do {these,the,your} | {are,is} {this,these,the,your} {data,numbers,info,information,figures,counts,stats} {current,accurate,reliable,right,correct,real,live,fresh,recent,official,legit}',
         'data | numbers | info | information | figures | counts | stats',
       ],
       [
@@ -171,7 +172,7 @@ const FACT_TABLE = {
     scope: 'general',
     rules: [
       [
-        'affiliated | affiliation | endorsed | {are you,is this,is this app} {,the,an,part of the,run by the,with the,from the} {official,texas lottery,state,lottery}',
+        'affiliated | affiliation | endorsed | {are you,are you guys,are you folks,is this,is this app} {,the,an,part of the,run by the,with the,from the} {official,texas lottery,state,lottery}',
       ],
       ['who {runs,owns,made,makes,built,operates,is behind} {this app,the app,prizetally}'],
       ['{do you,does this app,does the app} sell'],

@@ -12,7 +12,7 @@ export const FIGURE_CONCEPTS = {
   games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
     ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
     versions | editions | series | family | selection | releases | print runs
-    additions | arrivals`,
+    additions | arrivals | kinds`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
   tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
     {,ticket} inventory | supply`,
@@ -33,9 +33,10 @@ export const FIGURE_CONCEPTS = {
     dollar {amount,total} | dough | loot | $ | pool | {much,total,most,unclaimed,more} cash
     in prizes
     liability | prize {liability,budget} | bread | guap | bands | total value | value of {,all} {,the} {,remaining,unclaimed} prizes
-    {dollar,cash} {figure,worth} | purse | kitty`,
+    {dollar,cash} {figure,worth} | purse | kitty
+    in total prizes | {unclaimed,uncollected,remaining} winnings`,
   maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
-    {max,maximum} {win,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
+    {max,maximum} {win,wins,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
     what {can,could} {i,you,we} win
     {max,biggest,top} bag | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
     most {bread,cash} i can {get,win} | if {i,you} hit {,it} big
@@ -46,7 +47,8 @@ export const FIGURE_CONCEPTS = {
     unlikely | how {tough,difficult,common,improbable,probable} | 1 {in,out of} {,every} {what,how many}
     tickets {,does,would,will,do} {it take,it takes} | {does,would} it take {,on average} to {win,hit,get,land,find}
     ticket{,s} {per,for each,for every}
-    {winners,wins} per ticket | crack at | stab at | prospects`,
+    {winners,wins} per ticket | crack at | stab at | prospects
+    1 {win,winner} in {what,how many} | cards per | possibilit{y,ies}`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
@@ -56,10 +58,11 @@ export const FIGURE_CONCEPTS = {
     {above,over,beat,beating,exceed,exceeds,exceeding} ${TICKET_PRICE} {,of the ticket}
     net positive | positive {return,outcome} | {prize,prizes,win} {over,above} {cost,price} | in the {green,black} on
     {break even,breakeven,breakevens,pushes} {,prizes} {stripped,excluded,removed,left,taken,aside} {,out}
-    {get,getting,be,being,end,ending,finish,come,coming} {ahead,up ahead,out up} | more than {,my,your} money back`,
+    {get,getting,be,being,end,ending,finish,come,coming} {ahead,up ahead,out up} | more than {,my,your} money back
+    {leave,leaves,put,puts} {me,you} ahead`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
-    free ticket{,s}`,
+    free ticket{,s} | just a refund | prizes that {,only,just} refund the ticket`,
   doubling: `{double,doubling} {my,your,our,the} money | {double,doubling} up
     doubling`,
   return: `return{,s,ed} | payback | roi | rtp | ev | expected {value,return,payout,loss} | expectation
@@ -74,20 +77,21 @@ export const FIGURE_CONCEPTS = {
     rate of return | {return,payback,pay back,pay out} {rate,ratio,percent,percentage} | dollar for dollar | {,the} {state,house,lottery} {keep,keeps,cut,take}
     {$1,dollar} {spent,played,wagered}
     pay me | see {again,back} | recoup | recover
-    average loss | worth on average`,
+    average loss | worth on average | per $`,
   valueRatio: `value ratio | ratio`,
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
-    {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}`,
+    {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}
+    {get,gets,gets what,land,lands} out of 100`,
   price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
     {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me
-    the damage {for,on} | cost me | sticker price | price tag`,
+    the damage {for,on} | cost me | sticker price | price tag | denom{,s}`,
   spend: `pay | paying | spend | spending | afford`,
   percent: `percent | percentage | % | share | fraction | portion | proportion`,
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
     used up | {running,run} out of tickets
     depletion | {ran,run,burned} through | sold down | sale progress
     being sold out | mostly {sold,gone}
-    how {depleted,drained,exhausted}`,
+    how {depleted,drained,exhausted} | how {deep,far} into {the,its} {,print} run`,
   pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}
     package{,s} | sleeve`,
   guarantee: `guarantee{,s,d} | glep`,
@@ -102,16 +106,18 @@ export const FIGURE_CONCEPTS = {
     still out there
     to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking
     undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}
-    owed | hiding | unfound | unawarded`,
+    owed | hiding | unfound | unawarded
+    can {,still} be {won,hit,had} | {,still} {have,has} to sell | unbought | yet to pay {,out}`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
     scooped | nabbed | bagged | snatched | landed | {taken,took} home | been {paid,sold off}
-    {hit,won} {,it} big | struck {gold,it rich} | got lucky | took`,
+    {hit,won} {,it} big | struck {gold,it rich} | got lucky | took
+    knocked {off,out} | {gave,given} up | fell | {somebody,someone} {,already} got`,
   gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
     lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted
     can {not,no longer} be {won,hit,had} | can {not,no longer} {win,hit} the | unwinnable | no longer winnable
-    {stripped,emptied,drained} of | off the table`,
+    {stripped,emptied,drained} of | off the table | can not be won {anymore,any more}`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
     zombies`,
@@ -137,7 +143,7 @@ export const FIGURE_CONCEPTS = {
     {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market
     {put,placed} on {sale,the market,the shelves} | {been,become,became} available | {make,made} its debut | kick{,ed} off | roll out
     1th {went,go} on sale
-    {bring,brought} out | lunch date | {come,came} on the market`,
+    {bring,brought} out | lunch date | {come,came} on the market | releasing`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
@@ -152,14 +158,14 @@ export const FIGURE_CONCEPTS = {
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
     discontinuing | phasing out | phased out | {getting,being} {yanked,axed,removed,cut,taken off}
     disappear{,s,ing} | {almost,nearly,about} over | about to expire | sunset{,ting} | last legs | chopping block
-    getting rid of`,
+    getting rid of | {being,getting} closed {,out}`,
   closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
     no longer {sold,on sale,for sale,available,being sold,active} | stopped selling`,
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
     {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}
     in the stores
-    {active,open} {or,and,plus} closing`,
+    {active,open} {or,and,plus} closing | {on,for} sale today | in {rotation,the bins,the dispensers}`,
   deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
     still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by
     {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time
@@ -183,7 +189,9 @@ export const FIGURE_CONCEPTS = {
   nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
     nearby | near by | close by | nearest | closest | local{,ly} | my {area,town,city,neighborhood,zip,zip code,side of town,part of town,county,hood}
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
-    {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}`,
+    {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}
+    {near,around,round,close to,next to} {my,our} | our {area,town,city,neighborhood,side of town}
+    miles {of,from} {me,us,here,my,our}`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
@@ -195,17 +203,18 @@ export const FIGURE_CONCEPTS = {
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
     {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
     my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}
-    my {average,last ticket,latest ticket}`,
+    my {average,last ticket,latest ticket} | tickets i {,have} saved | my scratch cards`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
     spent | {cost,costing} me {so far,this,last} | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
-    my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}`,
+    my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
+    how much i {spend,dropped}`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}
     {tickets,scratchers} {win,won,made,earn,earned} me
-    paid me`,
+    paid me | have i raked in | i have winned`,
   ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}
     {biggest,best,largest,highest} {win,prize,winner,hit,payout} i {,have} {,ever} {had,got,gotten,hit,logged}`,
   ownNet: `{i,we} {,have} {,actually,really} lost | did {i,we} {lose,break even,come out ahead,profit,do}

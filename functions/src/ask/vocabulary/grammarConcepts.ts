@@ -7,37 +7,41 @@ export const GRAMMAR_CONCEPTS = {
     {quantity,tally} of`,
   howMuch: `how much`,
   which: `which {,1}`,
-  what: `what`,
+  what: `what {,all}`,
   when: `when | {what,which} {day,date,month} | how {soon,long ago}`,
   where: `where | whereabouts | who {,has,all} {sold,sells,had}`,
-  request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display | let me know | check
+  request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display {the,all} | let me know | check
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
     i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know
     {they,it} {need,needs,has,have} to {have,be,cost} | {they,it} {must,should} {have,be,cost}
-    {wants,wanted,would like,needs} to know | {is,was,keeps} {asking,wondering} | asked {,me} {if,whether} | asks`,
+    {wants,wanted,would like,needs} to know | {is,was,keeps} {asking,wondering} | asked {,me} {if,whether} | asks
+    {kindly,please} share`,
   followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | instead | what if
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
-    same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise`,
+    same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
+    no {for,of,on}`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
     calculate{,d} | calculation | compute{,d} | {figure,figured,work,worked} out | figured | determine{,d} | formula
     method | methodology | {come,came} up with | work{,s} | goes into the | what is a | what counts as | why | derived
     how do you {know,get,estimate,figure} | same {,thing} as | different from
-    inputs | components | factors | weighted | weighting | made {up,} of | based off | what is {an,meant} | eli 5`,
+    inputs | components | factors | weighted | weighting | made {up,} of | based off | what is {an,meant} | eli 5
+    how do you even {figure,know}`,
 
   best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest
     leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
-    number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th`,
+    number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th
+    best {to worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
-    sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last`,
+    sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
-    heftiest | hugest | juiciest | grandest | heaviest`,
+    heftiest | hugest | juiciest | grandest | heaviest | desc`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending
-    skimpiest | measliest | puniest | thinnest`,
+    skimpiest | measliest | puniest | thinnest | asc`,
   most: `most | closest to | furthest | farthest | almost | nearly`,
   fewest: `fewest | least`,
   newest: `newest | latest | most recent{,ly} | freshest | newer | last
@@ -63,13 +67,14 @@ export const GRAMMAR_CONCEPTS = {
   all: `all | every {,single} | totally | completely | fully | entirely`,
 
   above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,
-  below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath`,
+  below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath | not as {much,high} as`,
   atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at
     at or {above,over} | {greater than,more than,over,above} or equal to | floor of`,
   atMost: `at most | up to | {,a} {maximum,max} {,of} | {no,not} {more,higher} than | tops
     {my,a} {limit,max,budget,cap,ceiling} {,is,of} | limit | budget | within my budget | in my {,price} range
     at or {below,under} | {less than,under,below} or equal to | capped at | not exceeding | as {high,much} as`,
-  orMore: `{or,and} {more,up,higher,above,over,bigger,greater,larger} | + | plus | on up`,
+  orMore: `{or,and} {more,up,higher,above,over,bigger,greater,larger} | + | plus | on up | or more than that
+    {and,count,plus} {everything,anything} {bigger,higher,larger,above} {,than} {,that}`,
   orLess: `{or,and} {less,under,lower,below,fewer,cheaper,smaller,down}`,
   betterThan: `better than`,
   worseThan: `worse than`,
@@ -84,7 +89,9 @@ export const GRAMMAR_CONCEPTS = {
     {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,want,need,like,care about,care for}
     {,i am} not {interested in,asking about,talking about,worried about}
     {drop,remove,strip,cut,toss} {,out} {the,any,all,anything,games} | removing | get rid of | net of | sans | barring
-    {stripping,taking} out | outside {,of}`,
+    {stripping,taking} out | outside {,of}
+    {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
+    {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}`,
   it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
@@ -94,7 +101,7 @@ export const GRAMMAR_CONCEPTS = {
   there: `there | that {store,city,town,place,area,zip} | here`,
   only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly
     {restrict,limit,narrow,filter,cut,trim} {,that,it,this,them,those,the list} {,down} to | keep only
-    just {the ones,those,games,tickets} | restricted to | limited to`,
+    just {the ones,those,games,tickets} | restricted to | limited to | keep it to`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
@@ -111,5 +118,6 @@ export const GRAMMAR_CONCEPTS = {
     {i am,we are,he is,she is,i was,we were,he was,she was,i have been,we have been,i have not,i have a,i have an,i have got,i will be}
     {my,our} ${RELATIVE}{,s} | because | {since,so,before,when,where,while} {i,we,he,she,my} | they {say,said,told me}
     heard | {gave,told,got,bought} me | says | said | swears
-    mentioned | insists | insisted | claims that | reckons | thinks | believes | brought in | tells me`,
+    mentioned | insists | insisted | claims that | reckons | thinks | believes | brought in | tells me
+    the news {said,says} | i read {,that}`,
 };

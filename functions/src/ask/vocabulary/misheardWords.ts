@@ -49,6 +49,7 @@ export const MISHEARD_WORDS: Record<string, string> = {
   'overall odds': 'overall {adds,ads,odes,olds} | over all odds | overalls odds',
   'how many': 'who many | how {mane,mangy}',
   'top prize': 'tip prize | top {pride,prizer}',
+  right: 'rite',
   sale: 'sail',
   sold: 'soled',
   close: 'clothes',

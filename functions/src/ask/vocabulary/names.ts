@@ -4,7 +4,7 @@ import { buildWordSet } from '../text/phraseIndex';
 export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
 
 export const WORDS_AFTER_NAME = buildWordSet(
-  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds',
+  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds top jackpot{,s}',
 );
 
 /** Concept words that are also frequent in the names of games. */
@@ -27,6 +27,7 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/\bms\b/gi, 'mrs'],
   [/(?<!texas )\bloter[ií]a\b/gi, 'lottery'],
   [/\bwon\b/gi, '1'],
+  [/\btexas\b/gi, 'tx'],
   [/\bno\./gi, 'number'],
 ];
 

@@ -60,11 +60,13 @@ export const HOLIDAYS: Record<string, string> = {
   'october 31': 'halloween',
 };
 
-export type PeriodBound = 'since' | 'after' | 'before' | 'until' | 'lastDay' | 'firstDay';
+export type PeriodBound =
+  'during' | 'since' | 'after' | 'before' | 'until' | 'lastDay' | 'firstDay';
 
 export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
+  during: 'this past | the {,calendar} year {,of} | the month of',
   since: '{since,starting,on or after} {,the,from,in,on,the start of,the beginning of}',
-  after: '{after,later than,newer than,past} {,the}',
+  after: '{after,later than,newer than,past,not until after} {,the}',
   before: '{before,prior to,earlier than,older than} {,the}',
   until:
     '{until,through,by,on or before,up to,no later than} {,the} | {by,before,through,until} {,the} end of',

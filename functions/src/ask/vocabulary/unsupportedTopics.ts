@@ -12,7 +12,8 @@ export const UNSUPPORTED_CONCEPTS = {
     {,las} vegas | shreveport | tulsa | new orleans | chicago | ny | nyc | nj | fl | okc`,
   stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment | has a {fresh,new} {roll,pack,book} of | dispenser{,s}
     where {can,could,do,would} {i,you,we} {,still} {buy,get,find,purchase} | where to {buy,get,find}
-    {store,stores,who,place,places,anyone,anybody} {,still} {sell,sells}`,
+    {store,stores,who,place,places,anyone,anybody} {,still} {sell,sells} | deliver{y,ies}
+    left on the shel{f,ves}`,
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}
     did {my,this} {ticket,scratcher,scratch off,card} win | {check,verify,validate,scan} {my,this,a} {ticket,scratcher,numbers,barcode}
     {if,whether} {i,my ticket,it,this ticket,my scratcher} {won,is a winner} | barcode | serial number | validation {code,number}
@@ -36,7 +37,8 @@ export const UNSUPPORTED_CONCEPTS = {
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game
     mavs | mavericks | spurs | astros | rangers | rockets | nba | mlb | election | netflix | translate | essay | book {me,us} | {you,please} write
-    how {do i,can i,do you,to} {change a,cook,bake,repair,install,spell} | barbecue | bbq | {place,places,where} to {eat,stay,park}`,
+    how {do i,can i,do you,to} {change a,cook,bake,repair,install,spell} | barbecue | bbq | {place,places,where} to {eat,stay,park}
+    who {are,do} the {,dallas,houston} {cowboys,texans} {play,playing}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
     how many people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,

@@ -20,7 +20,7 @@ import {
   type Term,
 } from '../terms/term';
 import { inheritGoal, inheritPrize } from './inheritPrize';
-import { readGames, readPreferences, readUnknownGames } from './readGames';
+import { readEdition, readGames, readPreferences, readUnknownGames } from './readGames';
 import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
 import { resolveExclusion } from './resolveExclusion';
@@ -36,6 +36,7 @@ const readTopic: ContextReader = (clause, askingTerms) => {
     ...TOPIC_TAGS,
     ...SUPERLATIVES,
     ...UNSUPPORTED_TAGS,
+    'overall',
     'unknown',
   );
   const hasOwnScope = hasTag(askingTerms, 'quantity', 'onSale', 'favorites');
@@ -55,7 +56,8 @@ function asksForWinners(terms: readonly Term[]): boolean {
 const readLocation: ContextReader = (clause, askingTerms) => {
   const asksForStores =
     selectSubject(askingTerms) === 'claims' ||
-    (hasTag(askingTerms, 'sold', 'claimed', ...PRIZE_NOUNS) && askingTerms.some(isLocative)) ||
+    (hasTag(askingTerms, 'followUp', 'sold', 'claimed', ...PRIZE_NOUNS) &&
+      askingTerms.some(isLocative)) ||
     asksForWinners(askingTerms);
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
   if (
@@ -130,13 +132,20 @@ const readTicketCheck: ContextReader = (clause, askingTerms) =>
     ? filterTerms(clause, 'ticketCheck')
     : [];
 
+/** "I am driving to Louisiana. Which of their games is best?" */
 const readOtherState: ContextReader = (clause, askingTerms) =>
-  askingTerms.some((term) => isLocative(term) && term.text !== 'here')
+  hasTag(clause, 'only') ||
+  askingTerms.some(
+    (term) =>
+      (isLocative(term) && term.text !== 'here') ||
+      (term.previousWord === 'their' && term.tag !== 'topPrize'),
+  )
     ? filterTerms(clause, 'otherState')
     : [];
 
 const CONTEXT_READERS = [
   readTopic,
+  readEdition,
   readGames,
   readPrices,
   readPreferences,

@@ -11,6 +11,7 @@ import {
   createImpliedTerm,
   filterTerms,
   hasTag,
+  hasText,
   isTagged,
   omitTerms,
   type Term,
@@ -43,9 +44,11 @@ function listPrizeAmounts(terms: readonly Term[], sourceTerms: readonly Term[]):
     hasPrizePronoun && !hasTag(sourceTerms, ...GAME_NOUNS, 'gameName', 'price', 'spend', 'odds')
       ? filterQuantities(sourceTerms, 'prizeAmount', 'price').filter(isGoal)
       : filterQuantities(sourceTerms, 'prizeAmount');
-  return hasTag(terms, 'atLeast')
-    ? amounts.map((amount) => ({ ...amount, unit: 'dollars', comparator: 'atLeast' }))
-    : amounts;
+  return amounts.map((amount) => {
+    if (hasTag(terms, 'atLeast')) return { ...amount, unit: 'dollars', comparator: 'atLeast' };
+    // After "win up to $100,000", "that" is the $100,000.
+    return amount.text.startsWith('up to') ? { ...amount, comparator: null } : amount;
+  });
 }
 
 function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
@@ -62,6 +65,12 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
 
 /** Completes "how many are left?" with the prize that sourceTerms mention. */
 export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
+  const amounts = createPrizePhrase(filterQuantities(sourceTerms, 'prizeAmount'));
+  if (hasText(terms, 'that amount') && amounts.length > 0)
+    return omitTerms(terms, 'prize').flatMap((term) =>
+      term.text === 'that amount' ? amounts : term,
+    );
+
   const prizeTerms = listPrizeTerms(terms, sourceTerms);
   const topics = omitTerms(filterTerms(terms, ...TOPIC_TAGS, 'tickets', 'games'), ...PRIZE_STATES);
   const index = terms.findIndex(
@@ -69,6 +78,10 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
       (topics.length === 0 && isTagged(term, 'left', 'claimed', 'gone', 'printed')) ||
       (hasTag(terms, 'odds') && isPrizePronoun(term, terms[termIndex - 1])),
   );
+  // "Which game with a $1M top prize has the best odds of hitting it?"
+  if (hasTag(terms.slice(0, index), 'topPrize') && isTagged(terms[index - 1], 'win'))
+    return terms.with(index, createImpliedTerm({ tag: 'topPrize' }));
+
   const hasOwnPrize = hasTag(terms, 'topPrize', 'quantity', 'overall', 'profit');
   return index < 0 || hasOwnPrize ? [...terms] : terms.toSpliced(index, 0, ...prizeTerms);
 }

@@ -101,6 +101,7 @@ export function isConstraint(terms: readonly Term[]): boolean {
   const constraintCount = terms.filter((term) => constrainsAnswer(term, terms)).length;
   return (
     isRestriction(terms) ||
+    (hasSequence(terms.slice(0, 2), ['but'], ['topPrize']) && !hasTag(terms, 'unknown')) ||
     (!isStatement(terms) && constraintCount > filterTerms(terms, 'unknown').length)
   );
 }

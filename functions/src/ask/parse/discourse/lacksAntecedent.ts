@@ -1,3 +1,4 @@
+import { filterQuantities } from '../games/quantityRoles';
 import { COMPARATIVES, SINGULAR_REFERENCES } from '../terms/tagGroups';
 import { filterTerms, hasSequence, hasTag, hasText, isTagged, type Term } from '../terms/term';
 
@@ -18,22 +19,24 @@ function lacksComparedGame(terms: readonly Term[]): boolean {
   );
 }
 
-/** "Which of those" with no games in the message or in an earlier turn. */
+/** "Which of those" or "compare them", with no games in the message or in an earlier turn. */
 function lacksChoices(terms: readonly Term[]): boolean {
   return (
-    hasSequence(terms.slice(0, 2), ['which'], ['those']) &&
-    hasText(terms, 'of the 2', 'those') &&
-    !hasTag(terms, 'gameName', 'selection', 'quantity', 'favorites', 'games')
+    (hasSequence(terms, ['which'], ['those']) ||
+      (hasText(terms, 'compare') && hasTag(terms, 'those'))) &&
+    !hasTag(terms, 'gameName', 'selection', 'favorites', 'games', 'tickets', 'location') &&
+    filterQuantities(terms, 'price').length === 0
   );
 }
 
 /** "Is Cowboys newer than the other?" The tokenizer reads "the other game's" as a plural. */
 function lacksOtherGame(terms: readonly Term[]): boolean {
   const lastTerm = terms.findLast((term) => term.tag !== 'games');
+  const isCompared =
+    (lastTerm?.text === 'other' && lastTerm.previousWord === 'than') ||
+    hasSequence(terms.slice(-2), ['above', 'below', 'betterThan', 'worseThan'], ['pronoun']);
   return (
-    lastTerm?.text === 'other' &&
-    lastTerm.previousWord === 'than' &&
-    filterTerms(terms, 'gameName', 'selection', 'pronoun').length === 1
+    isCompared && filterTerms(terms.slice(0, -1), 'gameName', 'selection', 'pronoun').length === 1
   );
 }
 

@@ -40,6 +40,18 @@ function readExcludedGames(clause: Term[], askingTerms: Term[]): Term[] {
     : [];
 }
 
+/** "The odds on Mega Loteria? Mine is number 2748", or "the one that costs $10". */
+export function readEdition(clause: Term[], askingTerms: Term[]): Term[] {
+  const games = filterTerms(askingTerms, 'gameName').flatMap(({ familyGames }) => familyGames);
+  if (games.length < 2) return [];
+  const gameNumbers = filterTerms(clause, 'gameName').filter(({ text }) =>
+    games.some(({ id }) => text.endsWith(id)),
+  );
+  return hasTag(clause, 'pronoun')
+    ? [...gameNumbers, ...filterQuantities(clause, 'price')]
+    : gameNumbers;
+}
+
 export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
   const excludedGames = readExcludedGames(clause, askingTerms);
   if (excludedGames.length > 0) return excludedGames;
@@ -100,6 +112,8 @@ export function readUnknownGames(clause: Term[], askingTerms: Term[]): Term[] {
       hasTag(askingTerms, 'which') && WORDS_BEFORE_KIND.has(terms[0]?.previousWord ?? '');
     const namesGame =
       !isListQuestion(askingTerms) && terms.filter((term) => term.isCapitalized).length > 1;
+    const isCalled = ['called', 'named'].includes(terms[0]?.previousWord ?? '');
+    if (isCalled && namesGame) return terms;
     return next && isModifier && hasTag(terms, 'unknown') && (namesKind || namesGame)
       ? [...terms, next]
       : [];

@@ -10,7 +10,15 @@ import {
   SINGULAR_REFERENCES,
   STORE_NOUNS,
 } from '../terms/tagGroups';
-import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+  type TermOf,
+} from '../terms/term';
 
 const INTENT_VERBS = buildWordSet(
   'want{,s} need{,s} prefer{,s} buy{,s,ing} get{,ting} play{,s,ing}',
@@ -30,7 +38,8 @@ function isIntendedPurchase(price: Term, clause: readonly Term[]): boolean {
 function isBudget(price: TermOf<'quantity'>, clause: readonly Term[]): boolean {
   return (
     price.unit === 'dollars' &&
-    !hasTag(clause, ...GAME_NOUNS, ...PRIZE_NOUNS, ...OWN_TICKET_TAGS, 'gameName', 'period') &&
+    !isTagged(clause[clause.indexOf(price) + 1], ...GAME_NOUNS) &&
+    !hasTag(clause, ...PRIZE_NOUNS, ...OWN_TICKET_TAGS, 'gameName', 'period') &&
     (price.previousWord === 'have' || hasTag(clause, 'atMost', 'spend'))
   );
 }
@@ -58,6 +67,7 @@ export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
     price.comparator !== null ||
     isMaximum ||
     (lacksScope && namesPricePoint) ||
+    hasSequence(askingTerms, ['followUp'], ['those']) ||
     hasTag([...clause, ...askingTerms], 'only') ||
     (isTagged(conditions[0], 'games', 'tickets') && !hasTag(askingTerms, 'but'));
   if (!isRestriction) return [];

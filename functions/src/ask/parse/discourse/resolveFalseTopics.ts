@@ -6,6 +6,8 @@ const STOCK_VERBS = buildWordSet('carry carries carrying');
 
 /** "What odds does it carry?" is not about stock, and "if I won, when…" checks no ticket. */
 function isFalseTopic({ text }: Term, terms: readonly Term[]): boolean {
+  if (/^where .* (find|get)$/.test(text)) return hasTag(terms, 'odds', 'return', 'score');
+  if (text === 'who won') return hasTag(terms, 'where', ...STORE_NOUNS);
   if (text === 'if i won') return hasTag(terms, 'when', 'deadline', 'lastDay', 'redeem');
   return (
     STOCK_VERBS.has(text) &&

@@ -113,7 +113,11 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
     !hasTag(terms, ...TOPIC_TAGS, 'tickets', 'quantity')
   )
     return games ?? game;
-  if (hasTag(terms, 'those') && !hasOwnScope) return games ?? detailGame;
+  // In "how many of those are under $10?", the price narrows the earlier list.
+  const termsBeforeThose = terms.slice(0, terms.findIndex(({ tag }) => tag === 'those') + 1);
+  const narrowsList =
+    termsBeforeThose.length === 2 && hasTag(termsBeforeThose, 'howMany', 'which', 'any');
+  if (hasTag(terms, 'those') && (narrowsList || !hasOwnScope)) return games ?? detailGame;
   if (isAboutOneGame(terms)) {
     if (hasTag(terms, ...SINGULAR_REFERENCES)) return game;
     if (selectSubject(terms) !== 'games')

@@ -37,6 +37,17 @@ function statesAge({ tag, text, previousWord }: Term): boolean {
   return tag === 'period' && (previousWord === 'from' || /\b(old|older|newer)\b/.test(text));
 }
 
+/** "Jackpot odds" is one metric, whatever else the phrase says about the jackpot. */
+function namesTopPrizeOdds(phrase: readonly Term[]): boolean {
+  return phrase.some(
+    (term, index) =>
+      term.tag === 'topPrize' &&
+      !term.text.endsWith('s') &&
+      isTagged(phrase[index + 1], 'odds') &&
+      areAdjacent(term, phrase[index + 1]),
+  );
+}
+
 function matchRule({ needs, unless = [], absorbs = [] }: MetricRule, terms: Term[]): Term[] | null {
   const neededTerms = needs.flatMap((tags) => findTerm(terms, ...[tags].flat()) ?? []);
   if (neededTerms.length < needs.length || hasTag(terms, ...unless)) return null;
@@ -56,6 +67,7 @@ function applyRules(
     ...(phrase.some(statesAge) && !hasTag(phrase, ...CLOSE_TAGS)
       ? [{ tag: 'start' } as const]
       : []),
+    ...(namesTopPrizeOdds(phrase) ? [{ tag: 'win' } as const] : []),
     ...(isLookup ? [{ tag: 'lookup' } as const] : []),
   ];
   let unusedTerms = [...phrase, ...impliedMeanings.map(createImpliedTerm)];

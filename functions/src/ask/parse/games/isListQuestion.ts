@@ -26,7 +26,15 @@ const STATUS_TAGS: Tag[] = [...CLOSE_TAGS, 'new', 'newest', 'start', 'dead', 'on
 
 /** "what is closing", but not "what is the closing date" */
 function asksByStatus(terms: readonly Term[]): boolean {
-  const contentTerms = omitTerms(terms, 'auxiliary', 'there', 'still', 'connector', 'quantity');
+  const contentTerms = omitTerms(
+    terms,
+    'auxiliary',
+    'there',
+    'still',
+    'connector',
+    'quantity',
+    'period',
+  );
   const isNoun = terms.some(({ article, tag }) => article === 'the' && STATUS_TAGS.includes(tag));
   return !isNoun && hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS);
 }
@@ -36,6 +44,7 @@ function hasIndefiniteSubject(terms: readonly Term[]): boolean {
   return (
     hasText(terms, 'anything', 'something', 'everything', 'nothing') ||
     hasSequence(terms, ['any', 'all', 'each'], ['game', 'ticket']) ||
+    hasSequence(terms, ['tickets'], ['quantity']) ||
     hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
   );
 }

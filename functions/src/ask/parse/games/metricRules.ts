@@ -171,7 +171,7 @@ export const METRIC_RULES: MetricRule[] = [
 
   { metricId: 'largestRemainingPrize', needs: ['highest', PRIZE_NOUNS, LEFT], unless: ['howMany'] },
   { metricId: 'largestRemainingPrize', needs: ['maxWin', LEFT] },
-  { metricId: 'topPrizeAmount', needs: ['maxWin'], absorbs: PRIZE_NOUNS },
+  { metricId: 'topPrizeAmount', needs: ['maxWin'], absorbs: [...PRIZE_NOUNS, 'money'] },
   {
     metricId: 'topPrizeAmount',
     needs: ['highest', [...PRIZE_NOUNS, 'win']],

@@ -3,6 +3,7 @@ import * as conditions from '../../metrics/condition';
 import type { Condition } from '../../metrics/condition';
 import { isLowerBetter, METRICS, type MetricUnit } from '../../metrics/metricTable';
 import type { Filter } from '../../query';
+import { MAX_TICKET_PRICE } from '../terms/composeQuantities';
 import { NEGATIONS } from '../terms/tagGroups';
 import {
   areAdjacent,
@@ -45,10 +46,15 @@ const COMPATIBLE_UNITS: Record<Quantity['unit'], MetricUnit[]> = {
 /** A return of "70", "70%" or "70 cents" is 0.7 dollars. */
 const MAX_RETURN_IN_DOLLARS = 2;
 
+function isCompatible({ unit, values }: Quantity, metricUnit: MetricUnit): boolean {
+  const isSmallCount = unit === 'none' && Math.max(...values) < MAX_TICKET_PRICE;
+  return COMPATIBLE_UNITS[unit].includes(metricUnit) && !(isSmallCount && metricUnit === 'dollars');
+}
+
 function readThreshold(quantity: TermOf<'quantity'>, context: FilterContext): FilterMention[] {
   const { terms, mentions } = context;
   const candidates = mentions.filter(({ metric }) =>
-    COMPATIBLE_UNITS[quantity.unit].includes(METRICS[metric.id].unit),
+    isCompatible(quantity, METRICS[metric.id].unit),
   );
   // In "score over 80 return over 70", the figure after the first number has a number of its own.
   const index = terms.indexOf(quantity);

@@ -48,10 +48,15 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   if (isTagged(next, 'games') && next?.text !== 'ones') return true;
   if (name.familyGames.filter(isGameOnSale).length < 2) return false;
   if (isTagged(previous, 'which', 'all', 'each')) return true;
-  if (name.exactGames.some(isOpenGame)) return false;
+  // Beside a whole name, a partial one is one game too: "Lucky 7 Doubler and Multiplier".
+  const isListed =
+    isTagged(previous, 'and', 'or') &&
+    filterTerms(terms, 'gameName').some(({ exactGames }) => exactGames.length > 0);
+  if (isListed || name.exactGames.some(isOpenGame)) return false;
   return (
     isTagged(next, 'games', 'tickets', 'connector') ||
     isTagged(previous, 'any', 'howMany') ||
+    filterQuantities(terms, 'threshold').some(({ comparator }) => comparator !== null) ||
     (name.text.endsWith('s') && !isTagged(next, 'pronoun', 'game', 'ticket')) ||
     hasTag(terms, 'which', 'games', 'sortBy', 'new', ...SUPERLATIVES)
   );

@@ -28,7 +28,15 @@ const ODDS_OPERATORS: Partial<Record<Concept, Operator>> = {
 };
 
 /** The terms that can stand between a negation and its object: "won't pay more than $30". */
-const TRANSPARENT_TAGS: Tag[] = [...GAME_NOUNS, 'auxiliary', 'price', 'spend', 'any', 'connector'];
+const TRANSPARENT_TAGS: Tag[] = [
+  ...GAME_NOUNS,
+  'auxiliary',
+  'price',
+  'spend',
+  'any',
+  'all',
+  'connector',
+];
 
 /** Returns the negation that applies to `term`, which is an element of `terms`. */
 export function findNegation(term: Term, terms: readonly Term[]): Term | undefined {

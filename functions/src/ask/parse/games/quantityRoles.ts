@@ -1,4 +1,4 @@
-import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
+import { TICKET_PRICES } from '../terms/composeQuantities';
 import { GAME_NOUNS, PRIZE_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
 import {
   areAdjacent,
@@ -19,7 +19,6 @@ import {
 /** A `threshold` belongs to the nearest metric of its unit. */
 type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'threshold';
 
-const TICKET_PRICES = [SILVER_INCLUDED_PRICE, ...PRICE_POINTS];
 const MAX_LIMIT = 25;
 
 /** "1 in 4", "80%", "0.75" */
@@ -60,7 +59,9 @@ function isResultCount({ quantity, isBare, previous, noun }: Surroundings): bool
   if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
   const followsSuperlative = isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity);
   const precedesPrice =
-    quantity.article === 'the' && noun?.tag === 'quantity' && noun.unit === 'dollars';
+    (quantity.article === 'the' || !previous) &&
+    noun?.tag === 'quantity' &&
+    noun.unit === 'dollars';
   const isRequested =
     isTagged(noun, 'games', 'tickets') && isTagged(previous, 'request', 'which', 'auxiliary');
   return (
@@ -97,7 +98,8 @@ function isCountedInGame({ previous, noun, terms }: Surroundings): boolean {
 
 /** "Cowboys $100 odds", where Cowboys does not cost $100 */
 function isNotGamePrice({ quantity, isMoney, noun, head, terms }: Surroundings): boolean {
-  if (!isMoney || isTagged(noun, ...GAME_NOUNS) || isTagged(head, 'price', 'spend')) return false;
+  const isAmount = isMoney || (quantity.comparator === 'orMore' && head?.tag === 'odds');
+  if (!isAmount || isTagged(noun, ...GAME_NOUNS) || isTagged(head, 'price', 'spend')) return false;
   const prices = filterTerms(terms, 'gameName')
     .filter((name) => !areAdjacent(quantity, name))
     .flatMap(({ exactGames }) => exactGames.map((game) => game.price));
@@ -117,22 +119,24 @@ function isStatedPrice({ isPriceSized, isMoney, noun, head, terms }: Surrounding
 
 /** "over $50M in prize money", "a score above 80" */
 function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroundings): boolean {
-  const isPriceWording = isMoney || (quantity.unit === 'plural' && quantity.previousWord !== 'in');
+  const isPriceWording =
+    isMoney ||
+    (quantity.unit === 'plural' && (quantity.previousWord !== 'in' || head?.tag !== 'score'));
   return (
     !(isPriceWording && isPriceSized) &&
     [noun, head].some((term) => isTagged(term, ...THRESHOLD_NOUNS))
   );
 }
 
-/** "3 top prizes", "1 million tickets" */
+/** "3 top prizes", "1 million tickets", "2 of them" */
 function isItemCount({ quantity: { unit }, isMoney, noun }: Surroundings): boolean {
   if (isTagged(noun, 'tickets')) return unit !== 'dollars';
-  return unit === 'none' && !isMoney && isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left');
+  return unit === 'none' && !isMoney && isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left', 'those');
 }
 
 /** "win $100", but not "win on $5" */
 function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
-  const isObject = !['for', 'on', 'at'].includes(quantity.previousWord);
+  const isObject = !['for', 'on', 'at', 'off'].includes(quantity.previousWord);
   return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
 }
 
@@ -154,15 +158,19 @@ function isAboveEveryPrice({ quantity, isMoney, isBare, isPriceSized }: Surround
   return !isPriceSized && (isMoney || isBare || quantity.unit === 'plural');
 }
 
-/** "under $10", "the 20s", "best odds 5" */
+/** "under $10", "the 20s", "best odds 5", but not "5 minutes" */
 function isImpliedPrice({
-  quantity: { unit, values },
+  quantity,
   isMoney,
   isBare,
   isPriceSized,
   head,
+  noun,
 }: Surroundings): boolean {
+  const { unit, values } = quantity;
   if (isMoney || unit === 'plural') return isPriceSized;
+  if (noun?.tag === 'unknown' && noun.text.endsWith('s') && areAdjacent(quantity, noun))
+    return false;
   const standsAlone = isBare || (!head && Math.max(...values) > 1);
   return standsAlone && values.every((value) => TICKET_PRICES.includes(value));
 }

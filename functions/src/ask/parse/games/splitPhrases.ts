@@ -85,9 +85,9 @@ function endsRelativeClause(term: Term, piece: readonly Term[], terms: readonly 
     isTagged(term, ...SUPERLATIVES) &&
     term.article === 'the' &&
     MAIN_VERBS.has(term.previousWord) &&
-    isTagged(piece[0], 'connector') &&
+    isTagged(piece[0], 'connector', 'and') &&
     hasTag(piece, ...TOPIC_TAGS, 'prizeAmount') &&
-    isTagged(terms[terms.indexOf(term) + 1], ...TOPIC_TAGS, 'overall', 'prizeAmount')
+    isTagged(terms[terms.indexOf(term) + 1], ...TOPIC_TAGS, 'overall', 'prizeAmount', 'tickets')
   );
 }
 

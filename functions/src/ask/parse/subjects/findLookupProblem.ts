@@ -2,7 +2,9 @@ import type { Problem } from '../../query';
 import type { MetricMention } from '../games/findMetricMentions';
 import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
 import { STORE_NOUNS } from '../terms/tagGroups';
-import { areAdjacent, filterTerms, hasSequence, hasTag, type Term } from '../terms/term';
+import { areAdjacent, filterTerms, hasSequence, hasTag, isTagged, type Term } from '../terms/term';
+
+const OMISSION = /counting|including|exclud|without|minus|besides|other than|a(part|side) from/;
 
 /** Returns the terms that could change the figure of `mention`, and that it does not account for. */
 function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] {
@@ -23,6 +25,19 @@ function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] 
   ];
 }
 
+/** No figure for several prize tiers can omit one: "$1,000 or more, not counting the jackpot". */
+function findOmittedTier(terms: readonly Term[], mentions: readonly MetricMention[]): Term[] {
+  const coversSeveralTiers = mentions.some(({ metric: { id, prizes } }) =>
+    prizes
+      ? prizes.kind === 'amount' && prizes.condition.operator !== 'oneOf'
+      : ['prizesRemaining', 'remainingValue', 'returnPerDollar'].includes(id),
+  );
+  return terms.filter(
+    ({ text }, index) =>
+      coversSeveralTiers && OMISSION.test(text) && isTagged(terms[index + 1], 'topPrize'),
+  );
+}
+
 /** Returns the problem of a lookup whose figures may not be the ones asked for. */
 export function findLookupProblem(
   terms: readonly Term[],
@@ -31,6 +46,9 @@ export function findLookupProblem(
   if (hasSequence(terms, ['which', 'what'], STORE_NOUNS)) {
     return { kind: 'unsupportedTopic', topic: 'stock' };
   }
-  const [unclearTerm] = mentions.flatMap(findUnclearTerms);
+  const [unclearTerm] = [
+    ...mentions.flatMap(findUnclearTerms),
+    ...findOmittedTier(terms, mentions),
+  ];
   return unclearTerm ? { kind: 'unclearWords', text: unclearTerm.text } : null;
 }

@@ -8,7 +8,8 @@ import { findUnknownTime } from './readClaimConditions';
 /** Returns the term that shows `query` to be a misreading of `terms`. */
 type Guard = (query: GameQuery, terms: readonly Term[]) => Term | undefined;
 
-const CONTINUOUS_UNITS: MetricUnit[] = ['cents', 'ratio'];
+const CONTINUOUS_UNITS: MetricUnit[] = ['cents', 'ratio', 'percent'];
+const PERCENT_BOUNDS = [0, 100];
 
 function measureSameFigure(first: Filter, second: Filter): boolean {
   return first.metric.id === second.metric.id && !first.metric.prizes && !second.metric.prizes;
@@ -33,7 +34,9 @@ const findLostComparison: Guard = ({ selection, sort }, terms) => {
       condition.operator === 'oneOf' &&
       condition.values.length === 1 &&
       !condition.isNegated &&
-      (metric.id === sort?.metric.id || CONTINUOUS_UNITS.includes(METRICS[metric.id].unit)),
+      (metric.id === sort?.metric.id ||
+        (CONTINUOUS_UNITS.includes(METRICS[metric.id].unit) &&
+          !condition.values.some((value) => PERCENT_BOUNDS.includes(value)))),
   );
   return exactFilter && filterTerms(terms, 'quantity').findLast(({ comparator }) => !comparator);
 };

@@ -8,6 +8,7 @@ import {
   type Query,
 } from '../../query';
 import { findMetricMentions, type MetricMention } from '../games/findMetricMentions';
+import { parseEditionFilters } from '../games/parseEditionFilters';
 import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
 import { PAST_AUXILIARIES } from '../terms/tagGroups';
@@ -72,7 +73,7 @@ export function parseLookup(
     metrics.every(({ id }) => METRICS[id].isAdditive);
   const query: GameQuery = {
     subject: 'games',
-    selection,
+    selection: { ...selection, editionFilters: parseEditionFilters(terms, phrases, today) },
     metrics: metrics.flatMap(separateAmounts),
     sort: rank ? { metric: rank.metric, direction: rank.direction } : null,
     limit: null,
@@ -90,16 +91,19 @@ export function parseLookup(
     if (hasTag(terms, 'best', 'worst', 'better', 'betterThan', 'worse', 'worseThan')) {
       return rejectQuery({ kind: 'pickRequest' }, query);
     }
-    if (hasTag(terms, 'unknown', 'vaguePeriod'))
+    if (hasTag(terms, 'unknown', 'vaguePeriod') || hasTag(phrases.flat(), 'quantity'))
       return rejectQuery({ kind: 'missingMetric' }, query);
   }
   const problem = findLookupProblem(terms, mentions);
   if (problem) return rejectQuery(problem, query);
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
-  const when = terms.find(
-    ({ tag }, index) => tag === 'when' && isTagged(terms[index + 1], 'auxiliary'),
+  const unansweredWord = terms.find(
+    ({ tag }, index) =>
+      (tag === 'when' && !hasDateMetric && isTagged(terms[index + 1], 'auxiliary')) ||
+      (tag === 'where' && hasText(terms, ...PAST_AUXILIARIES)),
   );
-  if (when && !hasDateMetric) return rejectQuery({ kind: 'unclearWords', text: when.text }, query);
+  if (unansweredWord)
+    return rejectQuery({ kind: 'unclearWords', text: unansweredWord.text }, query);
   return !hasDateMetric && hasPastPeriod(terms, hasText(terms, ...PAST_AUXILIARIES), today)
     ? rejectQuery({ kind: 'noHistory' }, query)
     : query;

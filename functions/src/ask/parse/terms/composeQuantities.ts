@@ -1,10 +1,11 @@
-import { PRICE_POINTS } from '@prizetally/domain/access';
+import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
 import type { Concept } from '../../vocabulary/concepts';
 import { GAME_NOUNS, PRIZE_NOUNS } from './tagGroups';
 import { areAdjacent, isTagged, type Term, type TermOf } from './term';
 
 type QuantityTerm = TermOf<'quantity'>;
 
+export const TICKET_PRICES = [SILVER_INCLUDED_PRICE, ...PRICE_POINTS];
 export const MAX_TICKET_PRICE = Math.max(...PRICE_POINTS);
 
 const LEADING_COMPARATORS: Concept[] = [
@@ -78,26 +79,35 @@ function joinValues(terms: readonly Term[]): Term[] {
   }, []);
 }
 
+/** Returns false for "between the two", "higher than the one" and "my limit for one ticket". */
+function takesComparator(quantity: QuantityTerm, comparator: Concept): boolean {
+  const { text, article, previousWord, values } = quantity;
+  if (comparator === 'between') return values.length > 1;
+  return text !== '1' || (article !== 'the' && previousWord !== 'for');
+}
+
 function attachLeadingComparators(terms: readonly Term[]): Term[] {
   return terms.reduce<Term[]>((result, term) => {
     const last = result.at(-1);
     const comparator = LEADING_COMPARATORS.find((tag) => tag === last?.tag);
-    if (term.tag !== 'quantity' || !last || !comparator) return [...result, term];
+    if (term.tag !== 'quantity' || !last || !comparator || !takesComparator(term, comparator))
+      return [...result, term];
     const { start, previousWord } = last;
     const text = `${last.text} ${term.text}`;
     return [...result.slice(0, -1), { ...term, comparator, start, previousWord, text }];
   }, []);
 }
 
-/** A noun may stand between the two: "$500 prizes or more". */
+/** A noun may stand between the two: "$500 prizes or more". "That" is the last quantity. */
 function attachTrailingComparators(terms: readonly Term[]): Term[] {
   return terms.reduce<Term[]>((result, term) => {
     const comparator = [...TRAILING_COMPARATORS, ...REVERSIBLE_COMPARATORS].find(
       (tag) => tag === term.tag,
     );
-    const index = result.findLastIndex(
-      (earlier) =>
-        !isTagged(earlier, ...GAME_NOUNS, ...PRIZE_NOUNS, 'left', 'sold', 'odds', 'price'),
+    const index = result.findLastIndex((earlier) =>
+      term.text.endsWith(' that')
+        ? earlier.tag === 'quantity'
+        : !isTagged(earlier, ...GAME_NOUNS, ...PRIZE_NOUNS, 'left', 'sold', 'odds', 'price'),
     );
     const quantity = result[index];
     return comparator && quantity?.tag === 'quantity'
@@ -120,22 +130,8 @@ function tagPronouns(terms: readonly Term[]): Term[] {
   });
 }
 
-/** "Are there more than three $100 games?" is answered by their count. */
-function tagGameCounts(terms: readonly Term[]): Term[] {
-  return terms.map((term, index) => {
-    const noun = terms.slice(index + 1).find(({ text }) => !text.startsWith('$'));
-    const isGameCount =
-      term.tag === 'quantity' &&
-      term.unit === 'none' &&
-      term.comparator !== null &&
-      term.previousWord === 'there' &&
-      noun?.tag === 'games';
-    return isGameCount ? { ...term, tag: 'howMany' } : term;
-  });
-}
-
 /** Gives each quantity its list of values and its comparator. */
 export function composeQuantities(terms: readonly Term[]): Term[] {
   const quantities = attachTrailingComparators(attachLeadingComparators(joinValues(terms)));
-  return tagGameCounts(tagPronouns(quantities));
+  return tagPronouns(quantities);
 }

@@ -80,6 +80,7 @@ export function parseCalendarText(text: string, today: IsoDate): Period | null {
 }
 
 const BOUNDED_RANGES: Record<PeriodBound, (range: DateRange) => DateRange> = {
+  during: (range) => range,
   since: ({ startDate }) => ({ startDate, endDate: null }),
   after: ({ endDate }) => ({ startDate: endDate && addDays(endDate, 1), endDate: null }),
   before: ({ startDate }) => ({ startDate: null, endDate: startDate && addDays(startDate, -1) }),
@@ -97,12 +98,20 @@ export function applyBound(period: Period, bound: PeriodBound): Period {
   };
 }
 
-/** Returns the period from the start of `first` to the end of `last`. */
-export function joinPeriods(first: Period, last: Period): Period {
-  const joinRanges = (key: keyof Period): DateRange => ({
-    startDate: first[key].startDate,
-    endDate: last[key].endDate,
-  });
+/** In "January 1 to June 30, 2026", the start is the last January 1 before the end. */
+function orderRange({ startDate, endDate }: DateRange, cycle: 'week' | 'year'): DateRange {
+  if (!startDate || !endDate || startDate <= endDate) return { startDate, endDate };
+  const earlierDate =
+    cycle === 'week'
+      ? addDays(startDate, -DAYS_PER_WEEK)
+      : toIsoDate(addYears(parseISO(startDate), -1));
+  return orderRange({ startDate: earlierDate, endDate }, cycle);
+}
+
+/** Returns the period from the start of `first`, which recurs every `cycle`, to the end of `last`. */
+export function joinPeriods(first: Period, last: Period, cycle: 'week' | 'year'): Period {
+  const joinRanges = (key: keyof Period): DateRange =>
+    orderRange({ startDate: first[key].startDate, endDate: last[key].endDate }, cycle);
   return {
     reportRange: joinRanges('reportRange'),
     ticketRange: joinRanges('ticketRange'),

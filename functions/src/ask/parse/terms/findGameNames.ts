@@ -26,7 +26,7 @@ const MIN_WORD_SIMILARITY = 0.6;
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
 const GENERIC_ADJECTIVES = buildWordSet(
-  'big high easy fabulous spectacular super miss mrs lottery number times triple slot',
+  'big high easy fabulous spectacular super miss mrs lady lottery number times triple slot',
 );
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
@@ -72,7 +72,8 @@ function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntr
 /** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
 function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameEntry): boolean {
   const [token] = tokens;
-  if (tokens.length > 1 || !token) return true;
+  if (!token || token.text === 'is') return false;
+  if (tokens.length > 1) return true;
   if (token.kind === 'number') {
     return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
   }

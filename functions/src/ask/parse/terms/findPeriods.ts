@@ -113,7 +113,8 @@ function findJoinedPeriods(periods: PeriodMatch[], tokens: readonly Token[]): Pe
       return [];
     }
     const start = getWordAt(tokens, first.start - 1) === 'between' ? first.start - 1 : first.start;
-    return [{ value: ranges.joinPeriods(first.value, last.value), start, end: last.end }];
+    const cycle = vocabulary.WEEKDAY_WORDS.has(getWordAt(tokens, first.end - 1)) ? 'week' : 'year';
+    return [{ value: ranges.joinPeriods(first.value, last.value, cycle), start, end: last.end }];
   });
 }
 

@@ -1,5 +1,5 @@
 import { getCommonWords } from '../../text/englishWords';
-import { COMPARATIVES, GAME_NOUNS, NEGATIONS, PUNCTUATION } from './tagGroups';
+import { COMPARATIVES, GAME_NOUNS, NEGATIONS, PUNCTUATION, SUPERLATIVES } from './tagGroups';
 import { isTagged, type Tag, type Term } from './term';
 
 const CORRECTION = /^(i meant|no wait|wait no|or rather|scratch that|make (it|that))$/;
@@ -20,9 +20,13 @@ export function applyCorrections(terms: readonly Term[]): Term[] {
     const index = result.findLastIndex(
       (earlier) => !isTagged(earlier, 'followUp', 'not', ...PUNCTUATION, ...GAME_NOUNS),
     );
+    const isSameKind =
+      result[index]?.tag === term.tag ||
+      [result[index], term].every((part) => isTagged(part, ...SUPERLATIVES));
     const isCorrected =
-      result[index]?.tag === term.tag &&
-      result.slice(index).some(({ text }) => CORRECTION.test(text));
+      isSameKind &&
+      (term.previousWord === 'sorry' ||
+        result.slice(index).some(({ text }) => CORRECTION.test(text)));
     return [...(isCorrected ? result.slice(0, index) : result), term];
   }, []);
 }

@@ -13,6 +13,7 @@ const SCOPE_BARRIERS: Tag[] = [
 const EXCLUDED_ITEMS: Tag[] = [
   ...GAME_NOUNS,
   'any',
+  'all',
   'those',
   'gameName',
   'quantity',
@@ -45,7 +46,31 @@ function distributeExclusions(terms: readonly Term[]): Term[] {
   });
 }
 
+/** "Isn't one of those closing?" expects a yes. */
+function removeRhetoricalNegations(terms: readonly Term[]): Term[] {
+  return terms.filter((term, index) => {
+    const verb = terms[index - 1];
+    return !(
+      term.text === 'not' &&
+      ['is', 'are'].includes(verb?.text ?? '') &&
+      !verb?.previousWord
+    );
+  });
+}
+
+/** Reads "loteria games don't count" as "except loteria games". */
+function moveTrailingExclusions(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term, index) => {
+    const next = terms[index + 1];
+    if (term.tag !== 'exclude' || (next && !isTagged(next, ...PUNCTUATION)))
+      return [...result, term];
+    const start = result.findLastIndex((earlier) => !isTagged(earlier, ...EXCLUDED_ITEMS)) + 1;
+    return result.toSpliced(start, 0, term);
+  }, []);
+}
+
 /** Leaves one negation directly before each thing that is negated. */
 export function resolveNegations(terms: readonly Term[]): Term[] {
-  return distributeExclusions(removeRepeatedNegations(terms));
+  const negatedTerms = removeRepeatedNegations(removeRhetoricalNegations(terms));
+  return distributeExclusions(moveTrailingExclusions(negatedTerms));
 }

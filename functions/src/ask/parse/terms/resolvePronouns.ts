@@ -24,7 +24,9 @@ function isDeterminer(term: Term, [next, afterNext]: readonly Term[]): boolean {
 /** "Is that better?" and "odds on that" refer back; "games that close" does not. */
 function isDemonstrative(term: Term, previous: Term | undefined): boolean {
   const followsVerb = isTagged(previous, 'auxiliary', 'win', 'than') && areAdjacent(previous, term);
-  return term.text === 'that' && (followsVerb || WORDS_BEFORE_OBJECT.has(term.previousWord));
+  return (
+    term.text === 'that' && (!previous || followsVerb || WORDS_BEFORE_OBJECT.has(term.previousWord))
+  );
 }
 
 /** "Games where the top prize is gone" asks for no store. */

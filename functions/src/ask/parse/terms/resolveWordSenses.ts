@@ -1,5 +1,5 @@
 import { SENSE_RULES, type SenseRule } from './senseRules';
-import type { Term } from './term';
+import { omitTerms, type Term } from './term';
 
 function applyRule(terms: readonly Term[], { pattern, tag, applies }: SenseRule): Term[] {
   return terms.map((term, index) => {
@@ -12,5 +12,5 @@ function applyRule(terms: readonly Term[], { pattern, tag, applies }: SenseRule)
 
 /** Retags the words that name different figures in different contexts. */
 export function resolveWordSenses(terms: readonly Term[]): Term[] {
-  return SENSE_RULES.reduce(applyRule, [...terms]);
+  return omitTerms(SENSE_RULES.reduce(applyRule, [...terms]), 'filler');
 }

@@ -1,7 +1,24 @@
+import { isGameOnSale } from '@prizetally/domain/game';
 import type { Concept } from '../../vocabulary/concepts';
 import { MAX_TICKET_PRICE } from './composeQuantities';
-import { GAME_NOUNS, PRIZE_NOUNS, SUPERLATIVES } from './tagGroups';
-import { areAdjacent, hasTag, hasText, isTagged, omitTerms, type Tag, type Term } from './term';
+import {
+  GAME_NOUNS,
+  PRIZE_NOUNS,
+  PRIZE_STATES,
+  STORE_NOUNS,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+} from './tagGroups';
+import {
+  areAdjacent,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Tag,
+  type Term,
+} from './term';
 
 interface Neighbors {
   term: Term;
@@ -44,6 +61,81 @@ function isPastTense({ earlierTerms }: Neighbors): boolean {
 
 /** Applied in order, each to the result of the one before. */
 export const SENSE_RULES: SenseRule[] = [
+  // "3 tops left", but not "$10 tops" or "tops the list"
+  {
+    pattern: /^tops$/,
+    tag: 'topPrize',
+    applies: ({ term, previous, next }) =>
+      next?.article !== 'the' &&
+      (!isTagged(previous, 'quantity') ||
+        !areAdjacent(previous, term) ||
+        isTagged(next, ...PRIZE_STATES)),
+  },
+  // "with a top still left", "lost a top on Monday"
+  {
+    pattern: /^top$/,
+    tag: 'topPrize',
+    applies: ({ term, previous, next }) =>
+      isTagged(next, ...PRIZE_STATES) ||
+      next?.text === 'is' ||
+      (!areAdjacent(term, next) && (term.article === 'a' || isTagged(previous, 'left'))),
+  },
+  // "the odds of the max win"
+  {
+    pattern: /^max(imum)? wins?$/,
+    tag: 'topPrize',
+    applies: ({ earlierTerms }) => hasTag(earlierTerms, 'odds', 'howMany'),
+  },
+  // "the biggest hit still left"
+  { pattern: /^hit$/, tag: 'prize', applies: ({ previous }) => isTagged(previous, 'highest') },
+  // "the big prizes are all used up"
+  {
+    pattern: /^(used up|finish|finished|sold out)$/,
+    tag: 'gone',
+    applies: ({ previous, earlierTerms }) =>
+      isTagged(previous, 'auxiliary', 'all') &&
+      isTagged(omitTerms(earlierTerms, 'auxiliary', 'all').at(-1), 'topPrize'),
+  },
+  // A game that gets pulled closes; a top prize that gets pulled is claimed.
+  {
+    pattern: /^g[eo]t pulled$/,
+    tag: 'claimed',
+    applies: ({ previous }) => isTagged(previous, 'topPrize'),
+  },
+  // "how many Cowboys scratchers are left"
+  {
+    pattern: /^scratch(ers| offs)$/,
+    tag: 'tickets',
+    applies: ({ previous }) =>
+      previous?.tag === 'gameName' && previous.familyGames.filter(isGameOnSale).length === 1,
+  },
+  // "past 75% sold"
+  { pattern: /^past$/, tag: 'above', applies: ({ next }) => isTagged(next, 'quantity') },
+  // "The closing list" requests nothing.
+  {
+    pattern: /^list$/,
+    tag: 'filler',
+    applies: ({ term, previous }) =>
+      isTagged(previous, ...TOPIC_TAGS) && areAdjacent(previous, term),
+  },
+  // "I like it when none are claimed" asks for no date.
+  {
+    pattern: /^when$/,
+    tag: 'connector',
+    applies: ({ term, next }) => term.previousWord !== '' && isTagged(next, 'there', 'not', 'all'),
+  },
+  // "I follow the $2 games" names no favorites.
+  {
+    pattern: /^i (follow|track)$/,
+    tag: 'narration',
+    applies: ({ term, next }) => term.previousWord === '' && isTagged(next, 'quantity', 'gameName'),
+  },
+  // "How late is the store open?"
+  {
+    pattern: /^how late$/,
+    tag: 'storeDetail',
+    applies: ({ laterTerms }) => hasTag(laterTerms, 'location', ...STORE_NOUNS),
+  },
   // "what is the most a ticket pays"
   {
     pattern: /^(most|highest|max|maximum)$/,
@@ -160,7 +252,11 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'money',
     applies: ({ earlierTerms, laterTerms }) => {
       const terms = [...earlierTerms, ...laterTerms];
-      return hasTag(terms, 'prize') && hasTag(terms, 'gameName') && !hasTag(terms, 'quantity');
+      return (
+        hasTag(terms, 'prize') &&
+        hasTag(terms, 'gameName') &&
+        !hasSequence(terms, ['quantity'], ['prize'])
+      );
     },
   },
   // "Where are the odds shortest?" and "where did the count stand?" ask for no store.
@@ -178,7 +274,7 @@ export const SENSE_RULES: SenseRule[] = [
   },
   // "Tickets per jackpot" are odds; "tickets per pack" are not.
   {
-    pattern: /^tickets? (per|for each|for every)$/,
+    pattern: /^(tickets?|cards) (per|for each|for every)$/,
     tag: 'tickets',
     applies: ({ next }) => !isTagged(next, ...PRIZE_NOUNS, 'win', 'left', 'quantity'),
   },

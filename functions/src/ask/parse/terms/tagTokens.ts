@@ -9,6 +9,7 @@ import { findGameNames, findGameNumbers, findNameWords } from './findGameNames';
 import { findLocations } from './findLocations';
 import { findPeriods } from './findPeriods';
 import { applyCorrections, removeStrayNames } from './removeFalseStarts';
+import { resolveGameCounts } from './resolveGameCounts';
 import { resolveNegations } from './resolveNegations';
 import { resolvePronouns } from './resolvePronouns';
 import { resolveWordSenses } from './resolveWordSenses';
@@ -32,6 +33,7 @@ const PRIORITIES = {
 const REFINEMENTS = [
   resolveWordSenses,
   composeQuantities,
+  resolveGameCounts,
   applyCorrections,
   removeStrayNames,
   resolvePronouns,

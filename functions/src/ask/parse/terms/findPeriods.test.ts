@@ -1,0 +1,41 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { format } from 'date-fns/format';
+import { tokenizeText } from '../../text/tokenize';
+import { findPeriods } from './findPeriods';
+
+/** `today` is a Saturday. */
+const CALENDAR = { today: '2027-01-02', asOfDate: '2027-01-01' };
+
+function readRange(text) {
+  const { startDate, endDate } = findPeriods(tokenizeText(text), CALENDAR)[0].meaning.reportRange;
+  return `${startDate} ${endDate}`;
+}
+
+test.each([
+  'M/d/yyyy',
+  'M/d/yy',
+  'MM/dd/yyyy',
+  'M-d-yyyy',
+  'yyyy-MM-dd',
+  'MMM d yyyy',
+  'MMMM do, yyyy',
+  'd MMMM yyyy',
+])('reads every day of a year written as %s', (pattern) => {
+  const days = eachDayOfInterval({ start: new Date(2025, 0, 1), end: new Date(2025, 11, 31) });
+
+  expect(days.map((day) => readRange(`on ${format(day, pattern)}`))).toEqual(
+    days.map((day) => format(day, 'yyyy-MM-dd yyyy-MM-dd')),
+  );
+});
+
+test.each([
+  ['between January 1 and June 30, 2026', '2026-01-01 2026-06-30'],
+  ['March to April 2025', '2025-03-01 2025-04-30'],
+  ['Dec 29 through Jan 1', '2026-12-29 2027-01-01'],
+  ['Friday to Monday', '2026-12-25 2026-12-28'],
+  ['this past November', '2026-11-01 2026-11-30'],
+  ['the month of November', '2026-11-01 2026-11-30'],
+  ['the year 2026', '2026-01-01 2026-12-31'],
+])('reads "%s" as %s', (text, expected) => {
+  expect(readRange(text)).toBe(expected);
+});

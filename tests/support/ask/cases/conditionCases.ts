@@ -1,0 +1,109 @@
+export const CONDITION_CASES = [
+  {
+    chats: [
+      'how many tops does Longhorn Loot have left',
+      'Longhorn Loot GPs remaining',
+      'how many max wins are left on Longhorn Loot',
+    ],
+    substrings: ['3 of 10 $250,000 top prizes left'],
+  },
+  {
+    chats: ['which 50s still got tops', '$50 games where a grand prize can still be won'],
+    substrings: ['ticket price $50; with top prizes left'],
+  },
+  { chats: ['best odds, $10 tops'], substrings: ['ticket price $10 or less'] },
+  {
+    chats: [
+      'which games are cleaned out of tops',
+      'games where the big prizes are all used up',
+      'games where somebody already got every one of the big prizes',
+    ],
+    substrings: ['Mustang Money', 'Diamond Derrick'],
+  },
+  { chats: ['which games are past 75% sold'], substrings: ['sold over 75%'] },
+  {
+    chats: ['odds 100+ on Longhorn Loot', 'chance to win $100 or more than that on Longhorn Loot'],
+    substrings: ['$100 or more'],
+  },
+  {
+    chats: ['I won $500 on Longhorn Loot. How many prizes of that amount are left?'],
+    substrings: ['$500 prizes left'],
+  },
+  {
+    chats: ['Which $20 game with a million dollar top prize has the best odds of hitting it?'],
+    substrings: ['top prize odds'],
+  },
+  {
+    chats: ['Which $20 game that still has a top prize has the fewest tickets left?'],
+    substrings: ['Fewest tickets left', 'with top prizes left'],
+  },
+  {
+    chats: [
+      'Leave the $100 games out of this. What game has the best odds?',
+      'Hundred dollar tickets are out of the question. What game has the best odds?',
+    ],
+    substrings: ['ticket price not $100'],
+  },
+  {
+    chats: [
+      'Anything over five dollars is too rich for me. What has the best odds?',
+      'Five dollars is my ceiling for one ticket. What has the best odds?',
+    ],
+    substrings: ['ticket price $5 or less'],
+  },
+  {
+    chats: [
+      "which game has the best odds if crossword games don't count",
+      'best odds if I exclude closing games and all the crosswords',
+    ],
+    substrings: ['except “crossword'],
+  },
+  {
+    chats: ["$3 games >> isn't one of those closing?"],
+    substrings: ['1 game', 'Domino Dollars'],
+  },
+  {
+    chats: ['how many games are closing >> how many of those cost less than $10?'],
+    substrings: ['5 games', 'close date announced; ticket price under $10'],
+  },
+  {
+    chats: ['are there really more than 100 games', 'is it true that a dozen games are on sale'],
+    substrings: ['69 games'],
+  },
+  {
+    chats: [
+      'Compare the two.',
+      'which of those two has better odds',
+      'Is the return on Longhorn Loot higher than on the one I was looking at?',
+    ],
+    outcome: 'clarification',
+    substrings: ['Which game do you mean?'],
+  },
+  {
+    chats: [
+      'any big winners sold close to my work?',
+      'has a store in our town sold a top prize?',
+      'which stores within five miles of me sold a top prize?',
+    ],
+    outcome: 'clarification',
+    substrings: ['Which city or ZIP code'],
+  },
+  {
+    chats: [
+      'Not counting the top prize, how many prizes of $1,000 or more remain in Longhorn Loot?',
+    ],
+    outcome: 'clarification',
+  },
+  {
+    chats: [
+      'Can you tell me if my Longhorn Loot ticket won?',
+      "Which $10 game has the best odds? I'm asking about New Mexico.",
+      'I heard of one called Walrus Windmill Wonder. What are its odds?',
+    ],
+    outcome: 'unsupported',
+  },
+  {
+    chats: ['the $10 game with the highest sorry the lowest return'],
+    substrings: ['Lowest return'],
+  },
+];
