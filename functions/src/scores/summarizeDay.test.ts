@@ -67,6 +67,18 @@ test('counts a claim on the day of an accepted reprint', () => {
   expect(snapshot.claimsCount).toBe(1);
 });
 
+test.each([
+  ['2026-06-02', 1],
+  ['2026-01-05', 0],
+])('the first report of a game with startDate %s adds %i to claimsCount', (startDate, expected) => {
+  const { snapshot } = summarizeLastDay(
+    ['2026-06-01', [buildGame()]],
+    ['2026-06-02', [buildGame(), buildGameWithTopPrizes(1, { gameNumber: 900, startDate })]],
+  );
+
+  expect(snapshot.claimsCount).toBe(expected);
+});
+
 test('lists a launch and a closing on their own day only', () => {
   const newGames = [buildGame({ gameNumber: 900 })];
   const days = [

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@prizetally/domain/dates';
 import { isGameOnSale, isOpenGame, type Game } from '@prizetally/domain/game';
 import { indexById } from '@prizetally/domain/indexById';
 import type { DailyScores } from '@prizetally/domain/score';
@@ -34,10 +35,15 @@ function findTopGames(games: Game[]): SnapshotDetail['topGames'] {
 function findClaimedTopPrizes(
   games: Game[],
   previousGamesById: Map<string, PreviousGame>,
+  previousDate: IsoDate,
 ): SnapshotDetail['claimedTopPrizes'] {
   return games
     .flatMap((game) => {
-      const claimedCount = countNewTopPrizeClaims(previousGamesById.get(game.id), game);
+      const claimedCount = countNewTopPrizeClaims(
+        previousGamesById.get(game.id),
+        game,
+        previousDate,
+      );
       return claimedCount > 0 ? { ...toTopPrizeCounts(game), claimedCount } : [];
     })
     .sort((first, second) => second.topPrizeAmount - first.topPrizeAmount);
@@ -50,7 +56,7 @@ export function summarizeDay(gameState: GameState): DaySummary {
   const games = gameState.games.filter((game) => !game.isPromotional);
   // The baseline is compared with itself, so it launches, closes and claims nothing.
   const previousGamesById = indexById(previousDay?.games ?? games);
-  const claimedTopPrizes = findClaimedTopPrizes(games, previousGamesById);
+  const claimedTopPrizes = findClaimedTopPrizes(games, previousGamesById, previousDate ?? date);
   const topGames = findTopGames(games);
   const launchedGames = games.filter((game) => !previousGamesById.has(game.id));
   const closedGames = games.filter(

@@ -21,7 +21,7 @@ export function findGameEvents(previous: GameState, next: GameState): GameEvent[
     const previousGame = previousGamesById.get(game.id);
     if (!previousGame) events.push({ type: 'newGame', game });
 
-    const claimedCount = countNewTopPrizeClaims(previousGame, nextGame);
+    const claimedCount = countNewTopPrizeClaims(previousGame, nextGame, previous.asOfDate);
     if (claimedCount > 0) events.push({ type: 'topPrizeClaimed', game, claimedCount });
     if (previousGame && previousGame.topPrizesRemaining > 0 && game.topPrizesRemaining === 0) {
       events.push({ type: 'lastTopPrize', game });

@@ -30,8 +30,15 @@ export interface GameState {
 }
 
 /** Compares claimed counts, not remaining ones, so that a reprint hides no claim. */
-export function countNewTopPrizeClaims(previous: PreviousGame | undefined, game: Game): number {
-  if (previous?.topPrizeAmount !== game.topPrizeAmount) return 0;
+export function countNewTopPrizeClaims(
+  previous: PreviousGame | undefined,
+  game: Game,
+  previousDate: IsoDate,
+): number {
+  // A new game's first report can already hold claims.
+  if (!previous)
+    return game.startDate && game.startDate >= previousDate ? countClaimedTopPrizes(game) : 0;
+  if (previous.topPrizeAmount !== game.topPrizeAmount) return 0;
   return Math.max(0, countClaimedTopPrizes(game) - countClaimedTopPrizes(previous));
 }
 
