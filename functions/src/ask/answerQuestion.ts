@@ -41,7 +41,7 @@ function answerTurn(
   const answer = isPickRequest(question, parsedQuestion)
     ? assembleAnswer(formatRefusal(query, context))
     : formatAnswer(executeQuery(query, context), records);
-  return { terms, query, citedGameIds: answer.citedGameIds, answer };
+  return { terms, query, citedGameIds: answer.citedGameIds, previousTurn, answer };
 }
 
 /** Answers the earlier questions again, and returns the last turn that was about records. */

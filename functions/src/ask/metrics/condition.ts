@@ -48,7 +48,7 @@ export function areContradictory(first: Condition, second: Condition): boolean {
     value,
     value + OPERAND_MARGIN,
   ]);
-  return !candidates.some(
+  return ![null, ...candidates].some(
     (value) => satisfiesCondition(value, first) && satisfiesCondition(value, second),
   );
 }

@@ -82,6 +82,10 @@ function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Probl
 
   if (lacksAntecedent(terms)) return { kind: 'missingGame' };
 
+  const samePrice = findTerm(terms, 'samePrice');
+  if (samePrice && parsed.selection.namedGameIds.length < 2)
+    return { kind: 'unclearWords', text: samePrice.text };
+
   const time = findTerm(terms, 'thatTime');
   if (time && !hasTag(terms, 'period')) return { kind: 'unclearWords', text: time.text };
 

@@ -37,7 +37,9 @@ function isPrizeSold(terms: readonly Term[]): boolean {
 function isAboutClaims(terms: readonly Term[]): boolean {
   if (isPrizeSold(terms)) return true;
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
-    return hasTag(terms, 'store', 'where') && hasTag(terms, 'sold', 'claimed');
+    return (
+      hasTag(terms, 'store', 'where') && hasTag(terms, 'sold', 'location') && !hasTag(terms, 'odds')
+    );
   }
   if (hasTag(terms, 'odds', 'left', 'return') || hasSequence(terms, ['lastDay'], STORE_NOUNS))
     return false;
@@ -50,7 +52,8 @@ function isAboutClaims(terms: readonly Term[]): boolean {
 }
 
 function isAboutChanges(terms: readonly Term[]): boolean {
-  if (hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent', 'tickets')) return false;
+  const countsTickets = hasTag(terms, 'tickets') && !hasTag(terms, 'topPrize');
+  if (countsTickets || hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent')) return false;
   // Without a prize, "gone" and "sold" are about the game.
   const hasClaimWord =
     hasTag(terms, 'claimed', 'dead') ||

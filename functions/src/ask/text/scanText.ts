@@ -1,10 +1,11 @@
 import moo from 'moo';
+import { MONTH_WORDS } from '../vocabulary/periods';
 import { ABBREVIATIONS } from '../vocabulary/replacements';
 import type { TextToken } from './token';
 
 const LEXER = moo.compile({
   serial: /\d{4}[- ]\d{6,7}(?:[- ]\d{3,})?|\d{11,}/,
-  date: /\d{4}-\d\d-\d\d|\d\d?-\d\d?-\d{4}|1?\d\/\d\d?(?:\/\d\d(?:\d\d)?)?(?![\d/])|0\d\/\d\d?(?:\/\d+)?/,
+  date: /\d{4}-\d\d-\d\d|\d\d?-\d\d?-(?:20)?[23]\d(?![\d-])|\d\d?\/20\d\d|1?\d\/\d\d?(?:\/\d\d(?:\d\d)?)?(?![\d/])|0\d\/\d\d?(?:\/\d+)?/,
   word: /\d+[xX](?![a-zA-Z])|[a-zA-Z]+|[$%+#&¢@]|[<>]=?/,
   digits: /\d+(?:st|nd|rd|th|s|ST|ND|RD|TH|S)\b|\d{1,3}(?:,\d{3})+(?!\d)|\d+(?:\.\d+)?/,
   comma: /[,()—–]| -+ |\.\.+|…/,
@@ -13,13 +14,30 @@ const LEXER = moo.compile({
 });
 const TOKEN_KINDS = ['serial', 'date', 'word', 'digits', 'comma', 'stop'] as const;
 
+const MONTH = `\\b(?:${[...MONTH_WORDS].join('|')})\\b\\.?`;
+const DAY = '\\d\\d?(?:st|nd|rd|th)?\\b';
+
 const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
+  // "'26" → "2026"
+  [/(?<= )['’‘](?=[23]\d\b)/g, '20'],
   // Accents and apostrophes: "Lotería's" → "Loterias"
   [/\p{Mark}|['’‘`]/gu, ''],
   // "Ca$h" → "Cash"
   [/(?<=[a-z])\$(?=[a-z])/gi, 's'],
   // "$5-$10" → "$5 to $10"
-  [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)|(?<![\d-])(\d+)[-–](?=\d+ ?(?:dollar|buck|\$))/gi, '$1$2 to '],
+  [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)/gi, '$1 to '],
+  // "60-70%" and "12/1-12/15", but not "2-17-27" or the store "7-11"
+  [/(?<![\d-])(?!7-11)(\d{1,3}[k%]?)[-–](?=\d{1,3}(?![\d-]))/gi, '$1 to '],
+  // "Jul-Dec" and "Dec 20 - Jan 1"
+  [new RegExp(`(${MONTH}(?: ${DAY})?) ?[-–] ?(?=${MONTH})`, 'gi'), '$1 to '],
+  // "Oct 1 to 15" → "Oct 1 to Oct 15"
+  [
+    new RegExp(
+      `(${MONTH}) (${DAY} (?:to|through|thru|and) )(?:the )?(?=${DAY}(?! (?:of )?${MONTH}|/))`,
+      'gi',
+    ),
+    '$1 $2$1 ',
+  ],
   // "$5,000s" and "25ks" → "$5,000 prizes" and "25k prizes"
   [/(?<=\d,\d{3}|\dk)s\b/gi, ' prizes'],
   // "from $500 up" → "$500 or more"
@@ -27,7 +45,7 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   // "5$" → "5 dollars"
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
   // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"
-  [/(?<![\w/])1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3}))(?=\d)/g, '1 in '],
+  [/(?<![\w/])1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3})(?!20[23]\d\b))(?=\d)/g, '1 in '],
   // "≥" → ">="
   [/≥|=>/g, '>='],
   [/≤/g, '<='],

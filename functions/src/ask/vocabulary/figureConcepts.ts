@@ -117,7 +117,8 @@ export const FIGURE_CONCEPTS = {
   gone: `gone | {run,ran,runs,running} out {,of} | exhausted | wiped out | cleaned out | dried up
     lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted
     can {not,no longer} be {won,hit,had} | can {not,no longer} {win,hit} the | unwinnable | no longer winnable
-    {stripped,emptied,drained} of | off the table | can not be won {anymore,any more}`,
+    {stripped,emptied,drained} of | off the table | can not be won {anymore,any more}
+    drop by | {drop,dropped,fall} to`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
     zombies`,
@@ -127,7 +128,8 @@ export const FIGURE_CONCEPTS = {
     racked up | chalked up | handed out | turned out
     produces`,
   win: `win | winning | hitting | landing | land | pulling | to hit | i hit | wins | hits | winnable
-    {take,taking,bring,bringing} home | {walk,walking} away with | nab{,bing} | snag{,ging} | bagging`,
+    {take,taking,bring,bringing} home | {walk,walking} away with | nab{,bing} | snag{,ging} | bagging
+    to score`,
   printed: `printed | print {,run} | original{,ly} | initial{,ly} | at {launch,the start,the beginning,1th,release}
     {start,started,begin,began,launch,launched} {,out,off} with | to begin with | starting
     when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
@@ -191,22 +193,24 @@ export const FIGURE_CONCEPTS = {
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
     {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}
     {near,around,round,close to,next to} {my,our} | our {area,town,city,neighborhood,side of town}
-    miles {of,from} {me,us,here,my,our}`,
+    miles {of,from} {me,us,here,my,our} | by my {work,job,office,school}`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
     watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
     i am {following,tracking,watching}
-    i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars`,
+    i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars
+    favorite of mine`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | {i,we} keep a {log,record} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
     {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
     my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}
-    my {average,last ticket,latest ticket} | tickets i {,have} saved | my scratch cards`,
+    my {average,last ticket,latest ticket} | tickets i {,have} saved | my scratch cards
+    my {last,latest} win | of mine were`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
-    spent | {cost,costing} me {so far,this,last} | my damage | the damage | out of pocket | i {,have} put into
+    spent | {cost,costing} me {,in tickets} so far | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
     my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
     how much i {spend,dropped}`,

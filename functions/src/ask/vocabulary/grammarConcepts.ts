@@ -93,7 +93,8 @@ export const GRAMMAR_CONCEPTS = {
     {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be`,
 
-  thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}`,
+  thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}
+    this {page,screen}`,
   it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
   those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list`,
   otherGame: `{the,that} other ${GAME_NOUN}`,
@@ -102,6 +103,7 @@ export const GRAMMAR_CONCEPTS = {
   only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly
     {restrict,limit,narrow,filter,cut,trim} {,that,it,this,them,those,the list} {,down} to | keep only
     just {the ones,those,games,tickets} | restricted to | limited to | keep it to`,
+  samePrice: `{this,that,the} same {price,price point} {,as this,as this 1,as it}`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}

@@ -69,7 +69,7 @@ export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
   after: '{after,later than,newer than,past,not until after} {,the}',
   before: '{before,prior to,earlier than,older than} {,the}',
   until:
-    '{until,through,by,on or before,up to,no later than} {,the} | {by,before,through,until} {,the} end of',
+    '{until,through,by,on or before,up to,no later than,between now and} {,the} | {by,before,through,until} {,the} end of',
   lastDay: '{,the} {end,last day} of',
   firstDay: '{,the} {start,beginning,1th day} of',
 };
@@ -95,14 +95,15 @@ export const MONTH_WORDS =
 export const WEEKDAY_WORDS = buildWordSet('{mon,tues,wednes,thurs,fri,satur,sun}day');
 
 /** Words for a time that Ask cannot turn into dates. */
-export const VAGUE_PERIOD_PHRASES = `summer | winter | autumn | fall | thanksgiving | easter | labor day
-  memorial day | black friday | the holidays | season | quarter | q {1,2,3,4} | weekends | weekdays
+export const VAGUE_PERIOD_PHRASES = `summer | winter | autumn | fall | easter | labor day
+  memorial day | black friday | the holidays | season | quarter | weekends | weekdays
   week | weeks | month | months | year | years | days | early | late | mid | weekly | monthly
-  day {before,after}`;
+  {,the} {day,week,month,year} {before,after}`;
 
 export const PERIOD_WORDS = [
   ...MONTH_WORDS,
   ...WEEKDAY_WORDS,
+  'thanksgiving',
   ...[...CALENDAR_PERIODS, ...ROLLING_PERIODS, ...Object.entries(HOLIDAYS)].flatMap(([, phrases]) =>
     expandPhrases(phrases).flat(),
   ),

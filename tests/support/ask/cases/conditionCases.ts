@@ -106,4 +106,15 @@ export const CONDITION_CASES = [
     chats: ['the $10 game with the highest sorry the lowest return'],
     substrings: ['Lowest return'],
   },
+  { chats: ['games that are 60-70% sold'], substrings: ['from 60% to 70%'] },
+  { chats: ['games with a jackpot of 1/2 million or more'], substrings: ['$500,000 or more'] },
+  {
+    chats: ['games with between 2 and 3 million dollars of prize money left'],
+    substrings: ['from $2,000,000 to $3,000,000'],
+  },
+  {
+    chats: ['by what date must a Domino Dollars prize be collected?'],
+    substrings: ['Aug 16, 2027'],
+  },
+  { chats: ['how many jackpots did Longhorn Loot have left on Easter'], outcome: 'clarification' },
 ];

@@ -288,4 +288,30 @@ export const CONVERSATION_CASES = [
     chats: ['best odds for $50 >> games with a top prize over 2 mil'],
     substrings: ['games on sale (top prize over $2,000,000)'],
   },
+  {
+    chats: ['which $50 games have no jackpots left >> any fives like that'],
+    substrings: ['1 game', 'Mustang Money'],
+  },
+  {
+    chats: ['odds on Longhorn Loot >> and Dallas Dazzle >> which of the two pays back more'],
+    substrings: ['Longhorn Loot (#3024) pays', 'Dallas Dazzle (#3027) pays'],
+  },
+  {
+    chats: ['odds on Longhorn Loot >> no no, for the jackpot'],
+    substrings: ['current odds', 'top prizes'],
+  },
+  {
+    chats: ['top prizes left on Longhorn Loot >> what was it on Dec 1'],
+    substrings: ['Dec 1, 2026'],
+  },
+  {
+    chats: ['where were the Spot $200 top prizes sold >> any in Austin?'],
+    substrings: ['Austin', 'Spot $200'],
+  },
+  { chats: ['what have I spent >> and won?'], substrings: ['You won $73'] },
+  {
+    chats: ['which game at this same price has the best odds'],
+    options: { gameId: '3010' },
+    substrings: ['among 4 games'],
+  },
 ];

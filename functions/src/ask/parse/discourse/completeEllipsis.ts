@@ -34,7 +34,9 @@ const SUBSTITUTION_GROUPS: Tag[][] = [
 ];
 
 export function hasFollowUpMarker(terms: readonly Term[]): boolean {
-  return hasTag(terms, 'followUp') || isTagged(omitTerms(terms, 'comma')[0], 'and', 'but');
+  return (
+    hasTag(terms, 'followUp', 'likeThat') || isTagged(omitTerms(terms, 'comma')[0], 'and', 'but')
+  );
 }
 
 function findReplacedQuantities(term: Term, terms: readonly Term[], earlier: Term[]): Term[] {
@@ -118,16 +120,17 @@ function isRefinement(terms: readonly Term[], { query }: Turn): boolean {
   const hasOwnSubject =
     hasText(terms, 'if') ||
     (hasText(terms.slice(0, 1), 'games', 'tickets') && !hasTag(terms, 'only'));
+  const choosesEdition = hasSequence(terms.slice(0, 2), ['pronoun'], ['connector']);
   return (
     addsCondition &&
     !hasOwnSubject &&
-    !wasLookup &&
+    (!wasLookup || choosesEdition) &&
     !isCorrection &&
     !hasTag(terms, 'which', 'what', 'howMany')
   );
 }
 
-/** "Which has the worst?" lacks its metric; "which games?" and "out of how many?" lack the rest. */
+/** "Which has the worst?" lacks its metric; "which games?" and "any in Austin?" lack the rest. */
 function isStub(terms: readonly Term[]): boolean {
   const contentTerms = omitTerms(
     terms,
@@ -138,10 +141,12 @@ function isStub(terms: readonly Term[]): boolean {
     'those',
     'comma',
     'and',
+    'any',
   );
   return (
     (hasText(terms, 'has', 'have') && isTagged(terms.at(-1), ...DIRECTIONS)) ||
-    (contentTerms.length === 1 && hasTag(contentTerms, 'game', 'games', 'howMany'))
+    (contentTerms.length === 1 &&
+      hasTag(contentTerms, 'game', 'games', 'howMany', 'location', 'period'))
   );
 }
 

@@ -1,6 +1,12 @@
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
-import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
+import {
+  COMPARATIVES,
+  QUESTION_WORDS,
+  SINGULAR_REFERENCES,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+} from '../terms/tagGroups';
 import { createImpliedTerm, filterTerms, hasTag, isTagged, type Term } from '../terms/term';
 import { hasFollowUpMarker } from './completeEllipsis';
 import type { Turn } from './conversation';
@@ -50,7 +56,9 @@ const inheritMetric: Inheritance = (terms, previousTerms) => {
 const inheritOdds: Inheritance = (terms, previousTerms) => {
   const [topic, ...otherTopics] = filterTerms(terms, ...TOPIC_TAGS);
   const isObject = topic?.tag === 'topPrize' && ['for', 'of', 'on'].includes(topic.previousWord);
-  return isObject && otherTopics.length === 0 && hasFollowUpMarker(terms)
+  return isObject &&
+    otherTopics.length === 0 &&
+    (hasFollowUpMarker(terms) || !hasTag(terms, ...QUESTION_WORDS))
     ? [...terms, ...filterTerms(previousTerms, 'odds')]
     : [...terms];
 };
@@ -72,7 +80,16 @@ const inheritRanking: Inheritance = (terms, previousTerms) => {
   return ranksAgain ? [...terms, createImpliedTerm({ tag: 'sortBy' })] : [...terms];
 };
 
+/** After a question about the user's tickets, "and won?" is about them too. */
+const inheritOwnTickets: Inheritance = (terms, previousTerms) =>
+  selectSubject(previousTerms) === 'tickets' &&
+  hasFollowUpMarker(terms) &&
+  filterTerms(terms, ...TOPIC_TAGS).every(({ text }) => ['won', 'lost'].includes(text))
+    ? [...terms, createImpliedTerm({ tag: 'ownTickets' })]
+    : [...terms];
+
 const INHERITANCES = [
+  inheritOwnTickets,
   inheritCircumstances,
   inheritMetric,
   inheritOdds,

@@ -55,7 +55,9 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
   const refersToPrize = terms.some(
     (term, index) =>
       isPrizePronoun(term, terms[index - 1]) ||
-      (term.tag === 'those' && hasTag(terms, 'howMany') && hasTag(terms, 'gameName', 'thisGame')),
+      (term.tag === 'those' &&
+        hasTag(terms, 'howMany') &&
+        hasTag([...terms, ...sourceTerms], 'gameName', 'thisGame')),
   );
   const amounts = listPrizeAmounts(terms, sourceTerms);
   return amounts.length > 0 && (refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))
@@ -72,10 +74,14 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
     );
 
   const prizeTerms = listPrizeTerms(terms, sourceTerms);
-  const topics = omitTerms(filterTerms(terms, ...TOPIC_TAGS, 'tickets', 'games'), ...PRIZE_STATES);
+  const topics = omitTerms(
+    filterTerms(terms, ...TOPIC_TAGS, 'tickets', 'games'),
+    ...PRIZE_STATES,
+    'size',
+  );
   const index = terms.findIndex(
     (term, termIndex) =>
-      (topics.length === 0 && isTagged(term, 'left', 'claimed', 'gone', 'printed')) ||
+      (topics.length === 0 && isTagged(term, 'left', 'claimed', 'gone', 'printed', 'size')) ||
       (hasTag(terms, 'odds') && isPrizePronoun(term, terms[termIndex - 1])),
   );
   // "Which game with a $1M top prize has the best odds of hitting it?"

@@ -21,7 +21,7 @@ function isPastSale({ tag, text }: Term, terms: readonly Term[]): boolean {
   return (
     tag === 'stock' &&
     text.endsWith(' sell') &&
-    hasText(terms, 'did') &&
+    hasText(terms, 'did', 'any') &&
     hasTag(terms, ...PRIZE_NOUNS)
   );
 }

@@ -42,6 +42,32 @@ function getPluralAntecedent({ query, citedGameIds }: Turn): GameSelection | nul
   );
 }
 
+/** After "odds on Cowboys" and "and Texans?", "both" and "the two" are those games. */
+function getPairAntecedent(turn: Turn): GameSelection | null {
+  const gameIds = [turn.previousTurn, turn].flatMap(
+    (candidate) => (candidate && getDataQuery(candidate.query)?.selection.namedGameIds) ?? [],
+  );
+  return gameIds.length === 2 && gameIds[0] !== gameIds[1] ? selectGames(gameIds) : null;
+}
+
+function selectSamePrice({ namedGameIds: [referenceGameId] }: GameSelection): GameSelection {
+  const condition = { operator: 'oneOf', values: [] } as const;
+  return { ...GAMES_ON_SALE, filters: [{ metric: { id: 'price' }, condition, referenceGameId }] };
+}
+
+/** On Game Detail, a name that several games share stands for that screen's game. */
+function preferDetailGame(terms: readonly Term[], gameId: string | undefined): Term[] {
+  return terms.map((term) => {
+    if (
+      term.tag !== 'gameName' ||
+      hasTag(terms, 'games', 'those', 'other', 'than', ...SUPERLATIVES, ...COMPARATIVES)
+    )
+      return term;
+    const games = term.exactGames.filter(({ id }) => id === gameId);
+    return games.length > 0 ? { ...term, exactGames: games, familyGames: games } : term;
+  });
+}
+
 function createSelectionTerm(selection: GameSelection): Term {
   return createImpliedTerm({ tag: 'selection', selection });
 }
@@ -94,16 +120,21 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
     ? (detailGame ?? previousGame)
     : (previousGame ?? detailGame);
   if (hasTag(terms, 'selection', 'unknownGameNumber')) return null;
+  if (hasTag(terms, 'samePrice') && !hasTag(terms, 'gameName', 'than', 'those'))
+    return game && selectSamePrice(game);
   if (hasTag(terms, 'statewide') && hasTag(terms, ...SUPERLATIVES)) return null;
   if (hasTag(terms, 'gameName')) {
     const comparesWithName = hasTag(terms, 'than', 'or', ...COMPARATIVES);
     const nameCount = terms.filter((term) => term.tag === 'gameName').length;
-    return comparesWithName && nameCount === 1 && hasTag(terms, ...SINGULAR_REFERENCES)
+    return comparesWithName &&
+      nameCount === 1 &&
+      (hasTag(terms, ...SINGULAR_REFERENCES) || hasSequence(terms, ['than'], ['gameName']))
       ? game
       : null;
   }
 
-  const games = previousTurn && getPluralAntecedent(previousTurn);
+  const pair = previousTurn && hasTag(terms, 'those', 'which') && getPairAntecedent(previousTurn);
+  const games = pair || (previousTurn && getPluralAntecedent(previousTurn));
   const hasOwnScope = hasTag(terms, 'favorites') || filterQuantities(terms, 'price').length > 0;
   if (hasSequence(terms, ['than', ...COMPARATIVES], SINGULAR_REFERENCES)) return game;
   // "How many is that in all?"
@@ -140,7 +171,8 @@ export function hasImpliedGame({ gameId, previousTurn }: Conversation): boolean 
 /** Returns terms that stand without the conversation, as far as it explains them. */
 export function resolveReferences(question: readonly Term[], conversation: Conversation): Term[] {
   const { previousTurn } = conversation;
-  const ownTerms = previousTurn ? resolveResultIndex(question, previousTurn) : [...question];
+  const namedTerms = preferDetailGame(question, conversation.gameId);
+  const ownTerms = previousTurn ? resolveResultIndex(namedTerms, previousTurn) : namedTerms;
   const completedTerms = previousTurn && completeEllipsis(ownTerms, previousTurn);
   if (completedTerms) return completedTerms;
 
@@ -148,7 +180,11 @@ export function resolveReferences(question: readonly Term[], conversation: Conve
   const selection = findAntecedent(terms, conversation);
   if (!selection) return terms;
 
-  const index = terms.findIndex((term) => isTagged(term, ...SINGULAR_REFERENCES, 'those'));
+  const index = terms.findIndex(
+    (term) =>
+      isTagged(term, ...SINGULAR_REFERENCES, 'those') ||
+      (term.tag === 'samePrice' && selection.filters.length > 0),
+  );
   const selectionTerm = createSelectionTerm(selection);
   return index < 0 ? [...terms, selectionTerm] : terms.with(index, selectionTerm);
 }

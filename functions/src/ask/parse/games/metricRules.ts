@@ -209,5 +209,5 @@ export const METRIC_RULES: MetricRule[] = [
   { metricId: 'ticketsSold', needs: ['tickets', USED, COUNTED], unless: ['game', 'games'] },
   { metricId: 'ticketsPrinted', needs: ['printed', COUNTED], unless: ['overall'] },
   { metricId: 'startDate', needs: [['start', 'new']], absorbs: ['start', 'new'] },
-  { metricId: 'price', needs: ['price'], absorbs: ['price'] },
+  { metricId: 'price', needs: [['price', 'samePrice']], absorbs: ['price'] },
 ];

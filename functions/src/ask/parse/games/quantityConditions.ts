@@ -35,6 +35,7 @@ const TRANSPARENT_TAGS: Tag[] = [
   'spend',
   'any',
   'all',
+  'overall',
   'connector',
 ];
 

@@ -131,7 +131,11 @@ function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroun
 /** "3 top prizes", "1 million tickets", "2 of them" */
 function isItemCount({ quantity: { unit }, isMoney, noun }: Surroundings): boolean {
   if (isTagged(noun, 'tickets')) return unit !== 'dollars';
-  return unit === 'none' && !isMoney && isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left', 'those');
+  return (
+    unit === 'none' &&
+    !isMoney &&
+    isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left', 'still', 'those')
+  );
 }
 
 /** "win $100", but not "win on $5" */

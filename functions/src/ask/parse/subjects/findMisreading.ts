@@ -1,7 +1,7 @@
 import { areContradictory } from '../../metrics/condition';
 import { METRICS, type MetricUnit } from '../../metrics/metricTable';
 import type { Filter, GameQuery, Problem } from '../../query';
-import { TOPIC_TAGS } from '../terms/tagGroups';
+import { CLOSE_TAGS, TOPIC_TAGS } from '../terms/tagGroups';
 import { filterTerms, findTerm, hasSequence, hasTag, omitTerms, type Term } from '../terms/term';
 import { findUnknownTime } from './readClaimConditions';
 
@@ -17,14 +17,16 @@ function measureSameFigure(first: Filter, second: Filter): boolean {
 
 /** No one asks for games that cost both $1 and $50, so one of the numbers means something else. */
 const findContradiction: Guard = ({ selection }, terms) => {
-  const filters = selection.filters.filter(({ condition }) => condition.values.length > 0);
+  const filters = selection.filters.filter(({ referenceGameId }) => !referenceGameId);
   const isContradictory = filters.some((first) =>
     filters.some(
       (second) =>
         measureSameFigure(first, second) && areContradictory(first.condition, second.condition),
     ),
   );
-  return isContradictory ? filterTerms(terms, 'quantity', 'period', 'topPrize').at(-1) : undefined;
+  return isContradictory
+    ? filterTerms(terms, 'quantity', 'period', 'topPrize', ...CLOSE_TAGS).at(-1)
+    : undefined;
 };
 
 /** An exact value of the sorted figure, or of a continuous one, has lost its comparison. */

@@ -4,7 +4,15 @@ import { readCondition } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { readLimit } from '../games/readAmounts';
 import { SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, isLocative, type Term } from '../terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasTag,
+  hasText,
+  isLocative,
+  type Term,
+} from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readOrder(terms: readonly Term[]): ClaimQuery['order'] {
@@ -21,8 +29,12 @@ function readGrouping(terms: readonly Term[]): ClaimQuery['groupBy'] {
     return 'city';
   }
   if (hasTag(terms, 'zipCode')) return 'zipCode';
-  if (hasSequence(terms, ['which', 'what'], isRanked ? ['game', 'games'] : ['games']))
-    return 'game';
+  const asksForGames = hasSequence(
+    terms,
+    ['which', 'what'],
+    isRanked ? ['game', 'games'] : ['games'],
+  );
+  if (asksForGames && !(hasText(terms, 'ones') && hasTag(terms, 'stores'))) return 'game';
   return isRanked ? 'store' : null;
 }
 
@@ -62,6 +74,9 @@ export function parseClaimQuery(
   );
   if (!hasScope && hasTag(terms, ...SINGULAR_REFERENCES, 'those'))
     return rejectQuery({ kind: 'missingGame' });
+  // With no scope, an unknown word is likely to be the scope.
+  const unknownTerm = !hasScope && findTerm(terms, 'unknown');
+  if (unknownTerm) return rejectQuery({ kind: 'unclearWords', text: unknownTerm.text }, query);
   if (hasTag(terms, 'fewest', 'lowest', 'worst', 'percent', 'average')) {
     return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherStatistic' }, query);
   }

@@ -100,7 +100,7 @@ export function parseLookup(
   const unansweredWord = terms.find(
     ({ tag }, index) =>
       (tag === 'when' && !hasDateMetric && isTagged(terms[index + 1], 'auxiliary')) ||
-      (tag === 'where' && hasText(terms, ...PAST_AUXILIARIES)),
+      (['where', 'vaguePeriod'].includes(tag) && hasText(terms, ...PAST_AUXILIARIES)),
   );
   if (unansweredWord)
     return rejectQuery({ kind: 'unclearWords', text: unansweredWord.text }, query);

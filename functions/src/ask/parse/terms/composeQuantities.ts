@@ -25,7 +25,8 @@ const REVERSIBLE_COMPARATORS: Concept[] = ['atLeast', 'atMost'];
 /** In "1 to 3 million", the scale belongs to both numbers. */
 function shareScale(value: number, { unit, values: [nextValue = 0] }: QuantityTerm): number {
   const scale = nextValue >= 1e6 ? 1e6 : 1e3;
-  return unit === 'scaled' && value * scale < nextValue ? value * scale : value;
+  const isScaled = unit === 'scaled' || scale === 1e6;
+  return isScaled && value * scale < nextValue ? value * scale : value;
 }
 
 function mergeQuantities(first: QuantityTerm, second: QuantityTerm): QuantityTerm {

@@ -4,6 +4,7 @@ import * as chrono from 'chrono-node';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { nextThursday } from 'date-fns/nextThursday';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { DateRange } from '../../query';
@@ -41,6 +42,18 @@ export function getCalendarRange(unit: CalendarUnit, offset: number, today: IsoD
   if (unit === 'year') return getYearRange(date.getFullYear() + offset);
   const week = getWeekRange(addDays(today, offset * DAYS_PER_WEEK));
   return unit === 'week' ? week : { ...week, startDate: addDays(week.startDate, SATURDAY_OFFSET) };
+}
+
+/** The fourth Thursday of November is the first one after November 21. */
+export function getThanksgiving({ today }: Calendar): Period {
+  const year = parseISO(today).getFullYear();
+  const dates = [year - 1, year, year + 1].map((candidate) =>
+    toIsoDate(nextThursday(parseISO(`${candidate}-11-21`))),
+  );
+  return {
+    ...createPeriod(getDayRange(dates.findLast((date) => date <= today) ?? null)),
+    futureRange: getDayRange(dates.find((date) => date >= today) ?? null),
+  };
 }
 
 /** A negative dayCount gives the days that end now, and a positive one those that start now. */

@@ -16,7 +16,7 @@ const MAX_ABBREVIATION_LENGTH = 3;
 const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
 const NUMERIC_CHAIN_NAME = /^7 ?11s?$/;
 const WORDS_BEFORE_CITY = buildWordSet(LOCATION_PREPOSITIONS);
-const WORDS_AFTER_CITY = buildWordSet('tx texas area store{,s} retailer{,s} shops locations');
+const WORDS_AFTER_CITY = buildWordSet('tx texas area store{,s} retailer{,s} shops locations or vs');
 const WORDS_BEFORE_STORE = buildWordSet('at');
 
 function findStores(
@@ -66,7 +66,9 @@ function findStoreName(span: Span, index: LocationIndex): Location | null {
   const stores = findStores(index.storesByNamePrefix, span);
   if (!stores) return null;
   const { tokens, previousText } = span;
-  const hasOwnWord = tokens.some(({ text }) => !getVocabularyWords().has(text));
+  const hasOwnWord = tokens.some(
+    ({ kind, text }) => kind === 'word' && !getVocabularyWords().has(text),
+  );
   // Among thousands of stores, most short non-words start some store's name.
   const isAbbreviation =
     joinTokens(tokens).length <= MAX_ABBREVIATION_LENGTH && stores.length < MIN_CHAIN_STORE_COUNT;

@@ -47,6 +47,7 @@ const getNamedPeriodIndex = createLazyGetter(() =>
       ({ today }) => ranges.parseCalendarText(text, today),
       phrases,
     ]),
+    [ranges.getThanksgiving, 'thanksgiving {,day}'],
     [() => ranges.createPeriod({ startDate: null, endDate: null }), vocabulary.ALL_TIME_PHRASES],
   ]),
 );

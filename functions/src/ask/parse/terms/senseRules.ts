@@ -55,8 +55,8 @@ function isAmount(term: Term | undefined): boolean {
   );
 }
 
-function isPastTense({ earlierTerms }: Neighbors): boolean {
-  return hasText(earlierTerms, 'did', 'has');
+function isPastTense({ earlierTerms, next }: Neighbors): boolean {
+  return hasText(earlierTerms, 'did', 'has') || /^(this|last) /.test(next?.text ?? '');
 }
 
 /** Applied in order, each to the result of the one before. */
@@ -108,6 +108,19 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'tickets',
     applies: ({ previous }) =>
       previous?.tag === 'gameName' && previous.familyGames.filter(isGameOnSale).length === 1,
+  },
+  // "By what date must a prize be collected?"
+  {
+    pattern: /^(claimed|collected|cashed|redeemed)$/,
+    tag: 'redeem',
+    applies: ({ term, earlierTerms }) =>
+      term.previousWord === 'be' && hasTag(earlierTerms, 'when', 'lastDay'),
+  },
+  // "Did I win anything yesterday?" is about the user's log.
+  {
+    pattern: /^did i win \w+$/,
+    tag: 'ownWinnings',
+    applies: ({ next }) => isTagged(next, 'period'),
   },
   // "past 75% sold"
   { pattern: /^past$/, tag: 'above', applies: ({ next }) => isTagged(next, 'quantity') },
