@@ -58,13 +58,11 @@ function isInnerName({ terms, previous, next }: Run): boolean {
   return terms.some(isNameLike) && [previous, next].every((term) => term && term.tag !== 'comma');
 }
 
-/** The word is the figure that is asked for: "how many zorks are left", "how much have I zorked". */
+/** The word is the figure that the question asks for: "how many zorks are left", "how zorky is it". */
 function isAskedFor({ terms, previous, next }: Run, namesFigure: boolean): boolean {
   const followsHow = !namesFigure && previous?.text === 'how' && areAdjacent(previous, terms[0]);
-  const isOwnAction = previous?.text === 'have' && terms[0]?.previousWord === 'i';
   return (
-    isOwnAction ||
-    ((followsHow || isTagged(previous, 'howMany', 'which')) && isTagged(next, 'left', 'auxiliary'))
+    (followsHow || isTagged(previous, 'howMany', 'which')) && isTagged(next, 'left', 'auxiliary')
   );
 }
 

@@ -105,5 +105,6 @@ export function parseFixedAnswer(
 ): Query | null {
   const unsupportedQuery = parseUnsupportedTopic(terms);
   if (hasTag(terms, 'otherState', 'drawGame', 'otherTopic')) return unsupportedQuery;
-  return parseFact(tokens, terms, hasImpliedGame) ?? unsupportedQuery ?? parseDefinition(terms);
+  const definitionQuery = hasImpliedGame && hasText(terms, 'why') ? null : parseDefinition(terms);
+  return parseFact(tokens, terms, hasImpliedGame) ?? unsupportedQuery ?? definitionQuery;
 }

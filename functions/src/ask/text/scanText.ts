@@ -1,5 +1,5 @@
 import moo from 'moo';
-import { MONTH_WORDS } from '../vocabulary/periods';
+import { MONTH_WORDS, WEEKDAY_WORDS } from '../vocabulary/periods';
 import { ABBREVIATIONS } from '../vocabulary/replacements';
 import type { TextToken } from './token';
 
@@ -28,6 +28,12 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)/gi, '$1 to '],
   // "60-70%" and "12/1-12/15", but not "2-17-27" or the store "7-11"
   [/(?<![\d-])(?!7-11)(\d{1,3}[k%]?)[-–](?=\d{1,3}(?![\d-]))/gi, '$1 to '],
+  // "Thursday, December 17" → "December 17"
+  [new RegExp(`\\b(?:${[...WEEKDAY_WORDS].join('|')}),? (?=${MONTH} \\d|\\d\\d?/)`, 'gi'), ''],
+  // "from Nov 15 on" → "since Nov 15"
+  [new RegExp(`\\bfrom (${MONTH}(?: ${DAY})?|\\d\\d?/[\\d/]+) on(?:wards?)?\\b`, 'gi'), 'since $1'],
+  // "12/1 - 12/15"
+  [/(?<=\/\d+) [-–] (?=\d\d?\/)/g, ' to '],
   // "Jul-Dec" and "Dec 20 - Jan 1"
   [new RegExp(`(${MONTH}(?: ${DAY})?) ?[-–] ?(?=${MONTH})`, 'gi'), '$1 to '],
   // "Oct 1 to 15" → "Oct 1 to Oct 15"
@@ -46,6 +52,10 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
   // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"
   [/(?<![\w/])1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3})(?!20[23]\d\b))(?=\d)/g, '1 in '],
+  // "better than 1/4" → "better than 1 in 4"
+  [/(?<=(?:better|worse) than |odds (?:of )?)1\/(?=\d\b(?!\/))/gi, '1 in '],
+  // "20G" → "20k"
+  [/(?<=\d)g\b/gi, 'k'],
   // "≥" → ">="
   [/≥|=>/g, '>='],
   [/≤/g, '<='],

@@ -59,7 +59,7 @@ export const FIGURE_CONCEPTS = {
     net positive | positive {return,outcome} | {prize,prizes,win} {over,above} {cost,price} | in the {green,black} on
     {break even,breakeven,breakevens,pushes} {,prizes} {stripped,excluded,removed,left,taken,aside} {,out}
     {get,getting,be,being,end,ending,finish,come,coming} {ahead,up ahead,out up} | more than {,my,your} money back
-    {leave,leaves,put,puts} {me,you} ahead`,
+    {leave,leaves,put,puts} {me,you} ahead | beat break even`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s} | just a refund | prizes that {,only,just} refund the ticket`,
@@ -77,7 +77,7 @@ export const FIGURE_CONCEPTS = {
     rate of return | {return,payback,pay back,pay out} {rate,ratio,percent,percentage} | dollar for dollar | {,the} {state,house,lottery} {keep,keeps,cut,take}
     {$1,dollar} {spent,played,wagered}
     pay me | see {again,back} | recoup | recover
-    average loss | worth on average | per $`,
+    average loss | worth on average | per $ | $1 turn into`,
   valueRatio: `value ratio | ratio`,
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
     {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}
@@ -118,11 +118,11 @@ export const FIGURE_CONCEPTS = {
     lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted
     can {not,no longer} be {won,hit,had} | can {not,no longer} {win,hit} the | unwinnable | no longer winnable
     {stripped,emptied,drained} of | off the table | can not be won {anymore,any more}
-    drop by | {drop,dropped,fall} to`,
+    {drop,dropped,fall} to`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
     zombies`,
-  untouched: `untouched | full set | {every,each} {,single} 1 of`,
+  untouched: `untouched | full set | {every,each} {,single} 1 of | every last 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved
     racked up | chalked up | handed out | turned out
@@ -154,7 +154,7 @@ export const FIGURE_CONCEPTS = {
     end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}
     {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}
     off the {shelves,shelf,market}
-    {kill,killed} {,off} | pull the plug`,
+    {kill,killed} {,off} | pull the plug | be closed`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
@@ -193,27 +193,27 @@ export const FIGURE_CONCEPTS = {
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
     {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}
     {near,around,round,close to,next to} {my,our} | our {area,town,city,neighborhood,side of town}
-    miles {of,from} {me,us,here,my,our} | by my {work,job,office,school}`,
+    miles {of,from} {me,us,here,my,our} | by my {work,job,office,school} | where i live`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
     watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
     i am {following,tracking,watching}
     i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars
-    favorite of mine`,
+    favorite of mine | my {saved,starred} {favorites,favs}`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | {i,we} keep a {log,record} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}
     {most expensive,cheapest} ticket i {,have} bought | how many tickets i {,have} {bought,purchased,played}
     my {losers,duds,losing tickets,winning tickets,plays,entries,scans,numbers} | {have,did} i {scratch,enter,entered,record,recorded}
     my {average,last ticket,latest ticket} | tickets i {,have} saved | my scratch cards
-    my {last,latest} win | of mine were`,
+    my {last,latest} | of mine were`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
     spent | {cost,costing} me {,in tickets} so far | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
     my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
-    how much i {spend,dropped}`,
+    how much i {spend,dropped} | of my money {has gone,went}`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}

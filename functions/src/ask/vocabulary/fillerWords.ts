@@ -57,7 +57,7 @@ export const FILLER_PHRASES = `
   than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
   {be,so} {good,kind} {enough,as} to | no {hurry,doubt} | much obliged | if you {please,will}
   word is | is {it,that,this} {,really} {true,real,right,correct,so} {,that} | is {he,she} {right,wrong} | true or false
-  facebook | tiktok | reddit | youtube | instagram | of the bunch | ended up | the names of | the word | for my stats class
+  facebook | tiktok | reddit | youtube | instagram | bunch | ended up | the names of | the word | for my stats class
   if you {have,got,know} {that,it,the} {,info,information,data,handy} | if you know | q | if that {helps,matters}
 `;
 
@@ -73,9 +73,9 @@ export const NARRATION_OPENERS = `
   i we my our he she they it its there you your someone somebody people everyone everybody nobody folks
   got won lost hit bought found picked grabbed saw spent played scratched went had been was
   going heading headed driving standing sitting stopping visiting getting buying thinking trying
-  hoping planning feeling feels seems looks love like used never always usually want need about
+  hoping planning feeling feels seems looks love used never always usually want need about
 `;
 export const INTERJECTIONS = `
   so and but well ok okay hey hi hello yo oh um uh lol just also now then anyway bro dude man honestly
-  yesterday today thanks please finally still
+  yesterday today thanks please finally still like
 `;

@@ -21,7 +21,7 @@ export const GRAMMAR_CONCEPTS = {
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
-    no {for,of,on}`,
+    no {for,of,on} | go {up,down} to | flip it`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between

@@ -16,9 +16,11 @@ export const CALENDAR_PERIODS: [period: { unit: CalendarUnit; offset: number }, 
   [{ unit: 'weekend', offset: 1 }, 'next weekend'],
   [{ unit: 'week', offset: 0 }, '{this,current} week{,s} | for the week | week to date'],
   [{ unit: 'week', offset: -1 }, '{last,previous,prior} week{,s}'],
+  [{ unit: 'week', offset: -2 }, '{,the} week before last'],
   [{ unit: 'week', offset: 1 }, 'next week'],
   [{ unit: 'month', offset: 0 }, '{this,current} month{,s} | the month | month to date'],
   [{ unit: 'month', offset: -1 }, '{last,previous,prior} {,calendar} month{,s}'],
+  [{ unit: 'month', offset: -2 }, '{,the} month before last'],
   [{ unit: 'month', offset: 1 }, 'next month'],
   [
     { unit: 'year', offset: 0 },
@@ -64,7 +66,7 @@ export type PeriodBound =
   'during' | 'since' | 'after' | 'before' | 'until' | 'lastDay' | 'firstDay';
 
 export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
-  during: 'this past | the {,calendar} year {,of} | the month of',
+  during: 'this past | {the,calendar,the calendar} year {,of} | the month of',
   since: '{since,starting,on or after} {,the,from,in,on,the start of,the beginning of}',
   after: '{after,later than,newer than,past,not until after} {,the}',
   before: '{before,prior to,earlier than,older than} {,the}',
@@ -75,10 +77,12 @@ export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
 };
 
 export const DAYS_PER_UNIT = new Map(
-  Object.entries({ day: 1, week: 7, month: 365 / 12, year: 365 }).flatMap(([unit, dayCount]) => [
-    [unit, dayCount],
-    [`${unit}s`, dayCount],
-  ]),
+  Object.entries({ hour: 1 / 24, day: 1, week: 7, month: 365 / 12, year: 365 }).flatMap(
+    ([unit, dayCount]) => [
+      [unit, dayCount],
+      [`${unit}s`, dayCount],
+    ],
+  ),
 );
 
 /** "#" stands for a duration such as "30 days". */

@@ -117,4 +117,11 @@ export const CONDITION_CASES = [
     substrings: ['Aug 16, 2027'],
   },
   { chats: ['how many jackpots did Longhorn Loot have left on Easter'], outcome: 'clarification' },
+  { chats: ['games with odds worse than 1/4'], substrings: ['worse than 1 in 4'] },
+  { chats: ['Longhorn Loot 10G prizes left'], substrings: ['$10,000 prizes'] },
+  { chats: ['how many Longhorn Loot are still unsold'], substrings: ['tickets left'] },
+  {
+    chats: ['how many of my wins were under $10', 'how much did my last five tickets win'],
+    outcome: 'clarification',
+  },
 ];

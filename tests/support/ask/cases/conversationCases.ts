@@ -314,4 +314,23 @@ export const CONVERSATION_CASES = [
     options: { gameId: '3010' },
     substrings: ['among 4 games'],
   },
+  {
+    chats: ['how many Longhorn Loot jackpots were claimed >> when was the last one'],
+    substrings: ['The latest one'],
+  },
+  {
+    chats: ['has anyone won the Longhorn Loot jackpot >> what towns were they in?'],
+    substrings: ['for Longhorn Loot'],
+  },
+  { chats: ['top prizes sold in Dallas >> what about where I live'], outcome: 'clarification' },
+  {
+    chats: ['why is the score so low'],
+    options: { gameId: '3302' },
+    substrings: ['Mustang Money (#3302) has a score'],
+  },
+  {
+    chats: ['were any of the jackpots sold in Houston'],
+    options: { gameId: '3401' },
+    substrings: ['Houston', 'Spot $200'],
+  },
 ];

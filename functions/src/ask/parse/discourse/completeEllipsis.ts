@@ -28,6 +28,7 @@ const DIRECTIONS: Tag[] = ['best', 'worst', 'highest', 'lowest', 'most', 'fewest
 const SUBSTITUTION_GROUPS: Tag[][] = [
   [...GAME_SCOPES, 'unknown'],
   ['period', 'vaguePeriod'],
+  ['nearMe', 'location'],
   DIRECTIONS,
   ['newest', 'oldest', 'earliest', 'cheapest', 'priciest'],
   ['left', 'claimed', 'printed'],
@@ -146,7 +147,7 @@ function isStub(terms: readonly Term[]): boolean {
   return (
     (hasText(terms, 'has', 'have') && isTagged(terms.at(-1), ...DIRECTIONS)) ||
     (contentTerms.length === 1 &&
-      hasTag(contentTerms, 'game', 'games', 'howMany', 'location', 'period'))
+      hasTag(contentTerms, 'game', 'games', 'howMany', 'location', 'period', 'quantity'))
   );
 }
 

@@ -4,10 +4,18 @@ import {
   COMPARATIVES,
   QUESTION_WORDS,
   SINGULAR_REFERENCES,
+  STORE_NOUNS,
   SUPERLATIVES,
   TOPIC_TAGS,
 } from '../terms/tagGroups';
-import { createImpliedTerm, filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+import {
+  createImpliedTerm,
+  filterTerms,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+} from '../terms/term';
 import { hasFollowUpMarker } from './completeEllipsis';
 import type { Turn } from './conversation';
 import { inheritPrize } from './inheritPrize';
@@ -52,9 +60,15 @@ const inheritMetric: Inheritance = (terms, previousTerms) => {
   ];
 };
 
-/** After a question about odds, "and for the top prize?" asks for odds too. */
+/** After a question about odds, "and for the top prize?" and "and originally?" ask for odds too. */
 const inheritOdds: Inheritance = (terms, previousTerms) => {
   const [topic, ...otherTopics] = filterTerms(terms, ...TOPIC_TAGS);
+  if (
+    topic?.text.startsWith('original') &&
+    otherTopics.length === 0 &&
+    !hasTag(terms, 'howMany', 'howMuch')
+  )
+    return [...terms, ...filterTerms(previousTerms, 'topPrize', 'odds')];
   const isObject = topic?.tag === 'topPrize' && ['for', 'of', 'on'].includes(topic.previousWord);
   return isObject &&
     otherTopics.length === 0 &&
@@ -88,7 +102,19 @@ const inheritOwnTickets: Inheritance = (terms, previousTerms) =>
     ? [...terms, createImpliedTerm({ tag: 'ownTickets' })]
     : [...terms];
 
+/** After a question about claimed prizes, "when was the last one?" asks when one was claimed. */
+const inheritClaim: Inheritance = (terms, previousTerms) =>
+  hasTag(terms, 'when', 'newest') &&
+  !hasTag(terms, ...TOPIC_TAGS, 'game', 'games', 'gameName', 'unknown') &&
+  hasTag(previousTerms, 'claimed', 'where', ...STORE_NOUNS)
+    ? [
+        ...omitTerms(terms, 'which'),
+        ...filterTerms(previousTerms, 'topPrize', 'claimed', 'where', ...STORE_NOUNS),
+      ]
+    : [...terms];
+
 const INHERITANCES = [
+  inheritClaim,
   inheritOwnTickets,
   inheritCircumstances,
   inheritMetric,

@@ -5,6 +5,7 @@ import {
   NEGATIONS,
   OWN_TICKET_TAGS,
   PRIZE_STATES,
+  SUPERLATIVES,
   TOPIC_TAGS,
 } from '../terms/tagGroups';
 import {
@@ -82,7 +83,10 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
   const index = terms.findIndex(
     (term, termIndex) =>
       (topics.length === 0 && isTagged(term, 'left', 'claimed', 'gone', 'printed', 'size')) ||
-      (hasTag(terms, 'odds') && isPrizePronoun(term, terms[termIndex - 1])),
+      (hasTag(terms, 'odds') &&
+        isPrizePronoun(term, terms[termIndex - 1]) &&
+        !(term.tag === 'those' && hasTag(terms, ...SUPERLATIVES))) ||
+      (topics.length === 0 && term.tag === 'period' && hasTag(terms, 'howMany')),
   );
   // "Which game with a $1M top prize has the best odds of hitting it?"
   if (hasTag(terms.slice(0, index), 'topPrize') && isTagged(terms[index - 1], 'win'))

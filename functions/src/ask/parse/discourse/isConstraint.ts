@@ -57,7 +57,7 @@ function constrainsAnswer(term: Term, terms: readonly Term[]): boolean {
     case 'nearMe':
       return term.previousWord !== '' || terms.length === 1;
     case 'thisGame':
-      return terms.length === 1;
+      return terms.length === 1 || /page|screen/.test(term.text);
     default:
       return isTagged(term, ...CONSTRAINT_TAGS) || term.text === 'newest';
   }

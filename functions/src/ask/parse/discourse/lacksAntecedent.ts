@@ -22,7 +22,7 @@ function lacksComparedGame(terms: readonly Term[]): boolean {
 /** "Which of those" or "compare them", with no games in the message or in an earlier turn. */
 function lacksChoices(terms: readonly Term[]): boolean {
   return (
-    (hasSequence(terms, ['which', 'sortBy'], ['those']) ||
+    (hasSequence(terms, ['which', 'sortBy', 'odds'], ['those']) ||
       (hasText(terms, 'compare') && hasTag(terms, 'those'))) &&
     !hasTag(terms, 'gameName', 'selection', 'favorites', 'games', 'tickets', 'location') &&
     filterQuantities(terms, 'price').length === 0

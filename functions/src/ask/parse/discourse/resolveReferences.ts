@@ -5,6 +5,7 @@ import { selectSubject } from '../selectSubject';
 import { COMPARATIVES, SINGULAR_REFERENCES, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import {
   createImpliedTerm,
+  filterTerms,
   hasSequence,
   hasTag,
   hasText,
@@ -92,12 +93,13 @@ function isAboutOneGame(terms: readonly Term[]): boolean {
   const subject = selectSubject(terms);
   if (subject === 'games') return !isListQuestion([...terms, createSelectionTerm(GAMES_ON_SALE)]);
   if (hasTag(terms, 'games') || hasSequence(terms, ['which', 'what'], ['game'])) return false;
+  if (filterTerms(terms, 'topPrize').some(({ article }) => article === 'the'))
+    return !hasTag(terms, 'statewide', 'most');
   // "It" is the store in "a store in Waco won; which was it?"
   if (hasTag(terms, ...SINGULAR_REFERENCES))
     return !hasTag(terms, 'location') || !hasText(terms, 'it');
   return (
-    subject !== 'tickets' &&
-    !hasTag(terms, 'location', 'nearMe', 'total', 'statewide', 'city', 'most')
+    subject !== 'tickets' && !hasTag(terms, 'location', 'nearMe', 'total', 'statewide', 'most')
   );
 }
 

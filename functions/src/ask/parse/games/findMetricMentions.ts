@@ -1,11 +1,12 @@
 import type { Metric } from '../../query';
-import { CLOSE_TAGS } from '../terms/tagGroups';
+import { CLOSE_TAGS, PRIZE_NOUNS } from '../terms/tagGroups';
 import {
   areAdjacent,
   createImpliedTerm,
   filterTerms,
   findTerm,
   hasTag,
+  hasText,
   isTagged,
   type Meaning,
   type Quantity,
@@ -48,6 +49,11 @@ function namesTopPrizeOdds(phrase: readonly Term[]): boolean {
   );
 }
 
+/** "How many are unsold?" */
+function impliesTickets(phrase: readonly Term[]): boolean {
+  return hasText(phrase, 'unsold', 'in circulation') && !hasTag(phrase, 'games', ...PRIZE_NOUNS);
+}
+
 function matchRule({ needs, unless = [], absorbs = [] }: MetricRule, terms: Term[]): Term[] | null {
   const neededTerms = needs.flatMap((tags) => findTerm(terms, ...[tags].flat()) ?? []);
   if (neededTerms.length < needs.length || hasTag(terms, ...unless)) return null;
@@ -68,6 +74,7 @@ function applyRules(
       ? [{ tag: 'start' } as const]
       : []),
     ...(namesTopPrizeOdds(phrase) ? [{ tag: 'win' } as const] : []),
+    ...(impliesTickets(phrase) ? [{ tag: 'tickets' } as const] : []),
     ...(isLookup ? [{ tag: 'lookup' } as const] : []),
   ];
   let unusedTerms = [...phrase, ...impliedMeanings.map(createImpliedTerm)];

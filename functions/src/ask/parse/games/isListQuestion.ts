@@ -42,7 +42,7 @@ function asksByStatus(terms: readonly Term[]): boolean {
 /** "anything", "any game", "a ticket with" */
 function hasIndefiniteSubject(terms: readonly Term[]): boolean {
   return (
-    hasText(terms, 'anything', 'something', 'everything', 'nothing') ||
+    hasText(omitTerms(terms, 'prize'), 'anything', 'something', 'everything', 'nothing') ||
     hasSequence(terms, ['any', 'all', 'each'], ['game', 'ticket']) ||
     hasSequence(terms, ['tickets'], ['quantity']) ||
     hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])

@@ -72,10 +72,12 @@ function isResultCount({ quantity, isBare, previous, noun }: Surroundings): bool
   );
 }
 
-/** "a $200K top prize", "a jackpot over $1M" */
-function isBesideTopPrize({ isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+/** "a $200K top prize", "a jackpot over $1M", "jackpot odds of the $1M games" */
+function isBesideTopPrize({ isMoney, isPriceSized, noun, head, terms }: Surroundings): boolean {
   if (!isMoney || isPriceSized || isTagged(noun, 'prize', 'money')) return false;
-  return isTagged(noun, 'topPrize') || isTagged(head, 'topPrize');
+  const describesGame =
+    hasTag(terms, 'topPrize') && (isTagged(noun, 'games') || head?.text === 'paying');
+  return describesGame || isTagged(noun, 'topPrize') || isTagged(head, 'topPrize');
 }
 
 /** "$500 prizes", "500 winners" */

@@ -33,6 +33,8 @@ export function parseChangeQuery(
     dateRange: period?.reportRange ?? null,
     isRankedByCount: hasTag(terms, 'most'),
   };
+  if (view === 'remaining' && hasText(terms, 'will'))
+    return rejectQuery({ kind: 'pickRequest' }, query);
   const needsGame =
     query.view === 'remaining' ||
     (hasTag(terms, ...SINGULAR_REFERENCES) && !hasTag(terms, 'game', 'games'));

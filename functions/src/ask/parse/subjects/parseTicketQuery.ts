@@ -1,6 +1,7 @@
 import { rejectQuery, type Query, type TicketMeasure, type TicketQuery } from '../../query';
 import type { ParsedSelection } from '../games/parseSelection';
-import { hasTag, type Term } from '../terms/term';
+import { GAME_NOUNS } from '../terms/tagGroups';
+import { filterTerms, hasTag, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readMeasure(terms: readonly Term[]): TicketMeasure {
@@ -18,6 +19,13 @@ function readMeasure(terms: readonly Term[]): TicketMeasure {
   if (hasTag(terms, 'ownSpending', 'spend', 'price')) return 'spent';
   if (isAboutWins) return 'won';
   return hasTag(terms, 'most') ? 'count' : 'net';
+}
+
+/** "My wins under $10" states no ticket price. */
+function findAmountWon(terms: readonly Term[]): Term | undefined {
+  return hasTag(terms, 'ownWinnings') && !hasTag(terms, ...GAME_NOUNS)
+    ? filterTerms(terms, 'quantity').find(({ previousWord }) => previousWord !== 'on')
+    : undefined;
 }
 
 export function parseTicketQuery(
@@ -46,10 +54,12 @@ export function parseTicketQuery(
     gameOrder: ranksGames ? direction : null,
   };
   // No measure answers these.
-  const unclearTerm = terms.find(
-    ({ tag, text }) =>
-      tag !== 'period' && /\b(average|last|latest|when|expensive|cheapest)\b/.test(text),
-  );
+  const unclearTerm =
+    findAmountWon(terms) ??
+    terms.find(
+      ({ tag, text }) =>
+        tag !== 'period' && /\b(average|last|latest|when|expensive|cheapest)\b/.test(text),
+    );
   if (unclearTerm) return rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query);
   return rejectUnusedTerms(
     query,

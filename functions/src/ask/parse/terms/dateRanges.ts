@@ -6,6 +6,7 @@ import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { nextThursday } from 'date-fns/nextThursday';
 import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { DateRange } from '../../query';
 import type { CalendarUnit, PeriodBound } from '../../vocabulary/periods';
@@ -44,16 +45,29 @@ export function getCalendarRange(unit: CalendarUnit, offset: number, today: IsoD
   return unit === 'week' ? week : { ...week, startDate: addDays(week.startDate, SATURDAY_OFFSET) };
 }
 
+/** Returns the last of `dates` up to today, and the first from today. `dates` are in order. */
+function selectNearestDays(dates: readonly Date[], today: IsoDate): Period {
+  const days = dates.map(toIsoDate);
+  return {
+    ...createPeriod(getDayRange(days.findLast((day) => day <= today) ?? null)),
+    futureRange: getDayRange(days.find((day) => day >= today) ?? null),
+  };
+}
+
 /** The fourth Thursday of November is the first one after November 21. */
 export function getThanksgiving({ today }: Calendar): Period {
   const year = parseISO(today).getFullYear();
-  const dates = [year - 1, year, year + 1].map((candidate) =>
-    toIsoDate(nextThursday(parseISO(`${candidate}-11-21`))),
+  const dates = [-1, 0, 1].map((offset) => nextThursday(parseISO(`${year + offset}-11-21`)));
+  return selectNearestDays(dates, today);
+}
+
+/** `day` is from 1 to 31. */
+export function getDayOfMonth(day: number, today: IsoDate): Period {
+  const dates = [-2, -1, 0, 1, 2].map((offset) => setDate(addMonths(parseISO(today), offset), day));
+  return selectNearestDays(
+    dates.filter((date) => date.getDate() === day),
+    today,
   );
-  return {
-    ...createPeriod(getDayRange(dates.findLast((date) => date <= today) ?? null)),
-    futureRange: getDayRange(dates.find((date) => date >= today) ?? null),
-  };
 }
 
 /** A negative dayCount gives the days that end now, and a positive one those that start now. */

@@ -21,6 +21,8 @@ type ResolvePeriod = (calendar: Calendar) => Period | null;
 
 const MAX_DATE_TOKEN_COUNT = 5;
 const YEAR = /^20[1-3]\d$/;
+/** "The 1st" to "the 5th" are more often ranks. */
+const DAY_OF_MONTH = /^([6-9]|[12]\d|3[01])$/;
 const RANGE_CONNECTORS = buildWordSet('to through until and or');
 const THEME_WORDS = buildWordSet('christmas xmas halloween');
 const WORDS_BEFORE_MAY = buildWordSet('in of since after before during by until from last');
@@ -71,6 +73,8 @@ function readDate({ tokens, previousText }: Span, { today }: Calendar): Period |
     .map((token) => (token.kind === 'number' ? token.value : token.text))
     .join(' ');
   if (shape === 'year') return ranges.createPeriod(ranges.getYearRange(Number(text)));
+  if (shape === 'ordinal' && previousText === 'the' && DAY_OF_MONTH.test(text))
+    return ranges.getDayOfMonth(Number(text), today);
   if (!DATE_SHAPES.has(shape)) return null;
   if (
     ['month', 'day month'].includes(shape) &&

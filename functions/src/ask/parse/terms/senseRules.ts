@@ -112,7 +112,7 @@ export const SENSE_RULES: SenseRule[] = [
   // "By what date must a prize be collected?"
   {
     pattern: /^(claimed|collected|cashed|redeemed)$/,
-    tag: 'redeem',
+    tag: 'deadline',
     applies: ({ term, earlierTerms }) =>
       term.previousWord === 'be' && hasTag(earlierTerms, 'when', 'lastDay'),
   },
@@ -121,6 +121,12 @@ export const SENSE_RULES: SenseRule[] = [
     pattern: /^did i win \w+$/,
     tag: 'ownWinnings',
     applies: ({ next }) => isTagged(next, 'period'),
+  },
+  // "count everything $5,000 and up"
+  {
+    pattern: /^everything$/,
+    tag: 'prize',
+    applies: ({ previous, next }) => isTagged(previous, 'howMany') && isAmount(next),
   },
   // "past 75% sold"
   { pattern: /^past$/, tag: 'above', applies: ({ next }) => isTagged(next, 'quantity') },
@@ -218,7 +224,7 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'gone',
     applies: ({ previous, laterTerms }) =>
       !isTagged(previous, 'quantity', ...SUPERLATIVES) &&
-      isTagged(omitTerms(laterTerms, 'it', 'all')[0], 'topPrize'),
+      (previous?.text === 'count' || isTagged(omitTerms(laterTerms, 'it', 'all')[0], 'topPrize')),
   },
   // "What did it cost me?" is about the user's log, and "what will it cost me?" is not.
   {
@@ -265,11 +271,7 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'money',
     applies: ({ earlierTerms, laterTerms }) => {
       const terms = [...earlierTerms, ...laterTerms];
-      return (
-        hasTag(terms, 'prize') &&
-        hasTag(terms, 'gameName') &&
-        !hasSequence(terms, ['quantity'], ['prize'])
-      );
+      return hasTag(terms, 'prize') && !hasSequence(terms, ['quantity'], ['prize']);
     },
   },
   // "Where are the odds shortest?" and "where did the count stand?" ask for no store.
