@@ -54,6 +54,8 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(?<![\w/])1(?::(?!\d\d\b)|\/(?=\d\.\d|\d{3})(?!20[23]\d\b))(?=\d)/g, '1 in '],
   // "better than 1/4" → "better than 1 in 4"
   [/(?<=(?:better|worse) than |odds (?:of )?)1\/(?=\d\b(?!\/))/gi, '1 in '],
+  // "oddsss" → "oddss", which is one edit from the word
+  [/([a-z])\1{2,}/gi, '$1$1'],
   // "20G" → "20k"
   [/(?<=\d)g\b/gi, 'k'],
   // "≥" → ">="

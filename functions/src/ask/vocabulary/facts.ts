@@ -217,7 +217,7 @@ const FACT_TABLE = {
     rules: [
       [
         'break even | breakeven | money back',
-        'include{,s,d} | count{,s,ed} as | odds count | {counted,part} {in,of} the | what is a | mean{,s}',
+        'include{,s,d} | count{,s,ed} as | odds count | {counted,part} {in,of} the | what is a | what a | mean{,s}',
       ],
     ],
   },

@@ -12,7 +12,7 @@ export const FIGURE_CONCEPTS = {
   games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
     ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
     versions | editions | series | family | selection | releases | print runs
-    additions | arrivals | kinds`,
+    additions | arrivals | kinds | bunch`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
   tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
     {,ticket} inventory | supply`,
@@ -35,10 +35,10 @@ export const FIGURE_CONCEPTS = {
     liability | prize {liability,budget} | bread | guap | bands | total value | value of {,all} {,the} {,remaining,unclaimed} prizes
     {dollar,cash} {figure,worth} | purse | kitty
     in total prizes | {unclaimed,uncollected,remaining} winnings`,
-  maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
+  maxWin: `{most,max,maximum} {,money,amount} {,that} {i,you,we,1,a person,a man,a guy,someone,somebody} {can,could} {,possibly,ever} {win,get,hit,make}
     {max,maximum} {win,wins,payout,winnings} | how much {,money} {can,could} {i,you,we,a person} win
     what {can,could} {i,you,we} win
-    {max,biggest,top} bag | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
+    {max,biggest,top} bag {,you can get} | {max,maximum} {possible,potential} {win,payout,prize} | upside | ceiling prize
     most {bread,cash} i can {get,win} | if {i,you} hit {,it} big
     {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case {,scenario} | the ceiling {on,for,of}`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
@@ -107,7 +107,7 @@ export const FIGURE_CONCEPTS = {
     to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking
     undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}
     owed | hiding | unfound | unawarded
-    can {,still} be {won,hit,had} | {,still} {have,has} to sell | unbought | yet to pay {,out}`,
+    can {,still} be {won,hit,had} | {,still} {have,has} to sell | unbought | yet to pay {,out} | yet to sell`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
@@ -118,7 +118,7 @@ export const FIGURE_CONCEPTS = {
     lose | lost | loses | {hit,went to,dropped to,drop to,go to,reach,reached} 0 | tapped | depleted
     can {not,no longer} be {won,hit,had} | can {not,no longer} {win,hit} the | unwinnable | no longer winnable
     {stripped,emptied,drained} of | off the table | can not be won {anymore,any more}
-    {drop,dropped,fall} to`,
+    {drop,dropped,fall} to | picked clean of | long gone`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
     zombies`,

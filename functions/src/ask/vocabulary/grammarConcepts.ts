@@ -37,7 +37,8 @@ export const GRAMMAR_CONCEPTS = {
     best {to worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
-    sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}`,
+    sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}
+    bottom of the barrel`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
     heftiest | hugest | juiciest | grandest | heaviest | desc`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending

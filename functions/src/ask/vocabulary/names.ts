@@ -4,7 +4,7 @@ import { buildWordSet } from '../text/phraseIndex';
 export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
 
 export const WORDS_AFTER_NAME = buildWordSet(
-  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds top jackpot{,s}',
+  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds top jackpot{,s} or vs dollar',
 );
 
 /** Concept words that are also frequent in the names of games. */

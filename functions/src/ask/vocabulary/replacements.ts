@@ -71,7 +71,7 @@ export const REPLACEMENTS: Record<string, string> = {
   'what do you mean': 'wdym | wym',
   'about to': 'boutta',
   'break even': 'break evens',
-  best: 'bestest | most {good,best} | more best',
+  best: 'bestest | goat | most {good,best} | more best',
   better: 'more {better,good}',
   worst:
     'most {bad,worst} | most {trash,garbage,crappy,terrible,horrible,awful,brutal,unfavorable} | trashiest | suckiest | shittiest | worstest',
@@ -171,6 +171,7 @@ export const REPLACEMENTS: Record<string, string> = {
   games: 'gms | gams | half {,of} the games | a couple {,of} games',
   have: 'hav | hv',
   how: 'hw | hwo',
+  limited: 'ltd',
   left: 'lft | lef',
   lose: 'loose',
   losing: 'loosing',

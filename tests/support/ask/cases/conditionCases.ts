@@ -124,4 +124,14 @@ export const CONDITION_CASES = [
     chats: ['how many of my wins were under $10', 'how much did my last five tickets win'],
     outcome: 'clarification',
   },
+  { chats: ['$100 ticket with the least total cash left in it'], substrings: ['among 3 games'] },
+  {
+    chats: ['cuantos premios de diez mil quedan en Longhorn Loot'],
+    substrings: ['$10,000 prizes'],
+  },
+  {
+    chats: ['how many $100s does it still have'],
+    options: { gameId: '3024' },
+    substrings: ['$100 prizes left'],
+  },
 ];

@@ -28,7 +28,6 @@ const DIRECTIONS: Tag[] = ['best', 'worst', 'highest', 'lowest', 'most', 'fewest
 const SUBSTITUTION_GROUPS: Tag[][] = [
   [...GAME_SCOPES, 'unknown'],
   ['period', 'vaguePeriod'],
-  ['nearMe', 'location'],
   DIRECTIONS,
   ['newest', 'oldest', 'earliest', 'cheapest', 'priciest'],
   ['left', 'claimed', 'printed'],

@@ -39,7 +39,7 @@ function inheritCircumstances(terms: readonly Term[], previousTerms: readonly Te
   if ((subject === 'tickets') !== (previousSubject === 'tickets')) return [...terms];
 
   const inheritedTags = (['period', 'location', 'quantity'] as const).filter(
-    (tag) => !hasTag(terms, tag),
+    (tag) => !hasTag(terms, tag, 'nearMe'),
   );
   const verb = continuesClaims ? [createImpliedTerm({ tag: 'where' })] : [];
   return joinClauses([terms, [...verb, ...filterTerms(previousTerms, ...inheritedTags)]]);

@@ -67,12 +67,15 @@ export function isListQuestion(terms: readonly Term[]): boolean {
   const wording = omitTerms(terms, 'quantity');
   if (hasSequence(wording, ['what'], GAME_NOUNS)) return true;
   if (hasSequence(wording, ['any', 'earliest'], ['game'])) return true;
-  // In "a game that has all its jackpots", "its" refers to no earlier game.
+  // In "a game with all its jackpots" and "a $5 game with prizes left in it", the pronoun refers to no earlier game.
   const referenceIndex = terms.findIndex((term) => isTagged(term, ...SINGULAR_REFERENCES));
   if (referenceIndex >= 0) {
-    return (
-      terms[referenceIndex]?.text === 'its' && hasIndefiniteSubject(terms.slice(0, referenceIndex))
-    );
+    const earlierTerms = terms.slice(0, referenceIndex);
+    return terms[referenceIndex]?.text === 'it'
+      ? hasTag(earlierTerms, 'connector', 'and', 'exclude') &&
+          !hasTag(earlierTerms, 'comma') &&
+          isListQuestion(earlierTerms)
+      : terms[referenceIndex]?.text === 'its' && hasIndefiniteSubject(earlierTerms);
   }
   return (
     hasTag(terms, ...RANKING_TAGS) ||

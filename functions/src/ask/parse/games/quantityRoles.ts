@@ -94,7 +94,8 @@ function isCountedInGame({ previous, noun, terms }: Surroundings): boolean {
   )
     return false;
   return (
-    hasTag(terms, 'gameName', 'selection', 'it', 'thisGame') && hasTag(terms, 'left', 'claimed')
+    hasTag(terms, 'gameName', 'selection', 'it', 'thisGame') &&
+    hasTag(terms, 'left', 'still', 'claimed')
   );
 }
 
@@ -131,8 +132,15 @@ function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroun
 }
 
 /** "3 top prizes", "1 million tickets", "2 of them" */
-function isItemCount({ quantity: { unit }, isMoney, noun }: Surroundings): boolean {
+function isItemCount({
+  quantity: { unit, previousWord },
+  isMoney,
+  noun,
+  previous,
+}: Surroundings): boolean {
   if (isTagged(noun, 'tickets')) return unit !== 'dollars';
+  // "games of 20" states a price.
+  if (previousWord === 'of' && isTagged(previous, ...GAME_NOUNS)) return false;
   return (
     unit === 'none' &&
     !isMoney &&
@@ -142,7 +150,7 @@ function isItemCount({ quantity: { unit }, isMoney, noun }: Surroundings): boole
 
 /** "win $100", but not "win on $5" */
 function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
-  const isObject = !['for', 'on', 'at', 'off'].includes(quantity.previousWord);
+  const isObject = !['for', 'on', 'at', 'off', 'from'].includes(quantity.previousWord);
   return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
 }
 

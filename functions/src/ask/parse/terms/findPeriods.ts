@@ -29,7 +29,7 @@ const WORDS_BEFORE_MAY = buildWordSet('in of since after before during by until 
 
 /** The sequences of token classes that chrono-node is given. Its own search reads "5 to 10" as a time. */
 const DATE_SHAPES = new Set(
-  expandPhrases(`date | {,last} weekday | month {,of} year | {,last} month | day month {,year}
+  expandPhrases(`date | {,last} weekday | month {,of} year | {,last} month | day {,of} month {,year}
     month {,the} day {,year,comma year} | ordinal {,of} month {,year} | month {,the} ordinal {,year,comma year}`).map(
     (shape) => shape.join(' '),
   ),

@@ -21,7 +21,9 @@ function isRestatedCount(count: QuantityTerm, terms: readonly Term[]): boolean {
   const [previous, next, afterNext] = [terms[index - 1], terms[index + 1], terms[index + 2]];
   return (
     (isTagged(previous, 'those') && areAdjacent(previous, count)) ||
-    (count.article === 'the' && isTagged(next, 'gameName') && isTagged(afterNext, 'games')) ||
+    (count.article === 'the' &&
+      isTagged(next, 'gameName') &&
+      isTagged(afterNext, 'games', 'topPrize')) ||
     (next?.text.startsWith('different') ?? false)
   );
 }
