@@ -13,6 +13,8 @@ interface SwitchItemProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'le
 /** A row that is one switch: a tap anywhere on it toggles. */
 export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): ReactElement {
   const colors = useThemeColors();
+  // react-native-web uses activeThumbColor, not thumbColor, for a switch that is on.
+  const thumbColors = { thumbColor: colors.textOnFill, activeThumbColor: colors.textOnFill };
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <ListItem
@@ -22,7 +24,7 @@ export function SwitchItem({ isOn, onChange, ...itemProps }: SwitchItemProps): R
             <Switch
               value={isOn}
               trackColor={{ true: colors.accentFill, false: colors.mutedFill }}
-              thumbColor={colors.textOnFill}
+              {...thumbColors}
             />
           </Box>
         }
