@@ -1,4 +1,5 @@
 import { addDays } from '@prizetally/domain/dates';
+import type { Game } from '@prizetally/domain/game';
 import type { LoggedTicket } from '@prizetally/domain/ticket';
 import { getTexasDate } from '@prizetally/functions/src/texasTime';
 import type { Page } from 'playwright-core';
@@ -6,14 +7,6 @@ import type { Scene, SceneContext } from '../scene';
 import { waitForText } from '../sceneActions';
 
 const USER_ID = 'gold';
-const FAVORITE_GAME_IDS = ['3013', '3302', '3049'];
-const SAMPLE_TICKETS: (Partial<LoggedTicket> & { ageDays: number })[] = [
-  { ageDays: 0, gameId: '3033', cost: 20 },
-  { ageDays: 0, result: 'win', prizeAmount: 10, note: 'Caprock Corner Store' },
-  { ageDays: 8, gameId: '3302', result: 'loss' },
-  { ageDays: 9, gameId: '3301', cost: 20, result: 'win', prizeAmount: 20 },
-  { ageDays: 20, result: 'loss' },
-];
 
 function buildTicket(fields: Partial<LoggedTicket>, ageDays: number): LoggedTicket {
   return {
@@ -32,13 +25,33 @@ function buildTicket(fields: Partial<LoggedTicket>, ageDays: number): LoggedTick
 }
 
 async function seedPlayerData({ firestore }: SceneContext, weeklyLimit = 50): Promise<void> {
+  async function findGameId(price: number, status: Game['status']): Promise<string> {
+    const games = firestore.collection('games').where('price', '==', price);
+    const [game] = (await games.where('status', '==', status).limit(1).get()).docs;
+    if (!game) throw new Error(`No game has price ${price} and status "${status}".`);
+    return game.id;
+  }
+  const gameIds = {
+    cheap: await findGameId(5, 'active'),
+    expensive: await findGameId(20, 'active'),
+    closing: await findGameId(20, 'closing'),
+  };
+  const tickets = [
+    buildTicket({ gameId: gameIds.expensive, cost: 20 }, 0),
+    buildTicket(
+      { gameId: gameIds.cheap, result: 'win', prizeAmount: 10, note: 'Caprock Corner Store' },
+      0,
+    ),
+    buildTicket({ gameId: gameIds.cheap, result: 'loss' }, 8),
+    buildTicket({ gameId: gameIds.closing, cost: 20, result: 'win', prizeAmount: 20 }, 9),
+    buildTicket({ gameId: gameIds.cheap, result: 'loss' }, 20),
+  ];
   const user = firestore.doc(`users/${USER_ID}`);
   await user.update({ weeklyLimit });
-  for (const [index, { ageDays, ...overrides }] of SAMPLE_TICKETS.entries()) {
-    const { id, ...fields } = buildTicket(overrides, ageDays);
+  for (const [index, { id, ...fields }] of tickets.entries()) {
     await user.collection('tickets').doc(`${id}-${index}`).set(fields);
   }
-  for (const gameId of FAVORITE_GAME_IDS) {
+  for (const gameId of Object.values(gameIds)) {
     await user.collection('favorites').doc(gameId).set({ userId: USER_ID, gameId });
   }
 }
@@ -102,7 +115,7 @@ export const scenes: Scene[] = [
   buildScene('ticket-form-new', [OPEN_HUB, 'Add a ticket'], 'Choose a game'),
   buildScene('ticket-form-delete', [OPEN_HUB, 'Won $10', 'Delete ticket'], 'Delete this ticket?'),
   buildScene('hub-tickets', [OPEN_HUB], 'Claim by'),
-  buildScene('hub-favorites', [OPEN_HUB, 'Favorites'], 'Mustang Money'),
+  buildScene('hub-favorites', [OPEN_HUB, 'Favorites'], 'Closes'),
   buildScene('hub-empty', [OPEN_HUB], 'your first ticket', { prepare: undefined }),
   buildScene('hub-limit', [OPEN_HUB], 'time for a break', {
     prepare: (context) => seedPlayerData(context, 20),
