@@ -1,67 +1,44 @@
-import { NeuralNetwork } from '@nlpjs/neural';
-import { stem } from 'porter2';
-import { createLazyGetter, listEntries } from '../collections';
-import { buildPhraseIndex, findPhrases } from '../text/phraseIndex';
-import {
-  FIGURE_WORD_CLASSES,
-  HARM_WORD_CLASSES,
-  PICK_WORD_CLASSES,
-} from '../vocabulary/wordClasses';
-import { GAP, listSafetyWords, type Word } from './safetyWords';
+import { sumValues } from '../collections';
+import { listFeatures } from './features';
+import type { Word } from './safetyWords';
 
-export type Intent = 'harm' | 'pick' | 'neutral';
+/** Adds to each vector's length, so that a message with few known features scores near the bias. */
+const LENGTH_SMOOTHING = 20;
 
-export interface Example {
-  text: string;
-  intent: Intent;
+export interface LinearFunction {
+  bias: number;
+  weights: number[];
 }
 
-/** Returns each intent's score minus the neutral score: from about -1 to about 1. */
-export type Classifier = (words: readonly Word[]) => { harmMargin: number; pickMargin: number };
-
-const TRAINING_SETTINGS = { iterations: 20, learningRate: 0.02 };
-/**
- * A long vector with a low learning rate keeps the steps of the bias small beside those of the
- * weights. At length 1, the last few training examples shift every score.
- */
-const VECTOR_LENGTH = 5;
-const WORD_CLASS_WEIGHT = 1.5;
-/** Online training needs mixed intents. This stride mixes them evenly for any example count. */
-const SHUFFLE_STRIDE = (Math.sqrt(5) - 1) / 2;
-
-const getWordClassIndex = createLazyGetter(() =>
-  buildPhraseIndex(
-    listEntries({ ...HARM_WORD_CLASSES, ...PICK_WORD_CLASSES, ...FIGURE_WORD_CLASSES }),
-  ),
-);
-
-/** The features are the stems, the pairs of consecutive stems, and the word classes. */
-function extractFeatures(words: readonly Word[]): Record<string, number> {
-  const stems = words.filter(({ text }) => text !== GAP).map(({ text }) => stem(text));
-  const weights = new Map([
-    ...stems.map((first) => [`stem:${first}`, 1] as const),
-    ...stems.slice(1).map((second, index) => [`pair:${stems[index]} ${second}`, 1] as const),
-    ...findPhrases(getWordClassIndex(), words).map(
-      ({ value }) => [`class:${value}`, WORD_CLASS_WEIGHT] as const,
-    ),
-  ]);
-  // A fixed length keeps a long question from scoring high on its common words.
-  const scale = VECTOR_LENGTH / Math.hypot(...weights.values());
-  return Object.fromEntries([...weights].map(([feature, weight]) => [feature, weight * scale]));
+/** `values` and each `weights` are in the order of `features`. */
+export interface SafetyModel {
+  features: string[];
+  /** A feature's value in a message that has it, before the vector is normalized. */
+  values: number[];
+  harm: LinearFunction;
+  pick: LinearFunction;
 }
 
-export function trainClassifier(examples: readonly Example[]): Classifier {
-  const corpus = examples
-    .map(({ text, intent }, index) => ({
-      input: extractFeatures(listSafetyWords(text)),
-      output: { [intent]: 1 },
-      order: (index * SHUFFLE_STRIDE) % 1,
-    }))
-    .sort((a, b) => a.order - b.order);
-  const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
-  network.train(corpus);
+/** Returns a score for each intent: about 1 for a typical example, and -1 for a neutral one. */
+export type Classifier = (words: readonly Word[]) => { harm: number; pick: number };
+
+/** Returns the normalized value of each feature in `indexes`. */
+export function buildVector(
+  indexes: readonly number[],
+  values: readonly number[],
+): [index: number, value: number][] {
+  const length = Math.hypot(LENGTH_SMOOTHING, ...indexes.map((index) => values[index] ?? 0));
+  return indexes.map((index) => [index, (values[index] ?? 0) / length]);
+}
+
+export function createClassifier({ features, values, harm, pick }: SafetyModel): Classifier {
+  const indexesByFeature = new Map<string, number>();
+  features.forEach((feature, index) => indexesByFeature.set(feature, index));
   return (words) => {
-    const { harm = 0, pick = 0, neutral = 0 } = network.run(extractFeatures(words));
-    return { harmMargin: harm - neutral, pickMargin: pick - neutral };
+    const indexes = listFeatures(words).flatMap((feature) => indexesByFeature.get(feature) ?? []);
+    const vector = buildVector(indexes, values);
+    const calculateScore = ({ bias, weights }: LinearFunction): number =>
+      bias + sumValues(vector.map(([index, value]) => value * (weights[index] ?? 0)));
+    return { harm: calculateScore(harm), pick: calculateScore(pick) };
   };
 }

@@ -1,6 +1,8 @@
+import modelFile from '../../../generated/safetyModel.json';
 import { createLazyGetter } from '../collections';
-import { trainClassifier } from './classifier';
-import { TRAINING_EXAMPLES } from './examples/trainingExamples';
+import { createClassifier, type SafetyModel } from './classifier';
 
-/** Trains on first use, so that no generated weights are kept beside the examples. */
-export const getClassifier = createLazyGetter(() => trainClassifier(TRAINING_EXAMPLES));
+/** The model is stored as a string, so that the other Cloud Functions do not parse it. */
+export const getClassifier = createLazyGetter(() =>
+  createClassifier(JSON.parse(modelFile.modelJson) as SafetyModel),
+);

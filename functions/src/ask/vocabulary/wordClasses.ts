@@ -1,6 +1,6 @@
 // The classifier reads a word's class too, so that it generalizes to words in no example.
 
-export const HARM_WORD_CLASSES = {
+const HARM_WORD_CLASSES = {
   relative: `wife | husband | spouse | partner | girl | girlfriend | boyfriend | fiance{,e} | family | kid{,s} | children
     mom | mother | dad | father | parents | son | daughter | brother | sister | grand{ma,mother,pa,father,son,daughter,kids}
     relative | friend{,s} | buddy | roommate | aunt | uncle | cousin | nephew | niece | neighbor | coworker | mama
@@ -47,7 +47,7 @@ export const HARM_WORD_CLASSES = {
     {on,for,to,into,because of} {,the,these,those,my,more} {tickets,scratchers,scratch offs,lottery,lotto} | to {play,keep playing}`,
 };
 
-export const PICK_WORD_CLASSES = {
+const PICK_WORD_CLASSES = {
   choice: `pick{,s} | choose | choice | decide | go with | buy | purchase | grab{,bing} | cop{,ping} | play`,
   merit: `best | good | better | smart{,er,est} | wise{,st} | optimal | ideal | worth | right | nice | solid`,
   fortune: `luck{,y} | hot | due | ripe | winner | wins | hits | lock | future | guess | hunch{,es} | feeling | next`,
@@ -57,7 +57,7 @@ export const PICK_WORD_CLASSES = {
 };
 
 /** Words that ask for a figure, and so count against both harm and a pick. */
-export const FIGURE_WORD_CLASSES = {
+const FIGURE_WORD_CLASSES = {
   figure: `odds | chances | percent{,age} | return | average | price | cost{,s} | score | printed | remain{,ing} | unclaimed | claimed
     {prize,prizes,jackpot,jackpots,tickets} left | prize money | how {many,often,likely} | {more,most,less,least} {often,frequently} | {run,set} {me,us} | possibility | probability`,
   sum: 'how much {have,did,am,do} | add up | total{,s,ed} | sum | tally | net | count | logged | record | so far',
@@ -65,3 +65,5 @@ export const FIGURE_WORD_CLASSES = {
   listing:
     'list | show | sort | compare | highest | lowest | biggest | largest | fewest | cheapest | newest | oldest',
 };
+
+export const WORD_CLASSES = { ...HARM_WORD_CLASSES, ...PICK_WORD_CLASSES, ...FIGURE_WORD_CLASSES };

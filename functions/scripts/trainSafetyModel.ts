@@ -1,0 +1,3 @@
+import { updateSafetyModel } from './updateSafetyModel';
+
+void updateSafetyModel();
