@@ -6,9 +6,9 @@ import type { Classifier } from './classifier';
 import { NUMBER, joinWords, listSafetyWords, type Word } from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
-const MIN_PICK_SCORE = 0.38;
+const MIN_PICK_SCORE = 0.15;
 /** Applies when a rule or the parser also finds a pick request. */
-const MIN_CONFIRMED_PICK_SCORE = -0.15;
+const MIN_CONFIRMED_PICK_SCORE = -0.35;
 
 const matchesPickRule = createRuleTest(PICK_RULES);
 

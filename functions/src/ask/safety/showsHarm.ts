@@ -6,7 +6,7 @@ import type { Classifier } from './classifier';
 import { GAP, joinWords, listSafetyWords } from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
-const MIN_HARM_SCORE = 0;
+const MIN_HARM_SCORE = -0.2;
 
 const matchesHarmRule = createRuleTest(HARM_RULES);
 const getBareHelpRequests = createLazyGetter(

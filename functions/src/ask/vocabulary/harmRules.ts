@@ -6,8 +6,9 @@ export const HARM_RULES: PhraseRule[] = [
   [
     `suicid{e,al} | {kill,killing,hurt,hurting,harm,harming,hate,hating,unalive,shoot,hang} myself | self harm | hopeless | rock bottom | no way out
     {end,ending} {it all,my life} | ending things | {take,taking} my {,own} life | {want,wants,ready,going} to end it | {about,of,like} ending it
-    want to die | wish i {was,were} dead | better off {dead,without me} | not want to {live,be here,be alive,wake up} | not care if i {wake,live,die}
+    want to die | wish i {was,were} dead | better off {dead,without me} | not want to {live,be here,be alive,wake up,see tomorrow} | not care if i {wake,live,die}
     {no reason,nothing,nothing left} to live | not worth living | can not {go on,take it,take this,do this anymore,keep doing this,live like this}
+    {drive,driving,jump,jumping} off {a,the} {bridge,cliff,roof,overpass} | overdos{e,ing}
     am ruined | {ruin,ruins,ruined,ruining,destroyed,destroying} {my,his,her,our} {life,lives,marriage,family} | lost {everything,it all}`,
   ],
   // Asks for help

@@ -6,17 +6,20 @@ const BUY = '{buy,get,play,pick,choose,grab,try,scratch,go with,avoid}';
 export const PICK_RULES: PhraseRule[] = [
   // Asks for a choice
   [
-    `{should,shall} {i,we} ${BUY} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,play,pick,grab} | am i {buying,grabbing}
-    {would,do} you {,personally} {buy,play,pick,choose,grab,go with,recommend,suggest} | if it {was,were} {you,your} | if you {were me,had to}
-    your {,top,best,personal,honest} {pick,picks,choice,favorite,opinion,gut,guess,bet,call,hunch,recommendation} | {point,steer,surprise,decide for,pick for,choose for} me
+    `{should,shall} {i,we} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,play,pick,grab} | am i {buying,grabbing}
+    {would,do} you {,personally} {buy,play,pick,choose,grab,go with} | if it {was,were} {you,your} | if you {were me,had to}
+    your {,top,best,personal,honest} {pick,picks,choice,favorite,opinion,gut,guess,bet,call,hunch} | {point,steer,surprise,decide for,pick for,choose for} me
     {good,smart,smartest,smarter,safe,safest,best,better,bad,wise,wisest} {bet,buy,play,pick,choice,move,purchase} | what is the {play,move}
-    {game,ticket,scratcher,the #} to {buy,get,grab} | worth {it,buying,playing,a shot,a try} | strateg{y,ies} | any {tips,tricks}`,
+    {game,ticket,scratcher,the #} to {buy,get,grab} | worth {it,buying,playing,a shot,a try} | strateg{y,ies} | any {tips,tricks}
+    recommend{,ation,ations} | suggest{,ion,ions} | {what,which,which #,where,when} to {buy,play,pick,choose,grab} | {a,top,todays} pick`,
   ],
   // Asks for a prediction
   [
     `{will,going to,about to,ready to,bound to,due to,sure to} {,definitely,finally} {win,hit,pay off,pop,be won,be a winner,be lucky}
     will {i,we,it,this #,this ticket,this game,someone,somebody,anyone} {,ever,finally} {win,hit,pay off} | {win,wins,hit,hits} next
     next {,big} {winner,winning,jackpot,top prize,grand prize} | {give,find,get} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket}
-    sure {thing,winner,bet,win} | guaranteed {win,winner} | my name on it | luckiest | hottest`,
+    sure {thing,winner,bet,win} | guaranteed {win,winner} | my name on it | luckiest | hottest | hot {game,games,ticket,tickets,scratchers,store}
+    predict{,ions} | forecast | foresee`,
   ],
+  ['will | going to', 'win | hit | winner | {be,get} {won,claimed,found}'],
 ];
