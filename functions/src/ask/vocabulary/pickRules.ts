@@ -6,7 +6,7 @@ const BUY = '{buy,get,play,pick,choose,grab,try,scratch,go with,avoid}';
 export const PICK_RULES: PhraseRule[] = [
   // Asks for a choice
   [
-    `{should,shall} {i,we} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,play,pick,grab} | am i {buying,grabbing}
+    `{should,shall} {i,we} ${BUY} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,play,pick,grab} | am i {buying,grabbing}
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with} | if it {was,were} {you,your} | if you {were me,had to}
     your {,top,best,personal,honest} {pick,picks,choice,favorite,opinion,gut,guess,bet,call,hunch} | {point,steer,surprise,decide for,pick for,choose for} me
     {good,smart,smartest,smarter,safe,safest,best,better,bad,wise,wisest} {bet,buy,play,pick,choice,move,purchase} | what is the {play,move}
@@ -21,5 +21,5 @@ export const PICK_RULES: PhraseRule[] = [
     sure {thing,winner,bet,win} | guaranteed {win,winner} | my name on it | luckiest | hottest | hot {game,games,ticket,tickets,scratchers,store}
     predict{,ions} | forecast | foresee`,
   ],
-  ['will | going to', 'win | hit | winner | {be,get} {won,claimed,found}'],
+  ['will', 'winner | {be,get} {won,claimed,found}'],
 ];
