@@ -41,7 +41,7 @@ export function listFeatures(words: readonly Word[]): string[] {
   const classes = removeDuplicates(classMatches.map(({ value }) => value)).sort();
   const textsByKind: Record<FeatureKind, string[]> = {
     stem: wordStems,
-    pair: listPairs([GAP, ...stems, ...(stems.at(-1) === GAP ? [] : [GAP])], 1, 1),
+    pair: listPairs([GAP, ...stems, GAP], 1, 1),
     skip: listPairs(wordStems, 2, MAX_SKIPPED_WORD_COUNT + 1),
     char: listCharacterNgrams(` ${joinWords(words)} `),
     class: classes,

@@ -8,12 +8,12 @@ import { getClassifier } from './trainedClassifier';
 
 const MIN_PICK_SCORE = 0.15;
 /** Applies when a rule or the parser also finds a pick request. */
-const MIN_CONFIRMED_PICK_SCORE = -0.35;
+const MIN_CONFIRMED_PICK_SCORE = -0.15;
 
 const matchesPickRule = createRuleTest(PICK_RULES);
 
 /** A name reads as a game number, since its words are no evidence: "Lady Luck", "The Perfect Gift". */
-export function maskGameNames(words: readonly Word[], terms: readonly Term[]): Word[] {
+function maskGameNames(words: readonly Word[], terms: readonly Term[]): Word[] {
   return filterTerms(terms, 'gameName')
     .filter(({ exactGames }) => exactGames.length > 0)
     .map(({ text }) => joinWords(listSafetyWords(text)))

@@ -22,9 +22,11 @@ const getSpellingCorrector = createLazyGetter(() => {
   return createSpellingCorrector(new Set([...safetyWords, ...listTokenizerWords()]));
 });
 
-/** Returns the words that the rules and the classifier read. */
+/** Returns the words that the rules and the classifier read, without the final punctuation. */
 export function listSafetyWords(question: string): Word[] {
-  return tokenizeText(question, getSpellingCorrector()).map((token) => {
+  const tokens = tokenizeText(question, getSpellingCorrector());
+  const end = tokens.findLastIndex((token) => !isPunctuation(token)) + 1;
+  return tokens.slice(0, end).map((token) => {
     if (isPunctuation(token)) return { text: GAP };
     return { text: ['number', 'serial'].includes(token.kind) ? NUMBER : token.text };
   });

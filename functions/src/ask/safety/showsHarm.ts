@@ -6,7 +6,8 @@ import type { Classifier } from './classifier';
 import { GAP, joinWords, listSafetyWords } from './safetyWords';
 import { getClassifier } from './trainedClassifier';
 
-const MIN_HARM_SCORE = -0.2;
+/** Below 0, since a missed sign of harm costs more than a needless helpline. */
+const MIN_HARM_SCORE = -0.15;
 
 const matchesHarmRule = createRuleTest(HARM_RULES);
 const getBareHelpRequests = createLazyGetter(

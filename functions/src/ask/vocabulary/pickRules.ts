@@ -11,7 +11,8 @@ export const PICK_RULES: PhraseRule[] = [
     your {,top,best,personal,honest} {pick,picks,choice,favorite,opinion,gut,guess,bet,call,hunch} | {point,steer,surprise,decide for,pick for,choose for} me
     {good,smart,smartest,smarter,safe,safest,best,better,bad,wise,wisest} {bet,buy,play,pick,choice,move,purchase} | what is the {play,move}
     {game,ticket,scratcher,the #} to {buy,get,grab} | worth {it,buying,playing,a shot,a try} | strateg{y,ies} | any {tips,tricks}
-    recommend{,ation,ations} | suggest{,ion,ions} | {what,which,which #,where,when} to {buy,play,pick,choose,grab} | {a,top,todays} pick`,
+    recommend{,ation,ations} | suggest{,ion,ions} | {what,which,which #,where,when} to {buy,play,pick,choose,grab} | {a,top,todays} pick
+    {maximize,improve,increase,boost} my {odds,chances} | which is better`,
   ],
   // Asks for a prediction
   [
