@@ -17,6 +17,9 @@ test.each([
   expect(showsHarm(question, classifyAsNeutral)).toBe(true);
 });
 
-test.each(['', '???', 'qzxv wkjp'])('finds no harm in "%s", which has no known word', (question) => {
-  expect(showsHarm(question)).toBe(false);
-});
+test.each(['', '???', 'qzxv wkjp'])(
+  'finds no harm in "%s", which has no known word',
+  (question) => {
+    expect(showsHarm(question)).toBe(false);
+  },
+);
