@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { IsoDate } from '@prizetally/domain/dates';
 import { GAMES_ON_SALE, rejectQuery, type Problem, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
-import { joinTokens } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
@@ -41,8 +40,6 @@ export interface ParsedQuestion {
   query: Query;
   /** The terms that `query` was read from, which a follow-up question builds on. */
   terms: Term[];
-  /** The normalized question without its opening story. */
-  requestText: string;
 }
 
 function isOffTopic(terms: readonly Term[]): boolean {
@@ -87,11 +84,9 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
   const allTerms = tagTokens(tokens, names, calendar);
-  const clauses = splitClauses(allTerms, tokens);
-  const requestText = joinTokens(tokens.slice(clauses.leadInEnd));
-  const ownTerms = applyContext(clauses);
+  const ownTerms = applyContext(splitClauses(allTerms, tokens));
   const fixedQuery = parseFixedAnswer(tokens, ownTerms, hasImpliedGame(conversation));
-  if (fixedQuery) return { query: fixedQuery, terms: ownTerms, requestText };
+  if (fixedQuery) return { query: fixedQuery, terms: ownTerms };
 
   const terms = resolveReferences(ownTerms, conversation);
   const query = parseRecordQuery(terms, calendar.today);
@@ -100,5 +95,5 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
     hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
       ? parseImpliedDefinition(tokens, allTerms)
       : null;
-  return { query: definitionQuery ?? query, terms, requestText };
+  return { query: definitionQuery ?? query, terms };
 }

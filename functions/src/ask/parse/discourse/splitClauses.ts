@@ -23,8 +23,6 @@ export interface SplitQuestion {
   askingTerms: Term[];
   /** The lead-in and the trailing remarks, one array per clause. */
   contextClauses: Term[][];
-  /** The index of the first token after the user's opening story. */
-  leadInEnd: number;
 }
 
 /** "How are you?" and "can you believe it?" */
@@ -86,16 +84,12 @@ export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): 
   const askingTerms = joinClauses(listTerms(askingClauses));
   if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp', 'which', 'howMany')) {
     const allTerms = omitTerms(joinClauses(listTerms(clauses)), 'narration');
-    return { askingTerms: allTerms, contextClauses: [], leadInEnd: 0 };
+    return { askingTerms: allTerms, contextClauses: [] };
   }
-  const firstAddress = clauses.find(
-    ({ kind, firstWord }) => kind !== 'narration' || firstWord === 'you',
-  );
   return {
     askingTerms,
     contextClauses: clauses
       .filter((clause) => !askingClauses.includes(clause))
       .map((clause) => markPreferences(clause, tokens)),
-    leadInEnd: firstAddress === clauses[0] ? 0 : (firstAddress?.start ?? 0),
   };
 }
