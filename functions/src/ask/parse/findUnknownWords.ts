@@ -27,7 +27,9 @@ function altersName({ terms }: Run): boolean {
   const hasAddedNoun = terms.some(
     (term) => isNameLike(term) && (term.isCapitalized || isEnglishWord(term.text)),
   );
-  const partCount = filterTerms(terms, 'gameName', 'unknown', 'quantity').length;
+  const partCount = filterTerms(terms, 'gameName', 'unknown', 'quantity').filter(
+    ({ tag, text }) => tag !== 'gameName' || !/^\d{4}$/.test(text),
+  ).length;
   return partCount > 1 && hasTag(terms, 'gameName') && (isPartial || hasAddedNoun);
 }
 

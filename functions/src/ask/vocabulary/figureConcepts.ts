@@ -12,7 +12,7 @@ export const FIGURE_CONCEPTS = {
   games: `games | ${SCRATCHERS} | {${SCRATCHER},scratch,instant,lottery} games | titles | options
     ones | choices | {kinds,types} of {tickets,games,${SCRATCHERS}} | different tickets | lineup
     versions | editions | series | family | selection | releases | print runs
-    additions | arrivals | kinds | bunch`,
+    additions | arrivals | kinds | bunch | these things | instants | varieties`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
   tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
     {,ticket} inventory | supply`,
@@ -23,7 +23,8 @@ export const FIGURE_CONCEPTS = {
     big money prize{,s} | top end
     big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}
     at the top | up top
-    {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}`,
+    {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}
+    top {cash,shelf} prize{,s} | maximum payouts`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
     payday{,s} | reward{,s} | windfall | haul`,
@@ -48,7 +49,7 @@ export const FIGURE_CONCEPTS = {
     tickets {,does,would,will,do} {it take,it takes} | {does,would} it take {,on average} to {win,hit,get,land,find}
     ticket{,s} {per,for each,for every}
     {winners,wins} per ticket | crack at | stab at | prospects
-    1 {win,winner} in {what,how many} | cards per | possibilit{y,ies}`,
+    1 {win,winner} in {what,how many} | cards per | possibilit{y,ies} | long shot`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
@@ -59,7 +60,8 @@ export const FIGURE_CONCEPTS = {
     net positive | positive {return,outcome} | {prize,prizes,win} {over,above} {cost,price} | in the {green,black} on
     {break even,breakeven,breakevens,pushes} {,prizes} {stripped,excluded,removed,left,taken,aside} {,out}
     {get,getting,be,being,end,ending,finish,come,coming} {ahead,up ahead,out up} | more than {,my,your} money back
-    {leave,leaves,put,puts} {me,you} ahead | beat break even`,
+    {leave,leaves,put,puts} {me,you} ahead | beat break even
+    money ahead | {beat,clear,clearing} {the,its,its own} ticket price`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s} | just a refund | prizes that {,only,just} refund the ticket`,
@@ -84,7 +86,7 @@ export const FIGURE_CONCEPTS = {
     {get,gets,gets what,land,lands} out of 100`,
   price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
     {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me
-    the damage {for,on} | cost me | sticker price | price tag | denom{,s}`,
+    the damage {for,on} | cost me | sticker price | price tag | denom{,s} | face value`,
   spend: `pay | paying | spend | spending | afford`,
   percent: `percent | percentage | % | share | fraction | portion | proportion`,
   soldOut: `{sold,selling,sell} {out,through} | sellthrough | picked {over,through,clean} | far {along,gone,through}
@@ -107,7 +109,8 @@ export const FIGURE_CONCEPTS = {
     to go | kicking around | {hanging,laying,lying} around | in the mix | still up | waiting | for the taking
     undistributed | unscratched | not yet {claimed,won,hit,sold} | yet to be {claimed,won,hit,sold}
     owed | hiding | unfound | unawarded
-    can {,still} be {won,hit,had} | {,still} {have,has} to sell | unbought | yet to pay {,out} | yet to sell`,
+    can {,still} be {won,hit,had} | {,still} {have,has} to sell | unbought | yet to pay {,out} | yet to sell
+    still to sell | remained | circulating`,
   still: `still | available | anymore | any more`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
@@ -121,7 +124,7 @@ export const FIGURE_CONCEPTS = {
     {drop,dropped,fall} to | picked clean of | long gone`,
   dead: `dead | zombie | tapped out | {,all,sold,run,ran,fresh} out of {,their,its} ${TOP_PRIZE}
     cooked | busted | dry | toast | drained | {top prizes,jackpots,top tier,top prize} {,fully,completely} {depleted,used up,sold out}
-    zombies`,
+    zombies | jackpot less | out of top payouts`,
   untouched: `untouched | full set | {every,each} {,single} 1 of | every last 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved
@@ -154,7 +157,7 @@ export const FIGURE_CONCEPTS = {
     end of {game,sales,life} {,date} | until {when,what day,what date} {,do,will,can} {they,i,you} {sell,buy}
     {get,gets,be} {yanked,axed,removed,cut,killed,canceled,cancelled,phased out,shut down,taken off} | {stop,stops,quit} {making,printing}
     off the {shelves,shelf,market}
-    {kill,killed} {,off} | pull the plug | be closed`,
+    {kill,killed} {,off} | pull the plug | be closed | closures`,
   closing: `closing {,out,down} | ending | going away | {being,getting} {pulled,discontinued,retired,phased out}
     retiring | leaving | on {the,their,its} way out | winding down | wrapping up | shutting down | expiring
     {they,state,lottery} {,are,is} {pulling,pull,yanking,killing,dropping,discontinuing,removing,taking,cutting,axing}
@@ -167,12 +170,13 @@ export const FIGURE_CONCEPTS = {
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
     {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}
     in the stores
-    {active,open} {or,and,plus} closing | {on,for} sale today | in {rotation,the bins,the dispensers}`,
+    {active,open} {or,and,plus} closing | {on,for} sale today | in {rotation,the bins,the dispensers}
+    in the rotation | on the rack`,
   deadline: `deadline{,s} | expire{,s} | expiration {,date} | expiry | cut off | cutoff | too late | valid
     still {,any} good | good {until,through} | claimable | redeemable | {claim,redeem,cash} by
     {final,last} {redemption,claim} {date,day} | redemption {date,window,period} | still have time
     void | worthless | how late
-    {clock,time} {run,runs,ran} out`,
+    {clock,time} {run,runs,ran} out | payable`,
   redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
     turn {,it,them,this,that} in | get paid`,
   lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
@@ -181,7 +185,7 @@ export const FIGURE_CONCEPTS = {
   store: `store | retailer | shop | location | place | spot | {gas,filling,service} station | station
     {convenience,grocery,corner,liquor} store | seller | vendor | outlet | business | address
     establishment | merchant
-    outfit | dealer | supermarket | grocer`,
+    outfit | dealer | supermarket | grocer | point of sale`,
   stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
     {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses
     establishments | merchants | markets | by {retailer,store} | stops | marts | bodegas
@@ -213,7 +217,7 @@ export const FIGURE_CONCEPTS = {
     spent | {cost,costing} me {,in tickets} so far | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
     my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
-    how much i {spend,dropped} | of my money {has gone,went}`,
+    how much i {spend,dropped} | of my money {has gone,went} | outlay`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}

@@ -46,8 +46,8 @@ export const FILLER_PHRASES = `
   by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if any | if so
   if you do not mind | if it is not too much trouble | if its not too much trouble | would you mind | or not | or no | or what
   or something | or anything | or so | or nah | more or less | give or take | sort of | kind of | on average | 1th of all
-  out of {,the} | out of curiosity | long shot | no {way,cap,lie,joke,rush,offense,worries,idea} | not sure | {1,1 more,last,another,next,quick} {question,thing}
-  {,the} texas lottery | {state of,all of,all over} texas | {going by,based on,given} what is {left,unclaimed}
+  out of {,the} | out of curiosity | no {way,cap,lie,joke,rush,offense,worries,idea} | not sure | {1,1 more,last,another,next,quick} {question,thing}
+  {,the} texas lottery | {state of,all of,all over} texas | {going by,based on,given,from,with} what is {left,unclaimed}
   {not,without} {break,breaking} the bank | god bless | bless you | have a {good,great,nice,blessed} {day,1,night} | got it | all right
   good to know | sounds good | you know | {1,a} more time | you all | in the {name,title} | in {its,their} name{,s} | by name
   i do not know | according to | {latest,most recent,newest} {data,report,numbers,figures,update} | as it stands | as well

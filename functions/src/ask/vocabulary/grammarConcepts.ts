@@ -94,7 +94,7 @@ export const GRAMMAR_CONCEPTS = {
     {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be`,
 
-  thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,on}
+  thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
   it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
   those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list`,
@@ -109,7 +109,7 @@ export const GRAMMAR_CONCEPTS = {
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
     of {all of them,them all}`,
-  thatTime: `{that,the same} {day,week,month,year,date,period} | while i was {gone,away,out}`,
+  thatTime: `{that,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 
   and: `and | also | as well as | along with`,

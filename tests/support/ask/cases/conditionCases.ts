@@ -134,4 +134,13 @@ export const CONDITION_CASES = [
     options: { gameId: '3024' },
     substrings: ['$100 prizes left'],
   },
+  { chats: ["who sold game 3024's top prizes"], substrings: ['for Longhorn Loot'] },
+  {
+    chats: ['They are out of Longhorn Loot. Which $10 game has the best odds apart from it?'],
+    substrings: ['except “longhorn loot”'],
+  },
+  {
+    chats: ['Our rule is no closing games. Best odds at $20?'],
+    substrings: ['close date not announced'],
+  },
 ];

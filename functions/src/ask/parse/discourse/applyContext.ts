@@ -23,7 +23,7 @@ import { inheritGoal, inheritPrize } from './inheritPrize';
 import { readEdition, readGames, readPreferences, readUnknownGames } from './readGames';
 import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
-import { resolveExclusion } from './resolveExclusion';
+import { nameExcludedGames, resolveExclusion } from './resolveExclusion';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
 /** Returns the terms of one context clause that the asking terms lack and need. */
@@ -56,7 +56,7 @@ function asksForWinners(terms: readonly Term[]): boolean {
 const readLocation: ContextReader = (clause, askingTerms) => {
   const asksForStores =
     selectSubject(askingTerms) === 'claims' ||
-    (hasTag(askingTerms, 'followUp', 'sold', 'claimed', ...PRIZE_NOUNS) &&
+    (hasTag(askingTerms, 'followUp', 'howMany', 'sold', 'claimed', ...PRIZE_NOUNS) &&
       askingTerms.some(isLocative)) ||
     asksForWinners(askingTerms);
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
@@ -172,7 +172,10 @@ export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Te
   const clauses = contextClauses.map((clause) =>
     resolveExclusion(omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'), askingTerms),
   );
-  const ownTerms = inheritPrize(removeNeutralWords(askingTerms), clauses.flat());
+  const ownTerms = inheritPrize(
+    removeNeutralWords(nameExcludedGames(askingTerms, clauses.flat())),
+    clauses.flat(),
+  );
   const terms = CONTEXT_READERS.reduce(
     (currentTerms, readContext) => addContext(currentTerms, clauses, readContext),
     inheritGoal(ownTerms, contextClauses),

@@ -86,7 +86,7 @@ export function isRestriction(terms: readonly Term[]): boolean {
     hasSequence(
       contentTerms,
       [...NEGATIONS, 'only'],
-      ['gameName', 'quantity', 'new', ...CLOSE_TAGS],
+      ['gameName', 'quantity', 'new', 'it', ...CLOSE_TAGS],
     ) ||
     (hasTag(terms, 'only', ...NEGATIONS) &&
       hasSequence(terms, ['unknown', 'new', 'quantity'], ['games', 'tickets', 'only']))

@@ -6,7 +6,7 @@ import { hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term'
 
 const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
 const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
-const WORDS_BEFORE_MAIN_VERB = buildWordSet('not never only');
+const WORDS_BEFORE_MAIN_VERB = buildWordSet('not never only i we they he she');
 
 const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
 const QUESTION_OPENERS: Tag[] = [...QUESTION_WORDS, 'auxiliary', 'any', 'define', 'sortBy', 'than'];

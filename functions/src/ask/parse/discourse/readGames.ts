@@ -68,7 +68,10 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
           'games',
           ...OWN_TICKET_TAGS,
         );
-  const refersBack = hasTag(askingTerms, 'it', 'those') || hasTag(clause, 'only');
+  const refersBack =
+    hasTag(askingTerms, 'it', 'those') ||
+    hasSequence(askingTerms, ['which'], ['auxiliary']) ||
+    hasTag(clause, 'only');
   if (!needsGames && !refersBack) return [];
 
   const prices = filterQuantities(clause, 'price');
@@ -95,7 +98,7 @@ export function readPreferences(clause: Term[], askingTerms: Term[]): Term[] {
     return [...filterTerms(clause.slice(0, start), ...NEGATIONS), ...clause.slice(start - 1)];
   }
   const statesStatus =
-    hasSequence(clause, ['only', 'exclude'], ['new', 'closing', 'dead']) ||
+    hasSequence(clause, ['only', ...NEGATIONS], ['new', 'closing', 'dead']) ||
     (isTagged(clause[0], 'only') && hasTag(clause, 'topPrize') && hasTag(clause, 'left', 'still'));
   return statesStatus ? clause : [];
 }

@@ -16,3 +16,18 @@ export function resolveExclusion(clause: Term[], askingTerms: readonly Term[]): 
     ? clause.slice(1)
     : clause;
 }
+
+/** "They are out of Cowboys. What has the best odds apart from it?" */
+export function nameExcludedGames(
+  askingTerms: readonly Term[],
+  contextTerms: readonly Term[],
+): Term[] {
+  const names = filterTerms(contextTerms, 'gameName');
+  return askingTerms.flatMap((term, index) =>
+    names.length === 1 &&
+    isTagged(term, 'it', 'those') &&
+    isTagged(askingTerms[index - 1], 'exclude')
+      ? names
+      : term,
+  );
+}

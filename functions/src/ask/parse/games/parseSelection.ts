@@ -115,8 +115,12 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
 
   const allNames = filterTerms(terms, 'gameName');
   const names = allNames.filter((name) => !isRedundant(name, allNames));
+  // In "which crossword or Cashword game", the whole name filters the list too.
+  const hasFamily = names.some((name) => !findNegation(name, terms) && isFamilyName(name, terms));
   const filterNames = names.filter(
-    (name) => findNegation(name, terms) ?? isFamilyName(name, terms),
+    (name) =>
+      findNegation(name, terms) ??
+      (isFamilyName(name, terms) || (hasFamily && name.previousWord === 'or')),
   );
   const singleNames = names.filter((name) => !filterNames.includes(name));
   const ambiguousGames = singleNames

@@ -55,7 +55,7 @@ function isTicketNickname({ quantity, isBare, terms }: Surroundings): boolean {
 }
 
 /** "top 3", "the 3 newest", "show 3 games" */
-function isResultCount({ quantity, isBare, previous, noun }: Surroundings): boolean {
+function isResultCount({ quantity, isBare, previous, noun, terms }: Surroundings): boolean {
   if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
   const followsSuperlative = isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity);
   const precedesPrice =
@@ -63,7 +63,10 @@ function isResultCount({ quantity, isBare, previous, noun }: Surroundings): bool
     noun?.tag === 'quantity' &&
     noun.unit === 'dollars';
   const isRequested =
-    isTagged(noun, 'games', 'tickets') && isTagged(previous, 'request', 'which', 'auxiliary');
+    isTagged(noun, 'games', 'tickets') &&
+    (previous
+      ? isTagged(previous, 'request', 'which', 'auxiliary')
+      : hasTag(terms, ...SUPERLATIVES) && noun?.tag === 'games');
   return (
     followsSuperlative ||
     isRequested ||
@@ -150,7 +153,8 @@ function isItemCount({
 
 /** "win $100", but not "win on $5" */
 function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
-  const isObject = !['for', 'on', 'at', 'off', 'from'].includes(quantity.previousWord);
+  const isObject =
+    head?.text === 'hits' || !['for', 'on', 'at', 'off', 'from'].includes(quantity.previousWord);
   return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
 }
 
@@ -164,7 +168,7 @@ function isObjectOfOdds({
   if (head?.tag !== 'odds' || (isPriceSized && !isMoney)) return false;
   return previousWord === 'at'
     ? head.text !== 'odds'
-    : ['of', 'get', 'getting'].includes(previousWord);
+    : ['of', 'get', 'getting', 'gives'].includes(previousWord);
 }
 
 /** "a million up for grabs" */

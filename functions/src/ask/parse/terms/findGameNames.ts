@@ -140,18 +140,20 @@ export function findNameWords(tokens: readonly Token[], index: GameNameIndex): C
 
 export function findGameNumbers(tokens: readonly Token[], names: NameIndexes): Candidate[] {
   return tokens.flatMap((token, index): Candidate[] => {
-    if (!/^\d{4}$/.test(token.text) || token.sourceText.includes(',')) return [];
+    // The tokenizer drops the apostrophe of "2653's".
+    const text = token.text.replace(/s$/, '');
+    if (!/^\d{4}$/.test(text) || token.sourceText.includes(',')) return [];
 
     const start = tokens
       .slice(0, index)
       .findLastIndex(({ text }) => !WORDS_BEFORE_GAME_NUMBER.has(text));
     const span = { start: start + 1, end: index + 1 };
-    const game = names.catalogGamesById.get(token.text);
+    const game = names.catalogGamesById.get(text);
     if (game) {
       return [{ meaning: { tag: 'gameName', exactGames: [game], familyGames: [game] }, ...span }];
     }
     // A prize amount is round, and a game number rarely is.
-    const isGameNumber = span.start < index || !/(00|50|777)$|^20[1-3]\d$/.test(token.text);
+    const isGameNumber = span.start < index || !/(00|50|777)$|^20[1-3]\d$/.test(text);
     return isGameNumber ? [{ meaning: { tag: 'unknownGameNumber' }, ...span }] : [];
   });
 }

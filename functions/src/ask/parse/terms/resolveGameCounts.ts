@@ -24,6 +24,7 @@ function isRestatedCount(count: QuantityTerm, terms: readonly Term[]): boolean {
     (count.article === 'the' &&
       isTagged(next, 'gameName') &&
       isTagged(afterNext, 'games', 'topPrize')) ||
+    (next?.tag === 'gameName' && next.exactGames.length > 1 && count.text === '2') ||
     (next?.text.startsWith('different') ?? false)
   );
 }

@@ -67,6 +67,7 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'topPrize',
     applies: ({ term, previous, next }) =>
       next?.article !== 'the' &&
+      !isTagged(next, 'those') &&
       (!isTagged(previous, 'quantity') ||
         !areAdjacent(previous, term) ||
         isTagged(next, ...PRIZE_STATES)),
@@ -84,7 +85,8 @@ export const SENSE_RULES: SenseRule[] = [
   {
     pattern: /^max(imum)? wins?$/,
     tag: 'topPrize',
-    applies: ({ earlierTerms }) => hasTag(earlierTerms, 'odds', 'howMany'),
+    applies: ({ earlierTerms, next }) =>
+      hasTag(earlierTerms, 'odds', 'howMany') || isTagged(next, 'odds'),
   },
   // "the biggest hit still left"
   { pattern: /^hit$/, tag: 'prize', applies: ({ previous }) => isTagged(previous, 'highest') },
@@ -253,6 +255,13 @@ export const SENSE_RULES: SenseRule[] = [
   },
   // "how much cash"
   { pattern: /^cash$/, tag: 'money', applies: ({ previous }) => isTagged(previous, 'howMuch') },
+  // "maximum return"
+  {
+    pattern: /^max(imum)?$/,
+    tag: 'highest',
+    applies: ({ previous, next }) =>
+      !isTagged(previous, 'quantity') && isTagged(next, 'return', 'score'),
+  },
   // "the minimum prize"
   {
     pattern: /^(minimum|min)$/,
