@@ -68,9 +68,12 @@ function isAskedFor({ terms, previous, next }: Run, namesFigure: boolean): boole
   );
 }
 
-/** A store can only sell a prize, whatever the verb: "has racked up the most jackpots". */
-function isStoreVerb({ terms, next }: Run): boolean {
-  return terms.every(({ text }) => text.endsWith('ed')) && isTagged(next, 'most', 'highest');
+/** The word only links a superlative to its figure: "is hauling the most", "the biggest pile of". */
+function isLinkingWord({ terms, previous, next }: Run): boolean {
+  return (
+    (terms.every(({ text }) => /(ed|ing)$/.test(text)) && isTagged(next, 'most', 'highest')) ||
+    (isTagged(previous, 'highest') && next?.previousWord === 'of')
+  );
 }
 
 /** Beside a game's whole name, another name is capitalized or compared with it. */
@@ -93,7 +96,7 @@ function findUnknownCondition(
   subject: DataQuery['subject'],
 ): Problem | null {
   const condition = unknownRuns
-    .filter((run) => subject !== 'claims' || !isStoreVerb(run))
+    .filter((run) => !isLinkingWord(run))
     .find(
       (run) =>
         standsAsCondition(run) ||

@@ -26,8 +26,8 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(?<=[a-z])\$(?=[a-z])/gi, 's'],
   // "$5-$10" → "$5 to $10"
   [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)/gi, '$1 to '],
-  // "60-70%" and "12/1-12/15", but not "2-17-27" or the store "7-11"
-  [/(?<![\d-])(?!7-11)(\d{1,3}[k%]?)[-–](?=\d{1,3}(?![\d-]))/gi, '$1 to '],
+  // "60-70%" and "12/1-12/15", but not "2-17-27", "10-4" or the store "7-11"
+  [/(?<![\d-])(?!7-11|10-4\b)(\d{1,3}[k%]?)[-–](?=\d{1,3}(?![\d-]))/gi, '$1 to '],
   // "Thursday, December 17" → "December 17"
   [new RegExp(`\\b(?:${[...WEEKDAY_WORDS].join('|')}),? (?=${MONTH} \\d|\\d\\d?/)`, 'gi'), ''],
   // "from Nov 15 on" → "since Nov 15"

@@ -24,7 +24,7 @@ export const FIGURE_CONCEPTS = {
     big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}
     at the top | up top
     {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}
-    top {cash,shelf} prize{,s} | maximum payouts`,
+    top {cash,shelf} prize{,s} | maximum payouts | at the top prize{,s}`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
     payday{,s} | reward{,s} | windfall | haul`,
@@ -148,7 +148,7 @@ export const FIGURE_CONCEPTS = {
     {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market
     {put,placed} on {sale,the market,the shelves} | {been,become,became} available | {make,made} its debut | kick{,ed} off | roll out
     1th {went,go} on sale
-    {bring,brought} out | lunch date | {come,came} on the market | releasing`,
+    {bring,brought} out | lunch date | {come,came} on the market | releasing | issued`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
@@ -165,7 +165,8 @@ export const FIGURE_CONCEPTS = {
     disappear{,s,ing} | {almost,nearly,about} over | about to expire | sunset{,ting} | last legs | chopping block
     getting rid of | {being,getting} closed {,out}`,
   closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
-    no longer {sold,on sale,for sale,available,being sold,active} | stopped selling`,
+    no longer {sold,on sale,for sale,available,being sold,active} | stopped selling
+    got {shut down,axed,yanked}`,
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
     {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}

@@ -43,7 +43,7 @@ export const FILLER_WORDS = `
 export const FILLER_PHRASES = `
   right now | at the moment | as of {now,right now,today} | so far | to date | at all | these days | at this {point,time}
   good {morning,afternoon,evening,day} | happy new year | merry christmas | thanks {so,very} much | thanks in advance
-  by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if any | if so
+  by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if so
   if you do not mind | if it is not too much trouble | if its not too much trouble | would you mind | or not | or no | or what
   or something | or anything | or so | or nah | more or less | give or take | sort of | kind of | on average | 1th of all
   out of {,the} | out of curiosity | no {way,cap,lie,joke,rush,offense,worries,idea} | not sure | {1,1 more,last,another,next,quick} {question,thing}

@@ -8,7 +8,7 @@ export const GRAMMAR_CONCEPTS = {
   howMuch: `how much`,
   which: `which {,1}`,
   what: `what {,all}`,
-  when: `when | {what,which} {day,date,month} | how {soon,long ago}`,
+  when: `when | {what,which} {day,date,month} | how {soon,long ago} | the date the`,
   where: `where | whereabouts | who {,has,all} {sold,sells,had}`,
   request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display {the,all} | let me know | check
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
@@ -92,7 +92,8 @@ export const GRAMMAR_CONCEPTS = {
     {drop,remove,strip,cut,toss} {,out} {the,any,all,anything,games} | removing | get rid of | net of | sans | barring
     {stripping,taking} out | outside {,of}
     {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
-    {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be`,
+    {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
+    {leaving,setting} aside`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
@@ -103,7 +104,7 @@ export const GRAMMAR_CONCEPTS = {
   there: `there | that {store,city,town,place,area,zip} | here`,
   only: `only | stick {to,with} | {that,this} {price,range,price range,budget,amount} | strictly
     {restrict,limit,narrow,filter,cut,trim} {,that,it,this,them,those,the list} {,down} to | keep only
-    just {the ones,those,games,tickets} | restricted to | limited to | keep it to`,
+    just {the ones,those,games,tickets} | restricted to | limited to | {keep,keeping} it {,to}`,
   samePrice: `{this,that,the} same {price,price point} {,as this,as this 1,as it}`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}

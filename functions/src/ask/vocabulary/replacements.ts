@@ -117,7 +117,7 @@ export const REPLACEMENTS: Record<string, string> = {
   'at least one hundred dollars': '{three,3} figure{,s} | triple digits',
   'top prize odds':
     'tickets {,are,remain} {,left} {per,for each,for every} {,remaining} {jackpot,top,top prize,grand prize} {,left,are left,remain}',
-  'that amount': 'that size',
+  'that amount': 'that {size,prize,much}',
   amount: 'amt | amnt',
   count: 'cnt | qty',
   remaining: 'rem | rmng',

@@ -143,4 +143,13 @@ export const CONDITION_CASES = [
     chats: ['Our rule is no closing games. Best odds at $20?'],
     substrings: ['close date not announced'],
   },
+  {
+    chats: ['I would be glad with $100. What are the odds of that much or more on Longhorn Loot?'],
+    substrings: ['$100 or more'],
+  },
+  { chats: ['on my 30 min break, show me the $3 tickets'], substrings: ['4 games'] },
+  {
+    chats: ['which $50 game is hauling the most unclaimed prize money'],
+    substrings: ['Most prize money left'],
+  },
 ];

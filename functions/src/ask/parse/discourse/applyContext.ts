@@ -126,6 +126,9 @@ const readOwnTickets: ContextReader = (clause, askingTerms) => {
     : [];
 };
 
+const readFavorites: ContextReader = (clause, askingTerms) =>
+  hasTag(askingTerms, 'those') ? filterTerms(clause, 'favorites') : [];
+
 /** "I matched three symbols. How much did I win?" is not about the logged tickets. */
 const readTicketCheck: ContextReader = (clause, askingTerms) =>
   hasTag(askingTerms, 'ownWinnings') && !hasTag(askingTerms, 'period', 'total')
@@ -155,6 +158,7 @@ const CONTEXT_READERS = [
   readDrawGame,
   readPack,
   readOwnTickets,
+  readFavorites,
   readPeriod,
   readTicketCheck,
   readOtherState,

@@ -12,7 +12,6 @@ import {
   createImpliedTerm,
   filterTerms,
   hasTag,
-  hasText,
   isTagged,
   omitTerms,
   type Term,
@@ -66,13 +65,31 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
     : filterTerms(sourceTerms, 'topPrize');
 }
 
+/** "That amount" is an amount of sourceTerms, or else the top prize that was mentioned. */
+function resolveAmountReference(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
+  const amounts = filterQuantities(sourceTerms, 'prizeAmount', 'price')
+    .filter(({ unit }) => unit !== 'none')
+    .slice(-1)
+    .map((amount) => ({
+      ...amount,
+      comparator: hasTag(terms, 'orMore', 'atLeast') ? ('atLeast' as const) : null,
+    }));
+  const topPrize = hasTag([...terms, ...sourceTerms], 'topPrize')
+    ? [createImpliedTerm({ tag: 'topPrize' })]
+    : [];
+  const prizeTerms = amounts.length > 0 ? createPrizePhrase(amounts) : topPrize;
+  return prizeTerms.length > 0
+    ? omitTerms(terms, 'prize', 'orMore', 'atLeast').flatMap((term) =>
+        term.text === 'that amount' ? prizeTerms : term,
+      )
+    : [...terms];
+}
+
 /** Completes "how many are left?" with the prize that sourceTerms mention. */
 export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
-  const amounts = createPrizePhrase(filterQuantities(sourceTerms, 'prizeAmount'));
-  if (hasText(terms, 'that amount') && amounts.length > 0)
-    return omitTerms(terms, 'prize').flatMap((term) =>
-      term.text === 'that amount' ? amounts : term,
-    );
+  // "For that amount" is a price.
+  if (terms.some(({ text, previousWord }) => text === 'that amount' && previousWord !== 'for'))
+    return resolveAmountReference(terms, sourceTerms);
 
   const prizeTerms = listPrizeTerms(terms, sourceTerms);
   const topics = omitTerms(

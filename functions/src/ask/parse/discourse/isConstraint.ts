@@ -73,7 +73,9 @@ function isStatement(terms: readonly Term[]): boolean {
 
 /** Returns true for an explicit limit, such as "nothing over $10" or "no loterias". */
 export function isRestriction(terms: readonly Term[]): boolean {
-  const hasThreshold = filterTerms(terms, 'quantity').some(({ comparator }) => comparator !== null);
+  const hasThreshold = filterTerms(terms, 'quantity').some(
+    ({ comparator, unit }) => comparator !== null && (unit !== 'none' || !hasTag(terms, 'unknown')),
+  );
   if (isStatement(terms)) {
     return (
       hasThreshold &&

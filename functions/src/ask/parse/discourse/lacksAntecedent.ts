@@ -29,14 +29,16 @@ function lacksChoices(terms: readonly Term[]): boolean {
   );
 }
 
-/** "Is Cowboys newer than the other?" The tokenizer reads "the other game's" as a plural. */
+/** "Is Cowboys newer than the other?" and "compare it with the one I had" */
 function lacksOtherGame(terms: readonly Term[]): boolean {
-  const lastTerm = terms.findLast((term) => term.tag !== 'games');
-  const isCompared =
-    (lastTerm?.text === 'other' && lastTerm.previousWord === 'than') ||
-    hasSequence(terms.slice(-2), ['above', 'below', 'betterThan', 'worseThan'], ['pronoun']);
+  const otherGame = terms.findLast(
+    ({ tag, text, article }) => article === 'the' && (tag === 'pronoun' || text === 'other'),
+  );
+  const earlierTerms = otherGame ? terms.slice(0, terms.indexOf(otherGame)) : [];
   return (
-    isCompared && filterTerms(terms.slice(0, -1), 'gameName', 'selection', 'pronoun').length === 1
+    earlierTerms.some(({ text }) => /^compare$|than$/.test(text)) &&
+    filterTerms(terms, 'gameName', 'selection', 'pronoun').filter((term) => term !== otherGame)
+      .length === 1
   );
 }
 

@@ -1,6 +1,7 @@
 import { getCommonWords } from '../../text/englishWords';
 import { buildWordSet } from '../../text/phraseIndex';
 import { isListQuestion } from '../games/isListQuestion';
+import { findNegation } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { listRuns } from '../listRuns';
 import { selectSubject } from '../selectSubject';
@@ -76,7 +77,11 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
 
   const prices = filterQuantities(clause, 'price');
   return clause.flatMap((term, index) => {
-    if (!isDeliberateName(term, clause[index + 1])) return [];
+    if (
+      !isDeliberateName(term, clause[index + 1]) ||
+      findNegation(term, clause)?.text === 'not the'
+    )
+      return [];
     const [previous, next] = [clause[index - 1], clause[index + 1]];
     return [
       ...prices.filter((price) => price === previous),

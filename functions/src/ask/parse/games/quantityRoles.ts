@@ -50,7 +50,8 @@ function isTicketNickname({ quantity, isBare, terms }: Surroundings): boolean {
     return ['on', 'for'].includes(previousWord) && !hasTag(terms, 'gameName', 'selection');
   return (
     ['which', 'what'].includes(previousWord) ||
-    (['scoring', 'rated', 'paying'].includes(previousWord) && hasTag(terms, ...SUPERLATIVES))
+    (['scoring', 'rated', 'paying', 'recent'].includes(previousWord) &&
+      hasTag(terms, ...SUPERLATIVES))
   );
 }
 
@@ -65,7 +66,7 @@ function isResultCount({ quantity, isBare, previous, noun, terms }: Surroundings
   const isRequested =
     isTagged(noun, 'games', 'tickets') &&
     (previous
-      ? isTagged(previous, 'request', 'which', 'auxiliary')
+      ? isTagged(previous, 'request', 'which', 'what', 'auxiliary')
       : hasTag(terms, ...SUPERLATIVES) && noun?.tag === 'games');
   return (
     followsSuperlative ||

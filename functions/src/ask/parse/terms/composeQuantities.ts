@@ -39,6 +39,10 @@ function mergeQuantities(first: QuantityTerm, second: QuantityTerm): QuantityTer
   };
 }
 
+function isPriceSized({ values }: QuantityTerm): boolean {
+  return Math.max(...values) <= MAX_TICKET_PRICE;
+}
+
 /** Joins "1 in 4", "$5 to $10" and "$5/$10". */
 function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | null {
   const merged = mergeQuantities(first, second);
@@ -51,7 +55,7 @@ function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | nul
   if (isClose && ['to', 'through'].includes(second.previousWord)) {
     return { ...merged, comparator: 'between' };
   }
-  const arePrices = first.unit === 'dollars' && Math.max(...merged.values) <= MAX_TICKET_PRICE;
+  const arePrices = first.unit === 'dollars' && isPriceSized(merged);
   return arePrices && second.unit === 'dollars' && areAdjacent(first, second) ? merged : null;
 }
 
@@ -59,7 +63,10 @@ function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | nul
 function joinList(first: QuantityTerm, separator: Term, second: QuantityTerm): QuantityTerm | null {
   if (first.unit === 'dollars' && second.unit === 'percent') return null;
   const isList =
-    isTagged(separator, 'and', 'or') || (separator.tag === 'comma' && first.unit === second.unit);
+    isTagged(separator, 'and', 'or') ||
+    (separator.tag === 'comma' &&
+      first.unit === second.unit &&
+      isPriceSized(first) === isPriceSized(second));
   return isList && areAdjacent(first, separator) && second.start - separator.end <= 1
     ? mergeQuantities(first, second)
     : null;

@@ -92,7 +92,7 @@ function findZipCode({ tokens: [token, ...rest] }: Span, index: LocationIndex): 
 
 export function findLocations(tokens: readonly Token[], index: LocationIndex): Candidate[] {
   return listSpans(tokens, MAX_LOCATION_TOKEN_COUNT).flatMap((span): Candidate[] => {
-    if (span.tokens.some(isPunctuation)) return [];
+    if (span.tokens.some(isPunctuation) || span.tokens.at(-1)?.text === 'a') return [];
     const location =
       findZipCode(span, index) ?? findCity(span, index) ?? findStoreName(span, index);
     const { start, end } = span;

@@ -172,6 +172,7 @@ export const SENSE_RULES: SenseRule[] = [
     tag: 'win',
     applies: ({ term, earlierTerms, laterTerms }) =>
       hasTag(earlierTerms, 'maxWin') ||
+      (term.previousWord === 'of' && hasTag(earlierTerms, 'odds')) ||
       (isAmount(omitTerms(laterTerms, 'atLeast', 'above')[0]) &&
         !['on', 'for', 'at', 'per'].includes(laterTerms[0]?.previousWord ?? '') &&
         (term.tag === 'return' || hasTag(earlierTerms, 'odds'))),
