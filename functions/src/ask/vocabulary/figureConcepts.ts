@@ -84,7 +84,7 @@ export const FIGURE_CONCEPTS = {
   score: `score{,s,d} | scoring | rating{,s} | rated | rate | grade{,d} | prizetally {score,rank}
     {the,your,app} rankings | {top,highest,best,lowest} ranked | ranked {highest,1th,number 1}
     {get,gets,gets what,land,lands} out of 100`,
-  price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge
+  price: `price{,s,d} | cost{,s,ing} | price {point,points,range,level} | denomination{,s} | charge{,s}
     {go,goes,going,sell,sells,selling} for | a pop | apiece | per ticket | set me back | run me
     the damage {for,on} | cost me | sticker price | price tag | denom{,s} | face value`,
   spend: `pay | paying | spend | spending | afford`,
@@ -190,14 +190,14 @@ export const FIGURE_CONCEPTS = {
   stores: `stores | retailers | shops | locations | places | spots | {gas,filling,service} stations | stations
     {convenience,grocery,corner,liquor} stores | sellers | vendors | outlets | businesses
     establishments | merchants | markets | by {retailer,store} | stops | marts | bodegas
-    outfits | dealers | supermarkets | grocers`,
+    outfits | dealers | supermarkets | grocers | the lucky stores`,
   city: `{which,what} {,texas} {city,cities,town,towns} | cities | towns | by city | {city,town} with`,
   zipCode: `{which,what} {zip,zipcode} {,code,codes} | zip codes | zips | by zip {,code}`,
   nearMe: `{near,around,by,close to,closest to,nearest to,next to} {me,us,here,my house,my home,my place,my location,where i live,where i am,home}
     nearby | near by | close by | nearest | closest | local{,ly} | my {area,town,city,neighborhood,zip,zip code,side of town,part of town,county,hood}
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
     {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}
-    {near,around,round,close to,next to} {my,our} | our {area,town,city,neighborhood,side of town}
+    {near,around,round,close to,next to} {my,our} | our {area,town,little town,city,neighborhood,side of town}
     miles {of,from} {me,us,here,my,our} | by my {work,job,office,school} | where i live`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 

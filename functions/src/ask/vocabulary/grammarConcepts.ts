@@ -87,7 +87,7 @@ export const GRAMMAR_CONCEPTS = {
   not: `not | no | never | none | nothing | nobody | no 1 | without | neither | nor | no {more,longer} | non | lacking | yet to`,
   exclude: `exclud{e,es,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
     skip{,ping} | ignor{e,ing} | omit{,ting} | minus | forget {,about} | never mind | nevermind | but not | rather than
-    {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,want,need,like,care about,care for}
+    {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,give me,want,need,like,care about,care for}
     {,i am} not {interested in,asking about,talking about,worried about}
     {drop,remove,strip,cut,toss} {,out} {the,any,all,anything,games} | removing | get rid of | net of | sans | barring
     {stripping,taking} out | outside {,of}
@@ -110,7 +110,7 @@ export const GRAMMAR_CONCEPTS = {
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
     of {all of them,them all}`,
-  thatTime: `{that,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then`,
+  thatTime: `{that,that very,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 
   and: `and | also | as well as | along with`,

@@ -118,6 +118,8 @@ export const REPLACEMENTS: Record<string, string> = {
   'top prize odds':
     'tickets {,are,remain} {,left} {per,for each,for every} {,remaining} {jackpot,top,top prize,grand prize} {,left,are left,remain}',
   'that amount': 'that {size,prize,much}',
+  'with no': 'with not {one,a single}',
+  'she would like': 'shed like',
   amount: 'amt | amnt',
   count: 'cnt | qty',
   remaining: 'rem | rmng',

@@ -152,4 +152,10 @@ export const CONDITION_CASES = [
     chats: ['which $50 game is hauling the most unclaimed prize money'],
     substrings: ['Most prize money left'],
   },
+  { chats: ['worst odds of the $10s'], substrings: ['Worst overall odds', 'ticket price $10'] },
+  { chats: ['list $3 games >> which ones closing'], substrings: ['1 game', 'Domino Dollars'] },
+  {
+    chats: ['I got a Longhorn Loot and a Dallas Dazzle. Which game has more top prizes left?'],
+    substrings: ['Longhorn Loot (#3024) has', 'Dallas Dazzle (#3027) has'],
+  },
 ];

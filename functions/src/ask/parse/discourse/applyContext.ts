@@ -40,7 +40,8 @@ const readTopic: ContextReader = (clause, askingTerms) => {
     'unknown',
   );
   const hasOwnScope = hasTag(askingTerms, 'quantity', 'onSale', 'favorites');
-  const refersBack = hasTag(askingTerms, 'likeThat');
+  const refersBack =
+    hasTag(askingTerms, 'likeThat') || hasSequence(askingTerms.slice(-2), ['auxiliary'], ['it']);
   if (hasOwnTopic || (hasOwnScope && !refersBack)) return [];
   return hasTag(clause, ...TOPIC_TAGS, ...UNSUPPORTED_TAGS) ? clause : [];
 };

@@ -20,7 +20,7 @@ import {
 const CONSTRAINT_TAGS: Tag[] = [
   ...GAME_METRIC_TAGS,
   ...PRIZE_NOUNS,
-  ...SUPERLATIVES.filter((tag) => tag !== 'newest'),
+  ...SUPERLATIVES.filter((tag) => tag !== 'newest' && tag !== 'earliest'),
   'gameName',
   'unknownGameNumber',
   'favorites',

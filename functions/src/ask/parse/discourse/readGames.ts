@@ -72,6 +72,7 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
   const refersBack =
     hasTag(askingTerms, 'it', 'those') ||
     hasSequence(askingTerms, ['which'], ['auxiliary']) ||
+    (hasTag(askingTerms, ...COMPARATIVES) && filterTerms(clause, 'gameName').length > 1) ||
     hasTag(clause, 'only');
   if (!needsGames && !refersBack) return [];
 

@@ -21,7 +21,7 @@ function isPastSale({ tag, text }: Term, terms: readonly Term[]): boolean {
   return (
     tag === 'stock' &&
     text.endsWith(' sell') &&
-    hasText(terms, 'did', 'any') &&
+    (hasText(terms, 'did', 'any') || text.startsWith('any')) &&
     hasTag(terms, ...PRIZE_NOUNS)
   );
 }

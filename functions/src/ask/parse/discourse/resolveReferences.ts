@@ -158,7 +158,8 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
     return hasTag(terms, 'followUp', ...SUPERLATIVES) ? (games ?? game) : (game ?? games);
   }
   const choosesAmongEarlier =
-    hasTag(terms, 'which') && !hasTag(terms, 'game', 'games', 'ticket', 'anyPrice');
+    hasTag(terms, 'which') &&
+    (hasText(terms, 'ones') || !hasTag(terms, 'game', 'games', 'ticket', 'anyPrice'));
   return selectSubject(terms) === 'games' &&
     !hasOwnScope &&
     (choosesAmongEarlier || hasFollowUpMarker(terms))

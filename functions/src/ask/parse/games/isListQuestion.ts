@@ -57,7 +57,7 @@ function searchesByFigure(terms: readonly Term[]): boolean {
   return (
     hasTag(terms, 'highest', 'lowest', 'maxWin', 'total', 'statewide', 'newest') ||
     (filterQuantities(terms, 'topPrizeAmount').length > 0 && !hasTag(terms, 'odds')) ||
-    (hasThreshold && !hasTag(terms, 'auxiliary'))
+    (hasThreshold && !isTagged(terms[0], 'auxiliary'))
   );
 }
 

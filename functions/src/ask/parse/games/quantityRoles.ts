@@ -159,14 +159,16 @@ function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
   return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
 }
 
-/** "odds of $50" and "a shot at $50", but not "best odds at $50" */
+/** "odds of $50" and "a shot at $50", but not "best odds at $50" or "best odds of the $50s" */
 function isObjectOfOdds({
-  quantity: { previousWord },
+  quantity: { previousWord, article },
   isMoney,
   isPriceSized,
   head,
+  terms,
 }: Surroundings): boolean {
-  if (head?.tag !== 'odds' || (isPriceSized && !isMoney)) return false;
+  const isPricePoint = !isMoney || (article === 'the' && hasTag(terms, ...SUPERLATIVES));
+  if (head?.tag !== 'odds' || (isPriceSized && isPricePoint)) return false;
   return previousWord === 'at'
     ? head.text !== 'odds'
     : ['of', 'get', 'getting', 'gives'].includes(previousWord);

@@ -48,7 +48,16 @@ function isCondition(mention: MetricMention, terms: readonly Term[]): boolean {
   const followsSubject = hasTag(
     terms.slice(0, start),
     ...GAME_NOUNS,
-    ...(['which', 'what', 'any', 'favorites', 'selection', 'quantity', 'connector'] as const),
+    ...([
+      'which',
+      'what',
+      'any',
+      'favorites',
+      'selection',
+      'quantity',
+      'connector',
+      'anyPrice',
+    ] as const),
   );
   const isAdjective =
     METRICS[mention.metric.id].unit === 'date' ||

@@ -23,7 +23,8 @@ function isDeterminer(term: Term, [next, afterNext]: readonly Term[]): boolean {
 
 /** "Is that better?" and "odds on that" refer back; "games that close" does not. */
 function isDemonstrative(term: Term, previous: Term | undefined): boolean {
-  const followsVerb = isTagged(previous, 'auxiliary', 'win', 'than') && areAdjacent(previous, term);
+  const followsVerb =
+    isTagged(previous, 'auxiliary', 'win', 'than', 'exclude') && areAdjacent(previous, term);
   return (
     term.text === 'that' && (!previous || followsVerb || WORDS_BEFORE_OBJECT.has(term.previousWord))
   );
