@@ -1,14 +1,15 @@
 import { addDays } from '@prizetally/domain/dates';
 import { getTexasDate } from '@prizetally/functions/src/texasTime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 import { buildGame } from '../support/buildGame';
 import { createTestAccount } from '../support/createTestAccount';
 import { adminFirestore, resetEmulators } from '../support/emulators';
+import { openHub } from '../support/playerActions';
 import { renderApp } from '../support/renderApp';
 import { seedGameData } from '../support/seedGameData';
-import { pressButton } from '../support/userActions';
+import { pressButton, selectOption } from '../support/userActions';
 
 const OFFLINE_BANNER = "You're offline. Showing saved data.";
 const STALE_BANNER = /Out of date/;
@@ -31,6 +32,10 @@ function importNextDay() {
   const [topTier, ...otherTiers] = buildGame().prizeTiers;
   const game = buildGame({ prizeTiers: [{ ...topTier, remaining: 1 }, ...otherTiers] });
   return seedGameData({ asOfDate: YESTERDAY, games: [game] });
+}
+
+function expireCatalog() {
+  return adminFirestore.doc('catalog/current').update({ importId: 'stale', staleAt: Date.now() });
 }
 
 function pullToRefresh() {
@@ -107,11 +112,23 @@ test("shows no stale banner for yesterday's data", async () => {
 });
 
 test('shows the stale banner once staleAt has passed', async () => {
-  await adminFirestore.doc('catalog/current').update({ importId: 'stale', staleAt: Date.now() });
+  await expireCatalog();
 
   await pullToRefresh();
 
   expect(await screen.findByText(STALE_BANNER)).toBeVisible();
+});
+
+test("shows the stale banner above the Hub's favorites", async () => {
+  await pressButton('Add Bluebonnet Bucks to favorites');
+  await expireCatalog();
+  await pullToRefresh();
+  await screen.findByText(STALE_BANNER);
+
+  await openHub();
+  await selectOption('Favorites');
+
+  expect(within(screen.getByTestId('hub-list')).getByText(STALE_BANNER)).toBeVisible();
 });
 
 test('locks a cached game on a downgrade', async () => {

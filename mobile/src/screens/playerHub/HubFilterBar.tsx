@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Box } from '../../components/Box';
 import { Chip } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { StaleBanner } from '../../components/StaleBanner';
 import { Text } from '../../components/Text';
 import { useGameData } from '../../hooks/useGameData';
 import { usePlayerData } from '../../hooks/usePlayerData';
@@ -44,9 +45,12 @@ export function HubFilterBar({ filter, onChangeFilter }: HubFilterProps): ReactE
         </Box>
       )}
       {section === 'favorites' && favoriteGameIds.size > 0 && catalog && (
-        <Text variant="caption" paddingTop="xs" paddingHorizontal="xs">
-          {describeAsOfDate(catalog)}
-        </Text>
+        <>
+          <Text variant="caption" paddingTop="xs" paddingHorizontal="xs">
+            {describeAsOfDate(catalog)}
+          </Text>
+          <StaleBanner />
+        </>
       )}
     </Box>
   );
