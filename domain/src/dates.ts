@@ -10,6 +10,12 @@ export type IsoDate = string;
 
 export const isoDateSchema = z.iso.date();
 
+/** Includes both of its dates. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
 /** Returns the calendar date of `date` in its own time zone: the device's for a plain Date. */
 export function toIsoDate(date: Date): IsoDate {
   return formatISO(date, { representation: 'date' });

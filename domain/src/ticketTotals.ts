@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { addDays, toIsoDate, type IsoDate } from './dates';
+import { addDays, toIsoDate, type DateRange, type IsoDate } from './dates';
 import { toCents, toDollars } from './money';
 import type { LoggedTicket } from './ticket';
 
@@ -13,12 +13,6 @@ export interface TicketTotals {
   won: number;
   net: number;
   ticketCount: number;
-}
-
-/** Includes both of its dates. */
-export interface DateRange {
-  startDate: IsoDate;
-  endDate: IsoDate;
 }
 
 /** Sums in integer cents, so the totals carry no floating-point error. */

@@ -17,6 +17,7 @@ import {
 } from 'firebase-admin/firestore';
 import { HttpsError, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
+import { getUserReference } from '../accounts/userDocuments';
 import { loadCaller, parseRequestData, requireUserId, type Caller } from '../callableRequest';
 import { retryOnConflict } from './retryOnConflict';
 
@@ -26,7 +27,7 @@ const ruleRequestSchema = z.object({
 const activationRequestSchema = ruleRequestSchema.extend({ active: z.boolean() });
 
 function getRuleCollection(userId: string): CollectionReference {
-  return getFirestore().collection(`users/${userId}/alertRules`);
+  return getUserReference(userId).collection('alertRules');
 }
 
 function assertAlertsUnlocked({ access }: Caller): void {
@@ -50,8 +51,7 @@ async function assertGameEligible({ type, gameId }: AlertCondition): Promise<voi
 }
 
 async function upsertRule(userId: string, condition: AlertCondition): Promise<AlertRule> {
-  const firestore = getFirestore();
-  const user = await firestore.doc(`users/${userId}`).get();
+  const user = await getUserReference(userId).get();
   if (!user.exists) throw new HttpsError('failed-precondition', `${user.ref.path} was deleted`);
 
   const id = getAlertRuleId(condition);
@@ -69,7 +69,7 @@ async function upsertRule(userId: string, condition: AlertCondition): Promise<Al
   }
 
   const rule = { ...condition, id, active: true, createdAt: Timestamp.now(), lastFiredDate: null };
-  await firestore
+  await getFirestore()
     .batch()
     .create(getRuleCollection(userId).doc(id), rule)
     // Every creation changes the user document, so the batch commits only if the count is current.

@@ -37,7 +37,7 @@ function serializeValue(value: unknown): string {
   return JSON.stringify({ formatVersion: STORAGE_FORMAT_VERSION, value });
 }
 
-/** When storage is full, evicts map pins and then the other caches. Rejects if it is still full. */
+/** When storage is full, evicts the claim pages and then the other caches. Rejects if it is still full. */
 export async function writeStoredValue(key: string, value: unknown): Promise<void> {
   const text = serializeValue(value);
   for (const prefix of EVICTION_ORDER) {

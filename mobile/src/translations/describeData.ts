@@ -1,4 +1,5 @@
 import { STATE_SOURCE_NAME, type Catalog } from '@prizetally/domain/catalog';
+import type { IsoDate } from '@prizetally/domain/dates';
 import { formatDate, formatOdds } from '@prizetally/domain/format';
 import type { CatalogGame, Game } from '@prizetally/domain/game';
 import { translate } from './translate';
@@ -27,6 +28,10 @@ export function describeFigure<Figure>(
   formatFigure: (figure: Figure) => string,
 ): string {
   return figure === null ? translate('common.notPublished') : formatFigure(figure);
+}
+
+export function describeAnnouncedDate(date: IsoDate | null): string {
+  return date === null ? translate('gameDetail.facts.notAnnounced') : formatDate(date);
 }
 
 /** Current odds are null when the game's odds are not published, or when no such prize remains. */

@@ -1,3 +1,4 @@
+import { indexById } from '@prizetally/domain/indexById';
 import { loggedTicketSchema, type LoggedTicket } from '@prizetally/domain/ticket';
 import { z } from 'zod';
 
@@ -19,7 +20,7 @@ export function getDocumentPath(change: PlayerChange): string {
 }
 
 export function applyChanges(data: PlayerData, changes: readonly PlayerChange[]): PlayerData {
-  const ticketsById = new Map(data.tickets.map((ticket) => [ticket.id, ticket]));
+  const ticketsById = indexById(data.tickets);
   const favoriteGameIds = new Set(data.favoriteGameIds);
   for (const change of changes) {
     if (change.type === 'saveTicket') ticketsById.set(change.ticket.id, change.ticket);

@@ -21,7 +21,11 @@ import { MAX_SCORE } from '@prizetally/domain/score';
 import type { ReactElement } from 'react';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScoreBar } from '../../components/ScoreBar';
-import { describeCurrentOdds, describeFigure } from '../../translations/describeData';
+import {
+  describeAnnouncedDate,
+  describeCurrentOdds,
+  describeFigure,
+} from '../../translations/describeData';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 export interface ComparedFigure {
@@ -87,8 +91,7 @@ export const COMPARED_FIGURES: readonly ComparedFigure[] = [
   },
   {
     labelKey: 'gameDetail.facts.closeDate',
-    describeValue: ({ closeDate }) =>
-      closeDate === null ? translate('gameDetail.facts.notAnnounced') : formatDate(closeDate),
+    describeValue: (game) => describeAnnouncedDate(game.closeDate),
   },
   { labelKey: 'compare.asOfDate', describeValue: (game) => formatDate(game.asOfDate) },
 ];

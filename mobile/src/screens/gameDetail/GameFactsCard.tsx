@@ -3,19 +3,14 @@ import {
   estimateRemainingTickets,
   sumRemainingValue,
 } from '@prizetally/domain/figures';
-import type { IsoDate } from '@prizetally/domain/dates';
 import { formatCount, formatDate, formatDollars, formatPercent } from '@prizetally/domain/format';
 import { getClaimDeadline, isOpenGame, type Game } from '@prizetally/domain/game';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/Divider';
 import { FactRow } from '../../components/FactRow';
-import { describeFigure } from '../../translations/describeData';
+import { describeAnnouncedDate, describeFigure } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
-
-function describeAnnouncedDate(date: IsoDate | null): string {
-  return date === null ? translate('gameDetail.facts.notAnnounced') : formatDate(date);
-}
 
 export function GameFactsCard({ game }: { game: Game }): ReactElement {
   const facts = [

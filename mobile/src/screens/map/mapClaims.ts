@@ -2,6 +2,7 @@ import type { ClaimSummary } from '@prizetally/domain/claim';
 import type { ClaimData } from '@prizetally/domain/claimPages';
 import { compareNewestFirst } from '@prizetally/domain/claimLists';
 import type { IsoDate } from '@prizetally/domain/dates';
+import { indexById } from '@prizetally/domain/indexById';
 import { getRecentClaimsStartDate } from '@prizetally/domain/recentClaims';
 import type { Position, Store } from '@prizetally/domain/store';
 import { sortByDistance } from './distance';
@@ -24,7 +25,7 @@ export interface ClaimFilter {
 /** Returns the claims of the last 365 days that a store sold, newest first. */
 export function buildMapClaims({ stores, claims }: ClaimData, asOfDate: IsoDate): MapClaim[] {
   const startDate = getRecentClaimsStartDate(asOfDate);
-  const storesById = new Map(stores.map((store) => [store.id, store]));
+  const storesById = indexById(stores);
   const mapClaims: MapClaim[] = [];
   claims.forEach(({ gameId, storeId, amount, claimDate }, index) => {
     const store = storeId === null ? undefined : storesById.get(storeId);

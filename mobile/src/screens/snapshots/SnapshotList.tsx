@@ -1,5 +1,5 @@
 import type { Catalog } from '@prizetally/domain/catalog';
-import type { IsoDate } from '@prizetally/domain/dates';
+import type { DateRange, IsoDate } from '@prizetally/domain/dates';
 import { formatDate, formatShortDate } from '@prizetally/domain/format';
 import type { ReactElement } from 'react';
 import { MessageCard } from '../../components/MessageCard';
@@ -8,7 +8,7 @@ import { PagedList } from '../../components/PagedList';
 import { useSnapshots } from '../../hooks/useSnapshots';
 import { translate } from '../../translations/translate';
 import { SnapshotCard } from './SnapshotCard';
-import { buildSnapshotRows, type DateRange } from './snapshotRows';
+import { buildSnapshotRows } from './snapshotRows';
 
 interface SnapshotListProps {
   catalog: Catalog;

@@ -1,10 +1,5 @@
-import { addDays, type IsoDate } from '@prizetally/domain/dates';
+import { addDays, type DateRange, type IsoDate } from '@prizetally/domain/dates';
 import type { SnapshotDay } from '../../data/snapshotCache';
-
-export interface DateRange {
-  startDate: IsoDate;
-  endDate: IsoDate;
-}
 
 export type SnapshotRow =
   | { type: 'day'; key: string; day: SnapshotDay }
