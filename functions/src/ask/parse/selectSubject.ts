@@ -53,7 +53,12 @@ function isAboutClaims(terms: readonly Term[]): boolean {
 
 function isAboutChanges(terms: readonly Term[]): boolean {
   const countsTickets = hasTag(terms, 'tickets') && !hasTag(terms, 'topPrize');
-  if (countsTickets || hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent')) return false;
+  if (
+    countsTickets ||
+    hasTag(terms, ...GAME_METRIC_TAGS, 'new', 'money', 'percent') ||
+    hasSequence(terms, ['redeem'], ['prize'])
+  )
+    return false;
   // Without a prize, "gone" and "sold" are about the game.
   const hasClaimWord =
     hasTag(terms, 'claimed', 'dead') ||

@@ -148,7 +148,7 @@ export const FIGURE_CONCEPTS = {
     {on sale,go live,street,debut} date | {went,go} live | since when | {days,time} on {,the} market
     {put,placed} on {sale,the market,the shelves} | {been,become,became} available | {make,made} its debut | kick{,ed} off | roll out
     1th {went,go} on sale
-    {bring,brought} out | lunch date | {come,came} on the market | releasing | issued`,
+    {bring,brought} out | lunch date | {come,came} on the market | releasing | issued | came along`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
@@ -218,7 +218,7 @@ export const FIGURE_CONCEPTS = {
     spent | {cost,costing} me {,in tickets} so far | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
     my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
-    how much i {spend,dropped} | of my money {has gone,went} | outlay`,
+    how much i {spend,dropped} | of my money {has gone,went} | outlay | my ticket purchases`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}

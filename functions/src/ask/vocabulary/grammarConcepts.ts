@@ -21,7 +21,7 @@ export const GRAMMAR_CONCEPTS = {
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
-    no {for,of,on} | go {up,down} to | flip it`,
+    no {for,of,on} | go {up,down} to | flip it | {raise,lower} the price to`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
@@ -45,7 +45,7 @@ export const GRAMMAR_CONCEPTS = {
     skimpiest | measliest | puniest | thinnest | asc`,
   most: `most | closest to | furthest | farthest | almost | nearly`,
   fewest: `fewest | least`,
-  newest: `newest | latest | most recent{,ly} | freshest | newer | last
+  newest: `newest | latest | {most,more} recent{,ly} | freshest | newer | last
     youngest`,
   oldest: `oldest | older | longest`,
   earliest: `earliest | soonest | next | sooner | earlier | 1th`,
@@ -84,8 +84,8 @@ export const GRAMMAR_CONCEPTS = {
   between: `between`,
   exactly: `exactly | precisely | down to {,their,its,the} {,last,final}`,
 
-  not: `not | no | never | none | nothing | nobody | no 1 | without | neither | nor | no {more,longer} | non | lacking | yet to`,
-  exclude: `exclud{e,es,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
+  not: `not | no | never | none | nothing | nobody | no 1 | without | neither | nor | no {more,longer} | non | lack{,s,ing} | yet to`,
+  exclude: `exclud{e,es,ed,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
     skip{,ping} | ignor{e,ing} | omit{,ting} | minus | forget {,about} | never mind | nevermind | but not | rather than
     {not,without} {counting,including} | not the | instead of | {,i} do not {count,include,show,show me,give me,want,need,like,care about,care for}
     {,i am} not {interested in,asking about,talking about,worried about}
@@ -123,5 +123,5 @@ export const GRAMMAR_CONCEPTS = {
     {my,our} ${RELATIVE}{,s} | because | {since,so,before,when,where,while} {i,we,he,she,my} | they {say,said,told me}
     heard | {gave,told,got,bought} me | says | said | swears
     mentioned | insists | insisted | claims that | reckons | thinks | believes | brought in | tells me
-    the news {said,says} | i read {,that}`,
+    the news {said,says} | i read {,that} | {,i} did not know`,
 };

@@ -22,7 +22,7 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/^(\d)\1\1$/, 'triple $1'],
   [/^(\d)\1\1$/, 'triple $1s'],
   [/(?<=[a-z]{3})'?s\b/g, ''],
-  [/(?<=[a-z]{3}[^s])$/, 's'],
+  [/(?<=[a-z]{2}[^s])$/i, 's'],
   [/\bms\b/gi, 'miss'],
   [/\bms\b/gi, 'mrs'],
   [/(?<!texas )\bloter[ií]a\b/gi, 'lottery'],

@@ -158,4 +158,13 @@ export const CONDITION_CASES = [
     chats: ['I got a Longhorn Loot and a Dallas Dazzle. Which game has more top prizes left?'],
     substrings: ['Longhorn Loot (#3024) has', 'Dallas Dazzle (#3027) has'],
   },
+  {
+    chats: ['do any closing games lack a remaining top prize?'],
+    substrings: ['1 game', 'no top prizes left'],
+  },
+  {
+    chats: ['best odds of any game but it has to still have a jackpot'],
+    substrings: ['with top prizes left'],
+  },
+  { chats: ["what is Tic Tac Taco's score"], substrings: ['Tic Tac Taco (#3003) has a score'] },
 ];

@@ -105,7 +105,9 @@ export function readPreferences(clause: Term[], askingTerms: Term[]): Term[] {
   }
   const statesStatus =
     hasSequence(clause, ['only', ...NEGATIONS], ['new', 'closing', 'dead']) ||
-    (isTagged(clause[0], 'only') && hasTag(clause, 'topPrize') && hasTag(clause, 'left', 'still'));
+    (hasTag(clause.slice(0, 2), 'only') &&
+      hasTag(clause, 'topPrize') &&
+      hasTag(clause, 'left', 'still'));
   return statesStatus ? clause : [];
 }
 

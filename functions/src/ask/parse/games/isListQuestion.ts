@@ -43,7 +43,7 @@ function asksByStatus(terms: readonly Term[]): boolean {
 function hasIndefiniteSubject(terms: readonly Term[]): boolean {
   return (
     hasText(omitTerms(terms, 'prize'), 'anything', 'something', 'everything', 'nothing') ||
-    hasSequence(terms, ['any', 'all', 'each'], ['game', 'ticket']) ||
+    hasSequence(terms, ['any', 'all', 'each', 'there'], ['game', 'ticket']) ||
     hasSequence(terms, ['tickets'], ['quantity']) ||
     hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
   );

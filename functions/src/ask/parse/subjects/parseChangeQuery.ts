@@ -8,7 +8,7 @@ function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['
   const isAboutLastPrize =
     hasTag(terms, 'dead') ||
     terms.some(({ tag, text }) => tag === 'gone' && text.includes('out')) ||
-    (hasTag(terms, 'game', 'games') &&
+    ((hasTag(terms, 'game', 'games') || hasText(terms, 'anything')) &&
       hasSequence(omitTerms(terms, 'left'), ['newest', 'all'], ['topPrize']));
   if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
   if (!hasTag(terms, 'period')) return hasTag(terms, 'change') ? 'claimed' : 'latestClaim';
