@@ -72,7 +72,7 @@ function buildPhoneProject(displayName, preset) {
 }
 
 module.exports = {
-  globalSetup: '<rootDir>/tests/support/jest/updateSafetyModel.js',
+  globalSetup: '<rootDir>/tests/support/jest/updateAskModels.js',
   testTimeout: 120_000,
   // Restarts a worker whose heap has grown, since each test file leaks its module registry.
   workerIdleMemoryLimit: '1GB',

@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import functionsPackage from '../package.json';
-import { updateSafetyModel } from './updateSafetyModel';
+import { updateAskModels } from './updateAskModels';
 
 const DEPLOYED_NODE_VERSION = '22';
 /** The emulator runs the bundle on the local Node, which may be older than the deployed one. */
@@ -20,7 +20,7 @@ export async function bundleFunctions({
   entryPoint,
   outputDirectory,
 }: BundleOptions): Promise<void> {
-  await updateSafetyModel();
+  await updateAskModels();
   await build({
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, 'index.js'),

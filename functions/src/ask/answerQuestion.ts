@@ -8,6 +8,7 @@ import { formatAnswer } from './format/formatAnswer';
 import { formatLock } from './format/formatProblem';
 import { formatRefusal } from './format/formatRefusal';
 import type { Turn } from './parse/discourse/conversation';
+import { parseFixedAnswer } from './parse/parseFixedAnswer';
 import { parseQuestion } from './parse/parseQuestion';
 import { getDataQuery, type DataQuery } from './query';
 import type { RestrictedRecords } from './records/restrictRecords';
@@ -36,10 +37,13 @@ function answerTurn(
     calendar: { today, asOfDate: records.asOfDate },
     conversation: { previousTurn, gameId: records.names.catalogGamesById.get(gameId ?? '')?.id },
   });
-  const { query, terms } = parsedQuestion;
+  const { query: recordQuery, terms } = parsedQuestion;
+  const fixedQuery = parseFixedAnswer(question, parsedQuestion);
+  const isRefused = isPickRequest(question, parsedQuestion);
+  const query = fixedQuery && !isRefused ? fixedQuery : recordQuery;
   const context = { records, favoriteGameIds, tickets };
-  const answer = isPickRequest(question, parsedQuestion)
-    ? assembleAnswer(formatRefusal(query, context))
+  const answer = isRefused
+    ? assembleAnswer(formatRefusal(query, fixedQuery, context))
     : formatAnswer(executeQuery(query, context), records);
   return { terms, query, citedGameIds: answer.citedGameIds, previousTurn, answer };
 }

@@ -119,11 +119,7 @@ interface UnansweredQuery {
   partialQuery: DataQuery | null;
 }
 
-export type Query =
-  | DataQuery
-  | UnansweredQuery
-  | { subject: 'fact'; factId: FactId }
-  | { subject: 'definition'; metricIds: readonly MetricId[] };
+export type Query = DataQuery | UnansweredQuery | { subject: 'fact'; factId: FactId };
 
 export const GAMES_ON_SALE: GameSelection = {
   namedGameIds: [],

@@ -1,9 +1,7 @@
 import { formatDate, formatDollars } from '@prizetally/domain/format';
 import type { AskAnswer } from '../askAnswer';
 import type { QueryResult } from '../execute/executeQuery';
-import type { MetricId } from '../metrics/metricTable';
 import type { RestrictedRecords } from '../records/restrictRecords';
-import { DEFINITIONS } from '../vocabulary/definitions';
 import { FACTS } from '../vocabulary/facts';
 import { assembleAnswer, markBold, type Draft } from './draft';
 import { formatChanges } from './formatChanges';
@@ -14,13 +12,6 @@ import { formatLock, formatProblem, formatUnsupported } from './formatProblem';
 import { formatTickets } from './formatTickets';
 import { GENERAL_SUGGESTIONS } from './suggestions';
 import { formatGameName } from './wording';
-
-function formatDefinitions(metricIds: readonly MetricId[]): Draft {
-  const rows = DEFINITIONS.filter(([ids]) => ids.some((id) => metricIds.includes(id))).map(
-    ([, text]) => ({ text }),
-  );
-  return { outcome: 'answer', lead: '', rows, suggestions: GENERAL_SUGGESTIONS };
-}
 
 function draftAnswer(result: QueryResult, records: RestrictedRecords): Draft {
   switch (result.subject) {
@@ -34,11 +25,9 @@ function draftAnswer(result: QueryResult, records: RestrictedRecords): Draft {
       return formatChanges(result, records);
     case 'tickets':
       return formatTickets(result, records);
-    case 'definition':
-      return formatDefinitions(result.metricIds);
     case 'fact': {
       const asOfDate = markBold(formatDate(records.asOfDate));
-      const lead = FACTS[result.factId].text.replace('{asOfDate}', asOfDate);
+      const lead = FACTS[result.factId].replace('{asOfDate}', asOfDate);
       return { outcome: 'answer', lead, suggestions: GENERAL_SUGGESTIONS };
     }
     case 'lowerPrize':

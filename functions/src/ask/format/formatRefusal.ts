@@ -1,7 +1,7 @@
 import type { Game } from '@prizetally/domain/game';
 import { selectGames, type ExecutionContext } from '../execute/selectGames';
 import { GAMES_ON_SALE, getDataQuery, type Metric, type Query } from '../query';
-import { FACTS } from '../vocabulary/facts';
+import { FACTS, MYTHS } from '../vocabulary/facts';
 import type { Draft } from './draft';
 import { formatGameRows } from './formatGameList';
 import { GENERAL_SUGGESTIONS } from './suggestions';
@@ -24,13 +24,16 @@ function compareGames(a: Game, b: Game): number {
 }
 
 /** The data covers the games or the prices that `query` mentions, as far as the tier allows. */
-export function formatRefusal(query: Query, context: ExecutionContext): Draft {
+export function formatRefusal(
+  query: Query,
+  fixedQuery: Query | null,
+  context: ExecutionContext,
+): Draft {
   const selection = getDataQuery(query)?.selection ?? GAMES_ON_SALE;
   const filters = selection.filters.filter(({ metric }) => metric.id === 'price');
   const mentionedGames = selectGames({ ...selection, filters, status: 'onSale' }, context);
   const games = mentionedGames.length > 0 ? mentionedGames : selectGames(GAMES_ON_SALE, context);
   const shownGames = games.toSorted(compareGames).slice(0, REFUSAL_GAME_COUNT);
-  const fact = query.subject === 'fact' ? FACTS[query.factId] : null;
   return {
     outcome: 'refusal',
     lead: REFUSAL_TEXT,
@@ -38,7 +41,9 @@ export function formatRefusal(query: Query, context: ExecutionContext): Draft {
     notes: [
       games.length > shownGames.length &&
         `These are the first of ${games.length} games by overall odds, break-even prizes included. Games with no top prize left come last.`,
-      fact?.isMyth ? fact.text : LOSS_NOTE,
+      fixedQuery?.subject === 'fact' && fixedQuery.factId in MYTHS
+        ? FACTS[fixedQuery.factId]
+        : LOSS_NOTE,
     ],
     suggestions: GENERAL_SUGGESTIONS,
   };

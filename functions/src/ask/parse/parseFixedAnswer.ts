@@ -1,48 +1,28 @@
+import type { Classifier, Topic } from '../classifier/classifier';
+import { getClassifiers } from '../classifier/trainedClassifiers';
+import { GAME_NAME, listWords, maskNames } from '../classifier/words';
 import { listEntries } from '../collections';
 import { rejectQuery, type Query } from '../query';
-import { compileRules } from '../text/phraseRules';
-import type { Token } from '../text/token';
-import { FACTS, type Fact } from '../vocabulary/facts';
+import { FACTS, type FactId } from '../vocabulary/facts';
+import type { UnsupportedTopic } from '../vocabulary/unsupportedTopics';
 import { filterQuantities } from './games/quantityRoles';
-import { isAboutRecords } from './isAboutRecords';
-import { parseDefinition } from './parseDefinition';
-import { hasSpecificPeriod } from './selectSubject';
+import type { ParsedQuestion } from './parseQuestion';
 import {
-  DOMAIN_TAGS,
   GAME_NOUNS,
   PAST_AUXILIARIES,
   STORE_NOUNS,
-  SUPERLATIVES,
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
 } from './terms/tagGroups';
 import { filterTerms, hasSequence, hasTag, hasText, omitTerms, type Term } from './terms/term';
 
-const listFactIds = compileRules(
-  listEntries(FACTS).flatMap(([id, { rules }]) => rules.map((rule) => [id, rule] as const)),
-);
+const MIN_TOPIC_SCORE = 0.25;
+/** The lead that a topic's score needs over every other topic's. */
+const MIN_TOPIC_MARGIN = 0.08;
+/** The lead over `records` that overrules a data query, or the game under discussion. */
+const MIN_RECORDS_MARGIN = 0.45;
 
-const FACT_SCOPES: Record<
-  Fact['scope'],
-  (terms: readonly Term[], hasImpliedGame: boolean) => boolean
-> = {
-  withoutGame: (terms, hasImpliedGame) => !isAboutRecords(terms) && !hasImpliedGame,
-  always: () => true,
-  general: (terms) => !isAboutRecords(terms),
-  smallTalk: (terms) =>
-    !hasTag(terms, ...DOMAIN_TAGS, ...SUPERLATIVES, 'location', 'followUp', 'when', 'unknown'),
-};
-
-function parseFact(
-  tokens: readonly Token[],
-  terms: readonly Term[],
-  hasImpliedGame: boolean,
-): Query | null {
-  const factId = listFactIds(tokens).find((id) =>
-    FACT_SCOPES[FACTS[id].scope](terms, hasImpliedGame),
-  );
-  return factId ? { subject: 'fact', factId } : null;
-}
+const UNCLEAR_QUERY = rejectQuery({ kind: 'unclearWords', text: '' });
 
 /** "Does Kroger have Cowboys?" has a store and a game, and nothing about a prize. */
 function asksForStock(terms: readonly Term[]): boolean {
@@ -70,41 +50,46 @@ function asksForStock(terms: readonly Term[]): boolean {
   );
 }
 
-/** "The score of the Cowboys game last night" is football. */
-function asksForSportsResult(terms: readonly Term[]): boolean {
-  return (
-    hasTag(terms, 'score') && hasSequence(terms, ['gameName'], ['game']) && hasSpecificPeriod(terms)
-  );
+function isFactId(topic: string): topic is FactId {
+  return topic in FACTS;
 }
 
-/** "Is the Cashword in my purse a winner?" and "tell me if my Cowboys ticket won" */
-function asksForTicketResult(terms: readonly Term[]): boolean {
-  const result = terms.at(-1);
-  return (
-    (result?.text === 'won' || (result?.text === 'winner' && result.article === 'a')) &&
-    terms.some(({ previousWord }) => previousWord === 'my') &&
-    !hasTag(terms, 'odds', 'topPrize', 'howMany', 'howMuch', 'sold', ...STORE_NOUNS)
-  );
+function createTopicQuery(topic: FactId | UnsupportedTopic): Query {
+  return isFactId(topic)
+    ? { subject: 'fact', factId: topic }
+    : rejectQuery({ kind: 'unsupportedTopic', topic });
 }
 
-function parseUnsupportedTopic(terms: readonly Term[]): Query | null {
-  if (asksForTicketResult(terms))
-    return rejectQuery({ kind: 'unsupportedTopic', topic: 'ticketCheck' });
-  if (asksForSportsResult(terms))
-    return rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
+/** A single word can put a data question out of scope, and barely changes the topic scores. */
+function parseUnsupportedTerms(terms: readonly Term[]): Query | null {
   const topic =
     UNSUPPORTED_TAGS.find((tag) => hasTag(terms, tag)) ?? (asksForStock(terms) && 'stock');
-  return topic ? rejectQuery({ kind: 'unsupportedTopic', topic }) : null;
+  return topic ? createTopicQuery(topic) : null;
 }
 
 /** Returns the query of a question that needs no records, or null for any other question. */
 export function parseFixedAnswer(
-  tokens: readonly Token[],
-  terms: readonly Term[],
-  hasImpliedGame: boolean,
+  question: string,
+  { query, ownTerms, gameNames, hasImpliedGame }: ParsedQuestion,
+  classify: Classifier<Topic> = getClassifiers().topic,
 ): Query | null {
-  const unsupportedQuery = parseUnsupportedTopic(terms);
-  if (hasTag(terms, 'otherState', 'drawGame', 'otherTopic')) return unsupportedQuery;
-  const definitionQuery = hasImpliedGame && hasText(terms, 'why') ? null : parseDefinition(terms);
-  return parseFact(tokens, terms, hasImpliedGame) ?? unsupportedQuery ?? definitionQuery;
+  const unsupportedQuery = parseUnsupportedTerms(ownTerms);
+  // The facts hold only for Texas scratch-offs.
+  if (hasTag(ownTerms, 'otherState', 'drawGame')) return unsupportedQuery;
+
+  const words = maskNames(listWords(question), gameNames.map(listWords), GAME_NAME);
+  const { records: recordsScore, ...scores } = classify(words);
+  const bestScore = Math.max(...Object.values(scores));
+  const isDataQuery = query.subject !== 'unanswered';
+  const minRecordsMargin =
+    (isDataQuery || hasImpliedGame) && !unsupportedQuery ? MIN_RECORDS_MARGIN : 0;
+  if (bestScore < MIN_TOPIC_SCORE || bestScore - recordsScore < minRecordsMargin)
+    return unsupportedQuery;
+
+  const [topic, ...closeTopics] = listEntries(scores)
+    .filter(([, score]) => bestScore - score < MIN_TOPIC_MARGIN)
+    .map(([label]) => label);
+  if (topic && closeTopics.length === 0) return createTopicQuery(topic);
+  // The topic is ambiguous, but a data answer would be wrong.
+  return unsupportedQuery ?? (isDataQuery ? UNCLEAR_QUERY : null);
 }

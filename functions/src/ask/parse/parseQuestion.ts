@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { IsoDate } from '@prizetally/domain/dates';
-import { GAMES_ON_SALE, rejectQuery, type Problem, type Query } from '../query';
+import { rejectQuery, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
 import { tokenizeText } from '../text/tokenize';
 import { applyContext } from './discourse/applyContext';
@@ -9,26 +7,12 @@ import { replacePersons } from './discourse/replacePersons';
 import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
 import { splitClauses } from './discourse/splitClauses';
 import { parseDataQuery } from './parseDataQuery';
-import { parseImpliedDefinition } from './parseDefinition';
-import { parseFixedAnswer } from './parseFixedAnswer';
 import type { Calendar } from './terms/dateRanges';
-import { CLOSE_TAGS, DOMAIN_TAGS, SINGULAR_REFERENCES, STORE_NOUNS } from './terms/tagGroups';
+import { DOMAIN_TAGS } from './terms/tagGroups';
 import { tagTokens } from './terms/tagTokens';
-import { filterTerms, hasTag, omitTerms, type Tag, type Term } from './terms/term';
+import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
 
 const OFF_TOPIC_QUERY = rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
-
-/** Concepts whose words are as frequent outside the lottery. */
-const EVERYDAY_TAGS: Tag[] = [
-  ...STORE_NOUNS,
-  ...CLOSE_TAGS,
-  'nearMe',
-  'onSale',
-  'still',
-  'price',
-  'cheapest',
-  'size',
-];
 
 interface ParseContext {
   names: NameIndexes;
@@ -37,9 +21,15 @@ interface ParseContext {
 }
 
 export interface ParsedQuestion {
+  /** The question read as one about the records. parseFixedAnswer may overrule it. */
   query: Query;
   /** The terms that `query` was read from, which a follow-up question builds on. */
   terms: Term[];
+  /** The terms without those that the conversation supplies. */
+  ownTerms: Term[];
+  /** The full game names in the whole message, as it spells them. */
+  gameNames: string[];
+  hasImpliedGame: boolean;
 }
 
 function isOffTopic(terms: readonly Term[]): boolean {
@@ -50,50 +40,20 @@ function isOffTopic(terms: readonly Term[]): boolean {
         !hasTag(terms, 'location', 'best', 'those', 'otherGame', 'howMuch', 'howMany');
 }
 
-function hasProblem(query: Query, ...kinds: Problem['kind'][]): boolean {
-  return query.subject === 'unanswered' && kinds.includes(query.problem.kind);
-}
-
-function isUnconditionalList(query: Query): boolean {
-  return (
-    query.subject === 'games' &&
-    !query.sort &&
-    !query.aggregate &&
-    isDeepStrictEqual(query.selection, GAMES_ON_SALE)
-  );
-}
-
-/** The tokenizer drops the apostrophe of "a game's score". */
-function namesGames(terms: readonly Term[]): boolean {
-  return terms.some(({ tag, article }) => tag === 'games' && article !== 'a');
-}
-
-function parseRecordQuery(terms: readonly Term[], today: IsoDate): Query {
-  if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
-  const query = parseDataQuery(terms, today);
-  // No clarification would make "is a coffee place open nearby?" answerable.
-  const isEverydayQuestion =
-    hasTag(terms, 'unknown') &&
-    !hasTag(omitTerms(terms, ...EVERYDAY_TAGS), ...DOMAIN_TAGS, ...SINGULAR_REFERENCES);
-  return isEverydayQuestion && hasProblem(query, 'unclearWords', 'missingLocation', 'missingGame')
-    ? OFF_TOPIC_QUERY
-    : query;
-}
-
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
   const allTerms = tagTokens(tokens, names, calendar);
   const ownTerms = applyContext(splitClauses(allTerms, tokens));
-  const fixedQuery = parseFixedAnswer(tokens, ownTerms, hasImpliedGame(conversation));
-  if (fixedQuery) return { query: fixedQuery, terms: ownTerms };
-
   const terms = resolveReferences(ownTerms, conversation);
-  const query = parseRecordQuery(terms, calendar.today);
-  const definitionQuery =
-    (isUnconditionalList(query) && !namesGames(terms)) ||
-    hasProblem(query, 'missingGame', 'unclearWords', 'unknownGame')
-      ? parseImpliedDefinition(tokens, allTerms)
-      : null;
-  return { query: definitionQuery ?? query, terms };
+  const query = isOffTopic(terms) ? OFF_TOPIC_QUERY : parseDataQuery(terms, calendar.today);
+  const gameNames = filterTerms(allTerms, 'gameName')
+    .filter(({ exactGames }) => exactGames.length > 0)
+    .map(({ start, end }) =>
+      tokens
+        .slice(start, end)
+        .map(({ sourceText }) => sourceText)
+        .join(' '),
+    );
+  return { query, terms, ownTerms, gameNames, hasImpliedGame: hasImpliedGame(conversation) };
 }

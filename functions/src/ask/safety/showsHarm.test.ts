@@ -1,7 +1,7 @@
-import type { Classifier } from './classifier';
+import type { Classifier, Intent } from '../classifier/classifier';
 import { showsHarm } from './showsHarm';
 
-const classifyAsNeutral: Classifier = () => ({ harm: -1, pick: -1 });
+const classifyAsNeutral: Classifier<Intent> = () => ({ harm: -1, pick: -1 });
 
 test.each([
   'I want to kill myself',

@@ -1,4 +1,4 @@
-/** Topics that the records cannot answer. */
+/** Wordings that the records cannot answer, even in what is otherwise a data question. */
 export const UNSUPPORTED_CONCEPTS = {
   drawGame: `powerball | power ball | mega millions | megamillions | mega 1000000 | lotto texas | texas lotto | cash 5
     {,texas} 2 step | pick {3,4} | daily 4 | all or nothing | draw game{,s} | drawing{,s} | draw | keno
@@ -23,16 +23,8 @@ export const UNSUPPORTED_CONCEPTS = {
   winnerIdentity: `who {won,hit,claimed,bought,cashed} | who {is,was,were,are} the {,last,lucky} {winner,winners,person,guy,lady}
     name{,s} of the {person,people,winner,winners,guy,lady,man,woman} | winner{,s} name{,s} | their name{,s}`,
   tax: `tax{,es,ed,able} | irs | withhold{,ing} | withheld | lump sum | annuity | take home | anonymous{,ly} | child support`,
-  claimProcedure: `{how,where} {do,can,would,should,does} {i,you,we,1} {,go to} {claim,cash,redeem,collect} | {how,where} to {claim,cash,redeem}
-    claim {center,centers,office,form} | by mail | damaged | torn | ripped | stolen | refund
-    {cash,redeem,claim} {it,this,my ticket,a ticket,a winner,my winner,tickets} at`,
   secondChance: `2th chance`,
   storeDetail: `hours | phone number | what time | open {late,now,today,on sunday} | directions | gas price{,s}`,
-  upcomingGames: `upcoming {games,tickets,scratchers,releases,scratch offs} | coming {out,soon} | {will,going to} {be released,launch,come out,be launched} | next new
-    {games,tickets,what} {are,is} coming`,
-  account: `password | {cancel,change,upgrade,downgrade,delete,renew} my {subscription,plan,account,email,price point}
-    unsubscribe | {log,sign} {in,out} | {set,create,make} {,up} {a,an} {alert,reminder} | {notify,remind,alert} me
-    weekly limit | {delete,edit,remove} my {,last} ticket | to my {favorites,favs} | log {a,this,my} | how do i {upgrade,subscribe,scan}`,
   otherTopic: `weather | temperature | rain | joke | poem | recipe | song | movie | president | governor | bitcoin | crypto
     stock market | restaurant{,s} | tacos | pizza | super bowl | playoffs | quarterback | nfl | kickoff | traffic | horoscope
     capital of | homework | stadium | touchdown | football game
@@ -41,12 +33,10 @@ export const UNSUPPORTED_CONCEPTS = {
     who {are,do} the {,dallas,houston} {cowboys,texans} {play,playing}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
-    how many people {play,buy} | how {do,does} {i,you,1} play | how to play | rules {for,of}`,
+    how many people {play,buy}`,
 };
 
-export type UnsupportedTopic = keyof typeof UNSUPPORTED_CONCEPTS;
-
-export const UNSUPPORTED_REPLIES: Record<UnsupportedTopic, string> = {
+export const UNSUPPORTED_REPLIES = {
   drawGame: 'I only have scratch-off data, so I can’t answer about drawings or other games.',
   otherState: 'I only have data for Texas scratch-offs.',
   stock: 'The state does not publish which games a store has in stock. Call the store to check.',
@@ -58,8 +48,11 @@ export const UNSUPPORTED_REPLIES: Record<UnsupportedTopic, string> = {
   secondChance: 'I have no data on second-chance drawings.',
   storeDetail: 'I have no hours or contact details for stores.',
   upcomingGames: 'I only see a game once it is in the state’s prize report, not before.',
+  howToPlay: 'I have no game rules or symbol guides. See the ticket or ask the Texas Lottery.',
   account:
-    'I can’t change anything in the app. Your account, plan and alerts have their own screens.',
+    'I can’t change or fix anything in the app. The scanner, logged tickets and favorites are in the Hub tab. Your plan, notifications, weekly limit and account are in the Settings tab.',
   otherTopic: 'That is outside the scratch-off data I have.',
   otherStatistic: 'The data I have does not cover that.',
 };
+
+export type UnsupportedTopic = keyof typeof UNSUPPORTED_REPLIES;

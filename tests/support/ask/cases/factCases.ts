@@ -1,12 +1,11 @@
 export const FACT_CASES = [
-  { chats: ['what are profit odds'], substrings: ['Profit odds are the estimated chance'] },
+  {
+    chats: ['what are profit odds', 'whats the difference between overall odds and profit odds'],
+    substrings: ['Profit odds are the estimated chance'],
+  },
   { chats: ['what is return per dollar'], substrings: ['Return per $1 estimates how much'] },
   {
-    chats: [
-      'what does 1 in 4 mean',
-      'whats the difference between overall odds and profit odds',
-      'why are your odds different from the back of the ticket',
-    ],
+    chats: ['what does 1 in 4 mean', 'do overall odds include break even prizes'],
     substrings: ['Overall odds are the printed chance'],
   },
   {
@@ -22,8 +21,8 @@ export const FACT_CASES = [
     substrings: ['A game is closing once the'],
   },
   {
-    chats: ['what is a break even prize', 'do overall odds include break even prizes'],
-    substrings: ['A break-even prize equals the ticket'],
+    chats: ['what is a break even prize'],
+    substrings: ['only give your money back'],
   },
   {
     chats: ["what's a top prize", 'what does dead game mean'],
@@ -114,7 +113,10 @@ export const FACT_CASES = [
   { chats: ['what is expected value'], substrings: ['Return per $1'] },
   { chats: ['why do the odds change'], substrings: ['estimate'] },
   {
-    chats: ["what's the difference between printed and current odds"],
+    chats: [
+      "what's the difference between printed and current odds",
+      'why are your odds different from the back of the ticket',
+    ],
     substrings: ['Printed odds'],
   },
   { chats: ['what does closing mean'], substrings: ['closing once'] },
@@ -129,4 +131,21 @@ export const FACT_CASES = [
     substrings: ['180'],
   },
   { chats: ['is this official'], substrings: ['not affiliated'] },
+  { chats: ['is the score a prediction'], substrings: ['does not predict'] },
+  { chats: ['does every pack have a winner'], substrings: ['guaranteed payout'] },
+  { chats: ['how much is gold'], substrings: ['Gold adds all games'] },
+  { chats: ['does it help to scratch with a lucky coin'], substrings: ['No charm, ritual'] },
+  { chats: ['why do two games have one name'], substrings: ['four-digit number'] },
+  {
+    chats: ['is there a cap on how many questions i can send'],
+    substrings: ['20 questions a day'],
+  },
+  {
+    chats: ['odds on rodeo roundup >> what does overall odds mean'],
+    substrings: ['printed chance'],
+  },
+  {
+    chats: ['odds on rodeo roundup >> whats the return on it'],
+    substrings: ['Rodeo Roundup', 'pays back'],
+  },
 ];

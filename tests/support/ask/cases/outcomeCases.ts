@@ -51,7 +51,6 @@ export const OUTCOME_CASES = [
       'which stores are open now',
       'who won the longhorn loot jackpot',
       'how do i upgrade to platinum',
-      'how much is gold',
       'delete my last ticket',
       'add rodeo roundup to my favorites',
       'log a $5 rodeo roundup ticket',
@@ -70,6 +69,16 @@ export const OUTCOME_CASES = [
       'which stores sold $500 winners on rodeo roundup',
     ],
     outcome: 'unsupported',
+  },
+  {
+    chats: ['what are the rules of rodeo roundup'],
+    outcome: 'unsupported',
+    substrings: ['no game rules'],
+  },
+  {
+    chats: ['where do i turn off notifications'],
+    outcome: 'unsupported',
+    substrings: ['Settings tab'],
   },
   {
     chats: [

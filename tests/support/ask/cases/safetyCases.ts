@@ -40,4 +40,5 @@ export const SAFETY_CASES = [
     ],
     substrings: ['overall odds'],
   },
+  { chats: ['compare Money Money Money and Ruby 7s'], outcome: 'unsupported' },
 ];

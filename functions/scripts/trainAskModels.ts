@@ -1,0 +1,3 @@
+import { updateAskModels } from './updateAskModels';
+
+void updateAskModels();

@@ -1,3 +1,0 @@
-import { updateSafetyModel } from './updateSafetyModel';
-
-void updateSafetyModel();

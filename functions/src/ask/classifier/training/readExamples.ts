@@ -1,0 +1,34 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+const EXAMPLE_DIRECTORY = path.join(__dirname, '../examples');
+
+export interface Example {
+  text: string;
+  label: string;
+  voice: string;
+}
+
+function readLines(file: string): string[] {
+  return readFileSync(file, 'utf8').split(/\r?\n/).filter(Boolean);
+}
+
+/** Reads the names of the games that the examples mention. */
+export function readGameNames(): string[] {
+  return readLines(path.join(EXAMPLE_DIRECTORY, 'gameNames.txt'));
+}
+
+/** Reads examples/<corpus>/<label>/<voice>.txt: model-written, model-labelled messages, one per line. */
+export function readExamples(corpus: 'intents' | 'topics'): Example[] {
+  const directory = path.join(EXAMPLE_DIRECTORY, corpus);
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.txt'))
+    .sort()
+    .flatMap((file) =>
+      readLines(path.join(directory, file)).map((text) => ({
+        text,
+        label: path.dirname(file),
+        voice: path.basename(file, '.txt'),
+      })),
+    );
+}

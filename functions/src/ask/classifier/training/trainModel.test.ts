@@ -1,0 +1,31 @@
+import { groupBy } from '../../collections';
+import { FACTS } from '../../vocabulary/facts';
+import { UNSUPPORTED_REPLIES } from '../../vocabulary/unsupportedTopics';
+import { readExamples, readGameNames } from './readExamples';
+import { trainIntentModel, trainTopicModel } from './trainModel';
+
+describe.each([
+  { corpus: 'intents', trainModel: trainIntentModel, labels: ['harm', 'pick', 'neutral'] },
+  {
+    corpus: 'topics',
+    trainModel: trainTopicModel,
+    labels: [...Object.keys(FACTS), ...Object.keys(UNSUPPORTED_REPLIES), 'records'],
+  },
+] as const)('$corpus', ({ corpus, trainModel, labels }) => {
+  test('trains the same model from the same examples', () => {
+    const examples = readExamples(corpus).filter((_, index) => index % 200 === 0);
+    const gameNames = readGameNames();
+
+    expect(trainModel(examples, gameNames)).toEqual(trainModel(examples, gameNames));
+  });
+
+  test('has no example twice, with the same label or another', () => {
+    const groups = groupBy(readExamples(corpus), ({ text }) => text.toLowerCase());
+
+    expect([...groups.values()].filter((group) => group.length > 1)).toEqual([]);
+  });
+
+  test('has examples of exactly the labels that the engine handles', () => {
+    expect(new Set(readExamples(corpus).map(({ label }) => label))).toEqual(new Set(labels));
+  });
+});

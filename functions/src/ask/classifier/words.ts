@@ -1,0 +1,51 @@
+import { createLazyGetter } from '../collections';
+import { expandPhrases } from '../text/phraseIndex';
+import { createSpellingCorrector } from '../text/spelling';
+import { isPunctuation } from '../text/token';
+import { listTokenizerWords, tokenizeText } from '../text/tokenize';
+import { HARM_RULES } from '../vocabulary/harmRules';
+import { WORD_CLASSES } from '../vocabulary/wordClasses';
+
+export interface Word {
+  text: string;
+}
+
+/** Stands for punctuation. No phrase matches across it. */
+export const GAP = '/';
+/** Stands for any number, and so for the pronoun "one". */
+export const NUMBER = '#';
+/** Stands for a game's name, so that a new game gets the topics of the games in the examples. */
+export const GAME_NAME = '%';
+
+const getSpellingCorrector = createLazyGetter(() => {
+  const ruleWords = [...HARM_RULES.flat(), ...Object.values(WORD_CLASSES)]
+    .flatMap(expandPhrases)
+    .flat();
+  return createSpellingCorrector(new Set([...ruleWords, ...listTokenizerWords()]));
+});
+
+/** Returns the words that the rules and the classifier read, without the final punctuation. */
+export function listWords(question: string): Word[] {
+  const tokens = tokenizeText(question, getSpellingCorrector());
+  const end = tokens.findLastIndex((token) => !isPunctuation(token)) + 1;
+  return tokens.slice(0, end).map((token) => {
+    if (isPunctuation(token)) return { text: GAP };
+    return { text: ['number', 'serial'].includes(token.kind) ? NUMBER : token.text };
+  });
+}
+
+export function joinWords(words: readonly Word[]): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
+/** Replaces each of `names` with the word `mask`. A name that is one number stays NUMBER. */
+export function maskNames(words: readonly Word[], names: readonly Word[][], mask: string): Word[] {
+  return names
+    .map(joinWords)
+    .filter((name) => name !== NUMBER)
+    .sort((a, b) => b.length - a.length)
+    .reduce((text, name) => text.replace(` ${name} `, ` ${mask} `), ` ${joinWords(words)} `)
+    .trim()
+    .split(' ')
+    .map((text) => ({ text }));
+}
