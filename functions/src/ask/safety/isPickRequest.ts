@@ -5,7 +5,7 @@ import type { Classifier, Intent } from '../classifier/classifier';
 import { NUMBER, listWords, maskNames } from '../classifier/words';
 import { getClassifiers } from '../classifier/trainedClassifiers';
 
-const MIN_PICK_SCORE = 0.2;
+const MIN_PICK_SCORE = 0.18;
 /** Applies when a rule or the parser also finds a pick request. */
 const MIN_CONFIRMED_PICK_SCORE = -0.15;
 
