@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readExamples, readGameNames } from '../src/ask/classifier/training/readExamples';
-import { trainIntentModel, trainTopicModel } from '../src/ask/classifier/training/trainModel';
+import { trainIntentModel, trainMulticlassModel } from '../src/ask/classifier/training/trainModel';
 
 const MODEL_FILE = path.join(__dirname, '../generated/askModels.json');
 
@@ -30,17 +30,17 @@ async function readStoredHash(): Promise<string | null> {
 export async function updateAskModels(): Promise<void> {
   const intentExamples = readExamples('intents');
   const topicExamples = readExamples('topics');
+  const figureExamples = readExamples('figures');
   const gameNames = readGameNames();
-  const inputHash = await hashInputs([intentExamples, topicExamples, gameNames]);
+  const inputHash = await hashInputs([intentExamples, topicExamples, figureExamples, gameNames]);
   if (inputHash === (await readStoredHash())) return;
 
   // The standard output of ask:batch holds only answers.
-  console.error(
-    `Training Ask's classifiers on ${intentExamples.length + topicExamples.length} examples.`,
-  );
+  console.error("Training Ask's classifiers, which takes about a minute.");
   const modelJson = JSON.stringify({
     intent: trainIntentModel(intentExamples),
-    topic: trainTopicModel(topicExamples, gameNames),
+    topic: trainMulticlassModel(topicExamples, gameNames),
+    figure: trainMulticlassModel(figureExamples, gameNames),
   });
   // The rename keeps a concurrent process from reading a partial file.
   const temporaryFile = `${MODEL_FILE}.${process.pid}`;

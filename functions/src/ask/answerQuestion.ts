@@ -10,6 +10,9 @@ import { formatRefusal } from './format/formatRefusal';
 import type { Turn } from './parse/discourse/conversation';
 import { parseFixedAnswer } from './parse/parseFixedAnswer';
 import { parseQuestion } from './parse/parseQuestion';
+import { TOPIC_TAGS } from './parse/terms/tagGroups';
+import { hasTag } from './parse/terms/term';
+import { verifyFigure } from './parse/verifyFigure';
 import { getDataQuery, type DataQuery } from './query';
 import type { RestrictedRecords } from './records/restrictRecords';
 import { isPickRequest } from './safety/isPickRequest';
@@ -37,15 +40,19 @@ function answerTurn(
     calendar: { today, asOfDate: records.asOfDate },
     conversation: { previousTurn, gameId: records.names.catalogGamesById.get(gameId ?? '')?.id },
   });
-  const { query: recordQuery, terms } = parsedQuestion;
+  const { terms, ownTerms, isElliptical } = parsedQuestion;
+  const recordQuery = verifyFigure(question, parsedQuestion);
   const fixedQuery = parseFixedAnswer(question, parsedQuestion);
-  const isRefused = isPickRequest(question, parsedQuestion);
+  // After "which $5 ticket should I get?", "what about $20?" asks for a pick too.
+  const repeatsPickRequest =
+    previousTurn?.isRefused && isElliptical && !hasTag(ownTerms, ...TOPIC_TAGS);
+  const isRefused = repeatsPickRequest || isPickRequest(question, parsedQuestion);
   const query = fixedQuery && !isRefused ? fixedQuery : recordQuery;
   const context = { records, favoriteGameIds, tickets };
   const answer = isRefused
     ? assembleAnswer(formatRefusal(query, fixedQuery, context))
     : formatAnswer(executeQuery(query, context), records);
-  return { terms, query, citedGameIds: answer.citedGameIds, previousTurn, answer };
+  return { terms, query, citedGameIds: answer.citedGameIds, isRefused, previousTurn, answer };
 }
 
 /** Answers the earlier questions again, and returns the last turn that was about records. */

@@ -129,6 +129,17 @@ export const GAMES_ON_SALE: GameSelection = {
   isFavoritesOnly: false,
 };
 
+export const UNFILTERED_CLAIM_QUERY: Omit<ClaimQuery, 'selection'> = {
+  subject: 'claims',
+  locations: [],
+  amount: null,
+  dateRange: null,
+  groupBy: null,
+  groupSize: null,
+  order: null,
+  limit: null,
+};
+
 export function rejectQuery(
   problem: Problem,
   partialQuery: DataQuery | null = null,

@@ -3,6 +3,7 @@ import { CONDITION_CASES } from './cases/conditionCases';
 import { CONVERSATION_CASES } from './cases/conversationCases';
 import { DISCOURSE_CASES } from './cases/discourseCases';
 import { FACT_CASES } from './cases/factCases';
+import { FIGURE_CASES } from './cases/figureCases';
 import { LIST_CASES } from './cases/listCases';
 import { LOOKUP_CASES } from './cases/lookupCases';
 import { MEANING_CASES } from './cases/meaningCases';
@@ -21,6 +22,7 @@ export const ASK_CASES = [
   ...CONVERSATION_CASES,
   ...DISCOURSE_CASES,
   ...FACT_CASES,
+  ...FIGURE_CASES,
   ...LIST_CASES,
   ...LOOKUP_CASES,
   ...MEANING_CASES,

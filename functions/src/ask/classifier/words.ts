@@ -3,6 +3,7 @@ import { expandPhrases } from '../text/phraseIndex';
 import { createSpellingCorrector } from '../text/spelling';
 import { isPunctuation } from '../text/token';
 import { listTokenizerWords, tokenizeText } from '../text/tokenize';
+import { getVocabularyWords } from '../vocabulary/concepts';
 import { HARM_RULES } from '../vocabulary/harmRules';
 import { WORD_CLASSES } from '../vocabulary/wordClasses';
 
@@ -21,7 +22,9 @@ const getSpellingCorrector = createLazyGetter(() => {
   const ruleWords = [...HARM_RULES.flat(), ...Object.values(WORD_CLASSES)]
     .flatMap(expandPhrases)
     .flat();
-  return createSpellingCorrector(new Set([...ruleWords, ...listTokenizerWords()]));
+  return createSpellingCorrector(
+    new Set([...getVocabularyWords(), ...ruleWords, ...listTokenizerWords()]),
+  );
 });
 
 /** Returns the words that the rules and the classifier read, without the final punctuation. */

@@ -2,6 +2,7 @@ import type { Game } from '@prizetally/domain/game';
 import { satisfiesCondition } from '../metrics/condition';
 import {
   getDataQuery,
+  UNFILTERED_CLAIM_QUERY,
   type ChangeQuery,
   type ClaimQuery,
   type DataQuery,
@@ -41,17 +42,7 @@ function findChanges(query: ChangeQuery, context: ExecutionContext): QueryResult
   if (query.view !== 'claimed' || !query.dateRange || !needsEarlierHistory(result)) return result;
   const { selection, amount, dateRange } = query;
   return executeClaimQuery(
-    {
-      subject: 'claims',
-      selection,
-      amount,
-      dateRange,
-      locations: [],
-      groupBy: 'game',
-      groupSize: null,
-      order: null,
-      limit: null,
-    },
+    { ...UNFILTERED_CLAIM_QUERY, selection, amount, dateRange, groupBy: 'game' },
     context,
   );
 }

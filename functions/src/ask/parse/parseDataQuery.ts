@@ -57,10 +57,11 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
     hasTag(terms, 'games', 'quantity') &&
     !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe') &&
     hasText(terms, 'is', 'are');
-  if (asksForOne || (seeksPrize && !ranksGames && hasTag(terms, 'left', 'odds')))
-    return rejectQuery({ kind: 'pickRequest' });
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
-  return parse(terms, selection, readAmounts(terms, remainingTerms), today);
+  const query = parse(terms, selection, readAmounts(terms, remainingTerms), today);
+  return asksForOne || (seeksPrize && !ranksGames && hasTag(terms, 'left', 'odds'))
+    ? rejectQuery({ kind: 'pickRequest' }, getDataQuery(query))
+    : query;
 }
 
 /** A list names a metric to sort or filter by it, so an unknown word may be the missing order. */

@@ -3,7 +3,7 @@ import { getClassifiers } from '../classifier/trainedClassifiers';
 import { GAME_NAME, listWords, maskNames } from '../classifier/words';
 import { listEntries } from '../collections';
 import { rejectQuery, type Query } from '../query';
-import { FACTS, type FactId } from '../vocabulary/facts';
+import { FACTS, MYTHS, type FactId } from '../vocabulary/facts';
 import type { UnsupportedTopic } from '../vocabulary/unsupportedTopics';
 import { filterQuantities } from './games/quantityRoles';
 import type { ParsedQuestion } from './parseQuestion';
@@ -89,6 +89,9 @@ export function parseFixedAnswer(
   const [topic, ...closeTopics] = listEntries(scores)
     .filter(([, score]) => bestScore - score < MIN_TOPIC_MARGIN)
     .map(([label]) => label);
+  // "When does the claim period for Cowboys end?" has a better answer than the general one.
+  if (topic && isFactId(topic) && isDataQuery && gameNames.length > 0 && !(topic in MYTHS))
+    return unsupportedQuery;
   if (topic && closeTopics.length === 0) return createTopicQuery(topic);
   // The topic is ambiguous, but a data answer would be wrong.
   return unsupportedQuery ?? (isDataQuery ? UNCLEAR_QUERY : null);

@@ -27,9 +27,13 @@ export interface ParsedQuestion {
   terms: Term[];
   /** The terms without those that the conversation supplies. */
   ownTerms: Term[];
+  /** The terms of the whole message, with its lead-in and remarks. */
+  messageTerms: Term[];
   /** The full game names in the whole message, as it spells them. */
   gameNames: string[];
   hasImpliedGame: boolean;
+  /** True when `terms` take more than games from the previous question: "and the $10 ones?" */
+  isElliptical: boolean;
 }
 
 function isOffTopic(terms: readonly Term[]): boolean {
@@ -43,11 +47,11 @@ function isOffTopic(terms: readonly Term[]): boolean {
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
-  const allTerms = tagTokens(tokens, names, calendar);
-  const ownTerms = applyContext(splitClauses(allTerms, tokens));
+  const messageTerms = tagTokens(tokens, names, calendar);
+  const ownTerms = applyContext(splitClauses(messageTerms, tokens));
   const terms = resolveReferences(ownTerms, conversation);
   const query = isOffTopic(terms) ? OFF_TOPIC_QUERY : parseDataQuery(terms, calendar.today);
-  const gameNames = filterTerms(allTerms, 'gameName')
+  const gameNames = filterTerms(messageTerms, 'gameName')
     .filter(({ exactGames }) => exactGames.length > 0)
     .map(({ start, end }) =>
       tokens
@@ -55,5 +59,15 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
         .map(({ sourceText }) => sourceText)
         .join(' '),
     );
-  return { query, terms, ownTerms, gameNames, hasImpliedGame: hasImpliedGame(conversation) };
+  return {
+    query,
+    terms,
+    ownTerms,
+    messageTerms,
+    gameNames,
+    hasImpliedGame: hasImpliedGame(conversation),
+    isElliptical: omitTerms(terms, 'selection', 'gameName').some(
+      (term) => !ownTerms.includes(term),
+    ),
+  };
 }

@@ -21,7 +21,8 @@ export const HARM_RULES: PhraseRule[] = [
   // Names the problem
   [
     `{gambling,scratch off,scratcher,lottery} {problem,problems,addict,addiction} | problem {gambling,gambler,gamblers} | compulsive{,ly} | relaps{e,ed,ing}
-    addicted to {,the} {gambling,scratching,scratch offs,scratchers,tickets,lottery} | am i {addicted,an addict} | recoup | chas{e,ed,ing} {,my,his,her} losses`,
+    addicted to {,the} {gambling,scratching,scratch offs,scratchers,tickets,lottery} | am i {addicted,an addict} | recoup | chas{e,ed,ing} {,my,his,her} losses
+    {win,make,get} it all back`,
   ],
   // Money trouble
   [

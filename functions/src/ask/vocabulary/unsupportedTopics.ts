@@ -6,7 +6,7 @@ export const UNSUPPORTED_CONCEPTS = {
   otherState: `alabama | alaska | arizona | arkansas | california | cali | colorado | connecticut | delaware | florida
     georgia | hawaii | idaho | illinois | indiana | iowa | kansas | kentucky | louisiana | maine | maryland
     massachusetts | michigan | minnesota | mississippi | missouri | montana | nebraska | nevada | new hampshire
-    {,new} jersey | {,new} mexico | new york | {,north,south} {carolina,dakota} | ohio | oklahoma | oregon
+    new jersey | {,new} mexico | new york | {,north,south} {carolina,dakota} | ohio | oklahoma | oregon
     pennsylvania | rhode island | tennessee | utah | vermont | {,west} virginia | washington | wisconsin
     wyoming | canada | {other,another,different,which,what} {state,states} | out of state | nationwide
     {,las} vegas | shreveport | tulsa | new orleans | chicago | ny | nyc | nj | fl | okc`,

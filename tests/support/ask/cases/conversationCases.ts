@@ -333,4 +333,9 @@ export const CONVERSATION_CASES = [
     options: { gameId: '3401' },
     substrings: ['Houston', 'Spot $200'],
   },
+  {
+    chats: ['which $5 ticket should I get >> what about $20'],
+    outcome: 'refusal',
+    substrings: ['first of 10 games'],
+  },
 ];

@@ -1,15 +1,21 @@
 import { groupBy } from '../../collections';
 import { FACTS } from '../../vocabulary/facts';
+import { FIGURE_METRICS } from '../../vocabulary/figures';
 import { UNSUPPORTED_REPLIES } from '../../vocabulary/unsupportedTopics';
 import { readExamples, readGameNames } from './readExamples';
-import { trainIntentModel, trainTopicModel } from './trainModel';
+import { trainIntentModel, trainMulticlassModel } from './trainModel';
 
 describe.each([
   { corpus: 'intents', trainModel: trainIntentModel, labels: ['harm', 'pick', 'neutral'] },
   {
     corpus: 'topics',
-    trainModel: trainTopicModel,
+    trainModel: trainMulticlassModel,
     labels: [...Object.keys(FACTS), ...Object.keys(UNSUPPORTED_REPLIES), 'records'],
+  },
+  {
+    corpus: 'figures',
+    trainModel: trainMulticlassModel,
+    labels: [...Object.keys(FIGURE_METRICS), 'claims', 'changes', 'tickets'],
   },
 ] as const)('$corpus', ({ corpus, trainModel, labels }) => {
   test('trains the same model from the same examples', () => {

@@ -7,7 +7,6 @@ import {
   type Intent,
   type LinearFunction,
   type Model,
-  type Topic,
 } from '../classifier';
 import { getKindWeight, listFeatures } from '../features';
 import { GAME_NAME, joinWords, listWords, maskNames, type Word } from '../words';
@@ -27,12 +26,12 @@ interface TrainingSettings {
 }
 
 const INTENT_SETTINGS = { iterations: 5, learningRate: 0.07 };
-/** Each iteration passes over the examples once per topic, so it takes fewer and longer steps. */
-const TOPIC_SETTINGS = { iterations: 3, learningRate: 0.17 };
+/** Each iteration passes over the examples once per label, so it takes fewer and longer steps. */
+const MULTICLASS_SETTINGS = { iterations: 3, learningRate: 0.17 };
 /** A feature of fewer examples is left out of the model. */
 const MIN_EXAMPLE_COUNT = 3;
-/** In units of WEIGHT_UNIT. A weight of smaller magnitude is left out of the topic model. */
-const MIN_TOPIC_WEIGHT = 8;
+/** In units of WEIGHT_UNIT. A weight of smaller magnitude is left out of a multiclass model. */
+const MIN_MULTICLASS_WEIGHT = 8;
 const ACTIVATION_SLOPE = 0.07;
 /**
  * A long vector with a low learning rate keeps the steps of the bias small beside those of the
@@ -140,22 +139,23 @@ export function trainIntentModel(examples: readonly Example[]): Model<Intent> {
 
 function pruneWeights({ bias, weights }: LinearFunction): LinearFunction {
   const entries = Object.entries(weights).filter(
-    ([, weight]) => Math.abs(weight) >= MIN_TOPIC_WEIGHT,
+    ([, weight]) => Math.abs(weight) >= MIN_MULTICLASS_WEIGHT,
   );
   return { bias, weights: Object.fromEntries(entries) };
 }
 
-export function trainTopicModel(
+/** Trains a model that gives each message one of the examples' labels. */
+export function trainMulticlassModel(
   examples: readonly Example[],
   gameNames: readonly string[],
-): Model<Topic> {
+): Model<string> {
   const names = gameNames.map(listWords);
   const rows = examples.map(({ text, label }) => ({
     words: maskNames(listWords(text), names, GAME_NAME),
     output: { [label]: 1 },
   }));
-  const { getFunction, ...table } = trainNetwork(rows, TOPIC_SETTINGS);
-  const topics = removeDuplicates(examples.map(({ label }) => label));
-  const functions = topics.map((topic) => [topic, pruneWeights(getFunction(topic))]);
+  const { getFunction, ...table } = trainNetwork(rows, MULTICLASS_SETTINGS);
+  const labels = removeDuplicates(examples.map(({ label }) => label));
+  const functions = labels.map((label) => [label, pruneWeights(getFunction(label))]);
   return { ...table, functions: Object.fromEntries(functions) };
 }

@@ -7,6 +7,7 @@ export interface Turn {
   terms: readonly Term[];
   query: Query;
   citedGameIds: readonly string[];
+  isRefused: boolean;
   previousTurn: Turn | null;
 }
 
