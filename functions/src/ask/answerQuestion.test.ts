@@ -184,6 +184,10 @@ test('answers every suggestion as the next question, with the game or price that
   expect(failures).toEqual([]);
 });
 
+test('the most expensive games are only those at the highest price', () => {
+  expect(askSample('most expensive tickets').citedGameIds).toEqual(['3047', '3048', '3049']);
+});
+
 describe('precedence', () => {
   test('a refusal has the fixed reply and cites games', () => {
     const { text, citedGameIds } = askSample('which ticket will win tomorrow');

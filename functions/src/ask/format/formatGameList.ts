@@ -91,10 +91,22 @@ export function formatGameRows(
     : rows;
 }
 
+/** Of many games, "the cheapest" are those at the lowest price, not the first five by price. */
+function listShownGames({ query: { limit, sort, selection }, games }: GameResult): Game[] {
+  const showsOnePrice =
+    sort?.metric.id === 'price' &&
+    limit === null &&
+    selection.filters.length === 0 &&
+    games.length > MAX_ROW_COUNT;
+  return games
+    .filter(({ price }) => !showsOnePrice || price === games[0]?.price)
+    .slice(0, limit ?? MAX_ROW_COUNT);
+}
+
 export function formatGameList(result: GameResult, records: RestrictedRecords): Draft {
   const { query, games } = result;
   const metrics = listShownMetrics(query);
-  const shownGames = games.slice(0, query.limit ?? MAX_ROW_COUNT);
+  const shownGames = listShownGames(result);
   return {
     outcome: 'answer',
     lead: describeLead(result, records),

@@ -6,6 +6,7 @@ import type { Conversation } from './discourse/conversation';
 import { replacePersons } from './discourse/replacePersons';
 import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
 import { splitClauses } from './discourse/splitClauses';
+import { findIgnoredTerm } from './findIgnoredTerm';
 import { parseDataQuery } from './parseDataQuery';
 import type { Calendar } from './terms/dateRanges';
 import { DOMAIN_TAGS } from './terms/tagGroups';
@@ -44,13 +45,25 @@ function isOffTopic(terms: readonly Term[]): boolean {
         !hasTag(terms, 'location', 'best', 'those', 'otherGame', 'howMuch', 'howMany');
 }
 
+function parseTerms(
+  terms: readonly Term[],
+  messageTerms: readonly Term[],
+  { today }: Calendar,
+): Query {
+  if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
+  const query = parseDataQuery(terms, today);
+  if (query.subject !== 'games') return query;
+  const ignoredTerm = findIgnoredTerm(query, terms, messageTerms);
+  return ignoredTerm ? rejectQuery({ kind: 'unclearWords', text: ignoredTerm.text }, query) : query;
+}
+
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
   const messageTerms = tagTokens(tokens, names, calendar);
   const ownTerms = applyContext(splitClauses(messageTerms, tokens));
   const terms = resolveReferences(ownTerms, conversation);
-  const query = isOffTopic(terms) ? OFF_TOPIC_QUERY : parseDataQuery(terms, calendar.today);
+  const query = parseTerms(terms, messageTerms, calendar);
   const gameNames = filterTerms(messageTerms, 'gameName')
     .filter(({ exactGames }) => exactGames.length > 0)
     .map(({ start, end }) =>

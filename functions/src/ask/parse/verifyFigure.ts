@@ -70,6 +70,7 @@ function createLookup(
     'nearMe',
     'games',
     'exclude',
+    'those',
   );
   if (hasCondition || selection.namedGameIds.length === 0) return null;
   if (figure === 'claims') return { ...UNFILTERED_CLAIM_QUERY, selection };

@@ -138,7 +138,9 @@ function readNumber(tokens: readonly TextToken[], index: number): Reading | null
   const reading = readCardinal(tokens, hasDollarSign ? index + 1 : index);
   if (!reading) return null;
   const unit = reading.unit !== 'ordinal' && UNIT_WORDS.get(getText(tokens, reading.end));
-  if (unit) return { ...reading, unit, end: reading.end + 1 };
+  // "2741 % sold" starts with a game number.
+  if (unit && (unit !== 'percent' || reading.value < 1000))
+    return { ...reading, unit, end: reading.end + 1 };
   return hasDollarSign ? { ...reading, unit: 'dollars' } : reading;
 }
 

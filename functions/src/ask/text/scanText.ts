@@ -48,6 +48,8 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(?<=\d,\d{3}|\dk)s\b/gi, ' prizes'],
   // "from $500 up" → "$500 or more"
   [/\bfrom (\$?[\d,]+k?) up(?:wards?)?\b(?! to)/gi, '$1 or more'],
+  // "100+ bucks" → "100 bucks +"
+  [/(?<=\d)\+ (dollars?|bucks)\b/gi, ' $1 +'],
   // "5$" → "5 dollars"
   [/(?<=\d)\$(?!\d)/g, ' dollars '],
   // "1:4" and "1/3.5" → "1 in 4" and "1 in 3.5"

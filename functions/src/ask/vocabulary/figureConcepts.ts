@@ -24,7 +24,7 @@ export const FIGURE_CONCEPTS = {
     big {bag,bags,daddy,enchilada,dog,dogs,bucks} | the bag | whale{,s} | mother lode | {highest,largest} {tier,level} {,prize,prizes}
     at the top | up top
     {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}
-    top {cash,shelf} prize{,s} | maximum payouts | at the top prize{,s}`,
+    top {cash,shelf} prize{,s} | maximum payouts | at the top prize{,s} | grands`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
     payday{,s} | reward{,s} | windfall | haul`,
@@ -205,7 +205,7 @@ export const FIGURE_CONCEPTS = {
     watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
     i am {following,tracking,watching}
     i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars
-    favorite of mine | my {saved,starred} {favorites,favs}`,
+    {favorite,fav} of mine | my {saved,starred} {favorites,favs}`,
   ownTickets: `my {,logged,own,scanned} {tickets,scratchers,scratch offs,log,record,history,hub,purchases,totals,total,stats,results,ticket log,ticket history,win rate}
     {i,we} {,have} {logged,log,scanned,entered,recorded,tracked} | {i,we} keep a {log,record} | logged | pending | player hub
     {did,have} {i,we} {buy,bought,play,played,purchase,purchased,log,logged,scan,scanned,had,have,scratched,gotten}

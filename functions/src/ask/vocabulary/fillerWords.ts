@@ -57,7 +57,7 @@ export const FILLER_PHRASES = `
   than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
   {be,so} {good,kind} {enough,as} to | no {hurry,doubt} | much obliged | if you {please,will}
   word is | is {it,that,this} {,really} {true,real,right,correct,so} {,that} | is {he,she} {right,wrong} | true or false
-  facebook | tiktok | reddit | youtube | instagram | of the bunch | lucky {folks,people,person} | sent from my iphone | in line | {ended,ending} up | does that leave | alone | the names of | the word | for my stats class
+  on the news | facebook | tiktok | reddit | youtube | instagram | of the bunch | lucky {folks,people,person} | sent from my iphone | in line | {ended,ending} up | alone | the names of | the word | for my stats class
   if you {have,got,know} {that,it,the} {,info,information,data,handy} | if you know | q | if that {helps,matters}
 `;
 

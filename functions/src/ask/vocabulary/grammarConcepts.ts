@@ -21,7 +21,7 @@ export const GRAMMAR_CONCEPTS = {
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
-    no {for,of,on} | go {up,down} to | flip it | {raise,lower} the price to`,
+    no {for,of,on} | go {up,down} to | {raise,lower} the price to | flip it`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
@@ -43,8 +43,8 @@ export const GRAMMAR_CONCEPTS = {
     heftiest | hugest | juiciest | grandest | heaviest | desc`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending
     skimpiest | measliest | puniest | thinnest | asc`,
-  most: `most | closest to | furthest | farthest | almost | nearly`,
-  fewest: `fewest | least`,
+  most: `most | closest to | furthest | farthest | almost | nearly | {greatest,highest,largest} number of`,
+  fewest: `fewest | least | {smallest,lowest} number of`,
   newest: `newest | latest | {most,more} recent{,ly} | freshest | newer | last
     youngest`,
   oldest: `oldest | older | longest`,
@@ -58,7 +58,7 @@ export const GRAMMAR_CONCEPTS = {
   less: `less | fewer`,
   smaller: `lower | smaller`,
   than: `than | compared {to,with} | versus | vs | v | against | compare | comparison | stack{,s} up | side by side`,
-  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order | leaderboard | arrange{,d}`,
+  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order | leaderboard | arrange{,d} | line up`,
   total: `{,in,grand} total | altogether | all together | combined | in all | sum | {add,added,adding} {,it,them} {,all} up
     all told | across | aggregate | summed | summing | totaled | cumulative | in aggregate`,
   statewide: `statewide | {in,across} {,all of} texas | {whole,entire} state | in the state | anywhere in`,
@@ -93,12 +93,13 @@ export const GRAMMAR_CONCEPTS = {
     {stripping,taking} out | outside {,of}
     {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
-    {leaving,setting} aside`,
+    {leaving,setting} aside | {leave,leaving} {those,them} out`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
   it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
-  those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list`,
+  those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list
+    that bunch`,
   otherGame: `{the,that} other ${GAME_NOUN}`,
   other: `other | others | else | another | similar`,
   there: `there | that {store,city,town,place,area,zip} | here`,

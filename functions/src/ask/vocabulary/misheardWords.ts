@@ -50,6 +50,8 @@ export const MISHEARD_WORDS: Record<string, string> = {
   'how many': 'who many | how {mane,mangy}',
   'top prize': 'tip prize | top {pride,prizer}',
   'top prizes': '{tip,too} prizes',
+  ...expandContexts(TOP_PRIZE_WORDS, 'all their _', 'all there _'),
+  premier: 'premiere',
   'can win': 'can when',
   'have i won': 'have i one',
   versus: 'verses',

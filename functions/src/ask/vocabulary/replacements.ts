@@ -87,7 +87,7 @@ export const REPLACEMENTS: Record<string, string> = {
   'better return': 'better value',
   'worst return': 'worst value | biggest {ripoff,rip off}',
   'one thousand dollars': 'a {band,rack}',
-  'the one thousand dollar prizes': 'the {thousands,grands}',
+  'the one thousand dollar prizes': 'the thousands',
   'win at least one million dollars':
     '{make,makes,making,made} {me,you,someone,us} a millionaire | {become,becoming} a millionaire',
   'with one': 'with {,just,only} a {single,lone,sole}',
@@ -113,13 +113,14 @@ export const REPLACEMENTS: Record<string, string> = {
   'two hundred dollar prizes': '{two,2} hundreds',
   'should i': 'shouldi',
   'not claimed a top prize':
-    '{not,havent,hasnt} {had,produced,lost,paid,given up} {a,any,a single,one} {jackpot,top prize,grand prize}{,s} {,winner,winners}',
+    '{not,havent,hasnt} {had,produced,lost,paid,given up} {a,any,a single,one} {jackpot,top prize,grand prize}{,s} {,winner,winners,claimed,won,hit}',
   'at least one hundred dollars': '{three,3} figure{,s} | triple digits',
   'top prize odds':
     'tickets {,are,remain} {,left} {per,for each,for every} {,remaining} {jackpot,top,top prize,grand prize} {,left,are left,remain}',
   'that amount': 'that {size,prize,much}',
   'with no': 'with not {one,a single}',
   'she would like': 'shed like',
+  different: 'diff',
   amount: 'amt | amnt',
   count: 'cnt | qty',
   remaining: 'rem | rmng',

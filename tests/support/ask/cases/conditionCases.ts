@@ -167,4 +167,21 @@ export const CONDITION_CASES = [
     substrings: ['with top prizes left'],
   },
   { chats: ["what is Tic Tac Taco's score"], substrings: ['Tic Tac Taco (#3003) has a score'] },
+  {
+    chats: [
+      'List the other games at that price.',
+      'Which $10 game has the best odds? Last time you said canyon cashout.',
+      'I like Longhorn Loot. Which of the two has more top prizes left?',
+      'twenty buck cards with four or more to go',
+    ],
+    outcome: 'clarification',
+  },
+  {
+    chats: [
+      "how many games haven't had any top prize claimed",
+      'how many games still have all there top prizes',
+    ],
+    substrings: ['no top prizes claimed'],
+  },
+  { chats: ['3024 vs 3027 % sold'], substrings: ['Longhorn Loot', 'Dallas Dazzle'] },
 ];

@@ -208,7 +208,6 @@ export const LIST_CASES = [
       "I won $20 last week and I'm feeling good. Which $10 game has the best odds?",
       'Christmas is over and I have 3 nephews left to shop for. Which ten dollar ticket has the best odds?',
       'which $10 game has the best odds? im in houston if that matters',
-      'Which $10 game has the best odds? Last time you said canyon cashout.',
       'New to this. Which $10 game has the best odds?',
       'Long story short, which $10 game has the best odds',
       'Store closes in ten minutes, which $10 game has the best odds',

@@ -30,7 +30,7 @@ function isSmallTalk({ terms }: Clause): boolean {
   const isConversational = hasTag(terms, 'unknown') || isTagged(terms[0], 'request', 'auxiliary');
   return (
     isConversational &&
-    !hasTag(terms, ...DOMAIN_TAGS, 'followUp', 'where', 'most', 'fewest', 'highest') &&
+    !hasTag(terms, ...DOMAIN_TAGS, 'followUp', 'where', 'most', 'fewest', 'highest', 'worst') &&
     !hasText(terms, 'explain', 'define')
   );
 }

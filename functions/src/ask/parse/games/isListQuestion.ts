@@ -44,6 +44,7 @@ function hasIndefiniteSubject(terms: readonly Term[]): boolean {
   return (
     hasText(omitTerms(terms, 'prize'), 'anything', 'something', 'everything', 'nothing') ||
     hasSequence(terms, ['any', 'all', 'each', 'there'], ['game', 'ticket']) ||
+    hasSequence(omitTerms(terms, 'quantity'), ['any', 'new'], ['ticket', 'tickets', 'connector']) ||
     hasSequence(terms, ['tickets'], ['quantity']) ||
     hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
   );

@@ -16,7 +16,10 @@ const PAIR_RULES: PairRule[] = [
       'howMany',
       'percent',
     );
-    return first.tag === 'not' && isTagged(second, 'claimed', 'sold') && hasSubject
+    return first.tag === 'not' &&
+      isTagged(second, 'claimed', 'sold') &&
+      hasSubject &&
+      !isTagged(earlierTerms.at(-1), 'games')
       ? { tag: 'left' }
       : null;
   },
@@ -48,7 +51,8 @@ const PAIR_RULES: PairRule[] = [
   },
   // "Forget the jackpot" only says what is not asked.
   (first, second, phrase) =>
-    first.tag === 'exclude' &&
+    (first.tag === 'exclude' ||
+      (first.text === 'not' && phrase[phrase.indexOf(first) - 1]?.tag === 'overall')) &&
     isTagged(
       second,
       'topPrize',

@@ -47,7 +47,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   if (name.familyGames.length < 2 || countsEditions) return false;
   if (isTagged(next, 'games') && next?.text !== 'ones') return true;
   if (name.familyGames.filter(isGameOnSale).length < 2) return false;
-  if (isTagged(previous, 'which', 'all', 'each')) return true;
+  if (isTagged(previous, 'which', 'all', 'each') || hasTag(terms, 'anyPrice')) return true;
   // Beside a whole name, a partial one is one game too: "Lucky 7 Doubler and Multiplier".
   const isListed =
     isTagged(previous, 'and', 'or') &&

@@ -1,0 +1,57 @@
+import type { GameQuery } from '../query';
+import { filterQuantities } from './games/quantityRoles';
+import { filterTerms, findTerm, hasSequence, type Term } from './terms/term';
+
+/** `terms` are those that `query` was read from, and messageTerms those of the whole message. */
+type Guard = (
+  query: GameQuery,
+  terms: readonly Term[],
+  messageTerms: readonly Term[],
+) => Term | undefined;
+
+const findUnusedName: Guard = ({ selection }, _, messageTerms) => {
+  const usedGameIds = [
+    ...selection.namedGameIds,
+    ...selection.nameFilters.flatMap(({ gameIds }) => gameIds),
+    ...selection.filters.map(({ referenceGameId }) => referenceGameId),
+  ];
+  return filterTerms(messageTerms, 'gameName').find(
+    ({ exactGames, familyGames }) =>
+      selection.namedGameIds.length === 0 &&
+      exactGames.length > 0 &&
+      !familyGames.some(({ id }) => usedGameIds.includes(id)),
+  );
+};
+
+/** A list of every game cannot answer a message that mentions a top prize, a name or "that price". */
+const findUnusedCondition: Guard = ({ selection, sort, aggregate }, _, messageTerms) => {
+  const { namedGameIds, nameFilters, filters, isFavoritesOnly } = selection;
+  if (isFavoritesOnly || [...namedGameIds, ...nameFilters, ...filters].length > 0) return undefined;
+  const isUnordered = !sort && (aggregate ?? 'count') === 'count';
+  return (
+    messageTerms.find(({ text }) => text === 'that price') ??
+    (isUnordered ? findTerm(messageTerms, 'topPrize', 'gameName') : undefined)
+  );
+};
+
+/** "Which of the two" needs more than one game. */
+const findUnusedChoice: Guard = ({ selection }, terms) =>
+  selection.namedGameIds.length === 1 && hasSequence(terms, ['which'], ['those'])
+    ? findTerm(terms, 'those')
+    : undefined;
+
+/** A bare "two", or a bare number beside a stated price, is a count that was read as a price. */
+const findMisreadCount: Guard = ({ selection }, terms) => {
+  const prices = selection.namedGameIds.length === 0 ? filterQuantities(terms, 'price') : [];
+  const hasExactPrice = prices.some(({ unit, comparator }) => unit === 'dollars' && !comparator);
+  return prices.find(
+    ({ text, unit, values }) =>
+      unit === 'none' && (text === '2' || (hasExactPrice && !values.includes(1))),
+  );
+};
+
+/** Returns a term of the message that could change the answer, and that `query` does not reflect. */
+export const findIgnoredTerm: Guard = (...parameters) =>
+  [findUnusedName, findUnusedCondition, findUnusedChoice, findMisreadCount]
+    .map((applyGuard) => applyGuard(...parameters))
+    .find(Boolean);
