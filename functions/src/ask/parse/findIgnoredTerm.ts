@@ -1,6 +1,7 @@
 import type { GameQuery } from '../query';
 import { filterQuantities } from './games/quantityRoles';
-import { filterTerms, findTerm, hasSequence, type Term } from './terms/term';
+import { COMPARATIVES } from './terms/tagGroups';
+import { filterTerms, findTerm, hasSequence, hasText, type Term } from './terms/term';
 
 /** `terms` are those that `query` was read from, and messageTerms those of the whole message. */
 type Guard = (
@@ -34,11 +35,13 @@ const findUnusedCondition: Guard = ({ selection, sort, aggregate }, _, messageTe
   );
 };
 
-/** "Which of the two" needs more than one game. */
-const findUnusedChoice: Guard = ({ selection }, terms) =>
-  selection.namedGameIds.length === 1 && hasSequence(terms, ['which'], ['those'])
-    ? findTerm(terms, 'those')
+/** "Which of the two" and "whose odds are better" need more than one game. */
+const findUnusedChoice: Guard = ({ selection }, terms) => {
+  const isChoice = hasSequence(terms, ['which'], ['those']) || hasText(terms, 'whose');
+  return isChoice && selection.namedGameIds.length === 1
+    ? findTerm(terms, 'those', ...COMPARATIVES)
     : undefined;
+};
 
 /** A bare "two", or a bare number beside a stated price, is a count that was read as a price. */
 const findMisreadCount: Guard = ({ selection }, terms) => {

@@ -14,7 +14,7 @@ export const FIGURE_CONCEPTS = {
     versions | editions | series | family | selection | releases | print runs
     additions | arrivals | kinds | bunch | these things | instants | varieties`,
   ticket: `{,${SCRATCHER},scratch,lottery,lotto,instant} ticket | card`,
-  tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply}
+  tickets: `{,${SCRATCHER},scratch,lottery,lotto,instant} tickets | cards | ticket {count,supply,pool,pools}
     {,ticket} inventory | supply`,
   topPrize: `{top,grand,1th,main,max,maximum,major,big,jackpot,headline,number 1} {prize,prizes}
     jackpot{,s} | big {1,ones,win,wins,winner,winners,boy,boys,kahuna,money,hit,hits,pot,payout}
@@ -49,7 +49,7 @@ export const FIGURE_CONCEPTS = {
     tickets {,does,would,will,do} {it take,it takes} | {does,would} it take {,on average} to {win,hit,get,land,find}
     ticket{,s} {per,for each,for every}
     {winners,wins} per ticket | crack at | stab at | prospects
-    1 {win,winner} in {what,how many} | cards per | possibilit{y,ies} | long shot`,
+    1 {win,winner} {in,per} {what,how many} | cards per | possibilit{y,ies} | long shot`,
   overall: `overall | regular | general | any {prize,win,amount,size} | {win,wins,winning} {anything,something,at all}
     plain | basic | standard | normal | generales | base`,
   profit: `profit{,s,ing,able} | {come,comes,coming,end up,ending up,walk away,walking away} {,out} {ahead,on top}
@@ -202,7 +202,7 @@ export const FIGURE_CONCEPTS = {
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
-    watch list | watchlist | my {games,list,saved games} | i {,have} {follow,starred,saved,track,favorited,marked}
+    watch list | watchlist | my {games,saved games} | {on,in,from} my list | i {,have} {follow,starred,saved,track,favorited,marked}
     i am {following,tracking,watching}
     i {,have} {hearted,bookmarked,liked,pinned,faved} | {games,ones} i {watch,am keeping an eye on} | my stars
     {favorite,fav} of mine | my {saved,starred} {favorites,favs}`,

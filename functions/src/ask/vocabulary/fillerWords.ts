@@ -46,7 +46,8 @@ export const FILLER_PHRASES = `
   by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if so
   if you do not mind | if it is not too much trouble | if its not too much trouble | would you mind | or not | or no | or what
   or something | or anything | or so | or nah | more or less | give or take | sort of | kind of | on average | 1th of all
-  out of {,the} | out of curiosity | no {way,cap,lie,joke,rush,offense,worries,idea} | not sure | {1,1 more,last,another,next,quick} {question,thing}
+  out of {,the} | out of curiosity | no {way,cap,lie,joke,rush,offense,worries,idea} | not sure
+  {1,1 more,last,another,next,quick} {question,thing}
   {,the} texas lottery | {state of,all of,all over} texas | {going by,based on,given,from,with} what is {left,unclaimed}
   {not,without} {break,breaking} the bank | god bless | bless you | have a {good,great,nice,blessed} {day,1,night} | got it | all right
   good to know | sounds good | you know | {1,a} more time | you all | in the {name,title} | in {its,their} name{,s} | by name
@@ -57,7 +58,9 @@ export const FILLER_PHRASES = `
   than {,all} the {others,rest} | i guess | or whatever | and stuff | with a star
   {be,so} {good,kind} {enough,as} to | no {hurry,doubt} | much obliged | if you {please,will}
   word is | is {it,that,this} {,really} {true,real,right,correct,so} {,that} | is {he,she} {right,wrong} | true or false
-  on the news | facebook | tiktok | reddit | youtube | instagram | of the bunch | lucky {folks,people,person} | sent from my iphone | in line | {ended,ending} up | alone | the names of | the word | for my stats class
+  on the news | not even 1 time | {2,3,4,5,6,10,20} of us | facebook | tiktok | reddit | youtube | instagram
+  of the bunch | lucky {folks,people,person} | sent from my iphone | in line | {ended,ending} up | alone
+  the names of | the word | for my stats class
   if you {have,got,know} {that,it,the} {,info,information,data,handy} | if you know | q | if that {helps,matters}
 `;
 

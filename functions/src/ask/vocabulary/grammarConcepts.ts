@@ -34,7 +34,7 @@ export const GRAMMAR_CONCEPTS = {
   best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest
     leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
     number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th
-    best {to worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}`,
+    best {to worst,2 worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
     sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}
@@ -65,10 +65,11 @@ export const GRAMMAR_CONCEPTS = {
   average: `average | typical`,
   each: `each | per game | by game | respective
     counts`,
-  all: `all | every {,single} | totally | completely | fully | entirely`,
+  all: `all | every {,single,last} | totally | completely | fully | entirely`,
 
   above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,
-  below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath | not as {much,high} as`,
+  below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath | not as {much,high} as
+    not even`,
   atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at
     at or {above,over} | {greater than,more than,over,above} or equal to | floor of`,
   atMost: `at most | up to | {,a} {maximum,max} {,of} | {no,not} {more,higher} than | tops
@@ -91,7 +92,7 @@ export const GRAMMAR_CONCEPTS = {
     {,i am} not {interested in,asking about,talking about,worried about}
     {drop,remove,strip,cut,toss} {,out} {the,any,all,anything,games} | removing | get rid of | net of | sans | barring
     {stripping,taking} out | outside {,of}
-    {leave,leaving} {off,the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
+    {leave,leaving} off | leave {the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
     {leaving,setting} aside | {leave,leaving} {those,them} out`,
 

@@ -184,4 +184,9 @@ export const CONDITION_CASES = [
     substrings: ['no top prizes claimed'],
   },
   { chats: ['3024 vs 3027 % sold'], substrings: ['Longhorn Loot', 'Dallas Dazzle'] },
+  { chats: ["$5 games that aren't even 40% sold"], substrings: ['sold under 40%'] },
+  {
+    chats: ['which closing game is leaving the most prize money on the table'],
+    substrings: ['close date announced'],
+  },
 ];
