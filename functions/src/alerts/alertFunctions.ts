@@ -11,7 +11,6 @@ const EVALUATOR_OPTIONS: DocumentOptions = {
   // After a crash or a timeout, the redelivered event resumes at the stored cursor.
   retry: true,
   timeoutSeconds: 540,
-  memory: '512MiB',
 };
 
 export function createAlertFunctions(pushSender: PushSender): Record<string, unknown> {
