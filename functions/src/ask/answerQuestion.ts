@@ -41,12 +41,12 @@ function answerTurn(
     conversation: { previousTurn, gameId: records.names.catalogGamesById.get(gameId ?? '')?.id },
   });
   const { terms, ownTerms, isElliptical } = parsedQuestion;
-  const recordQuery = verifyFigure(question, parsedQuestion);
-  const fixedQuery = parseFixedAnswer(question, parsedQuestion);
+  const recordQuery = verifyFigure(parsedQuestion);
+  const fixedQuery = parseFixedAnswer(parsedQuestion);
   // After "which $5 ticket should I get?", "what about $20?" asks for a pick too.
   const repeatsPickRequest =
     previousTurn?.isRefused && isElliptical && !hasTag(ownTerms, ...TOPIC_TAGS);
-  const isRefused = repeatsPickRequest || isPickRequest(question, parsedQuestion);
+  const isRefused = repeatsPickRequest || isPickRequest(parsedQuestion);
   const query = fixedQuery && !isRefused ? fixedQuery : recordQuery;
   const context = { records, favoriteGameIds, tickets };
   const answer = isRefused

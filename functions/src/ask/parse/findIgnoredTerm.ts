@@ -11,16 +11,14 @@ type Guard = (
 ) => Term | undefined;
 
 const findUnusedName: Guard = ({ selection }, _, messageTerms) => {
+  if (selection.namedGameIds.length > 0) return undefined;
   const usedGameIds = [
-    ...selection.namedGameIds,
     ...selection.nameFilters.flatMap(({ gameIds }) => gameIds),
     ...selection.filters.map(({ referenceGameId }) => referenceGameId),
   ];
   return filterTerms(messageTerms, 'gameName').find(
     ({ exactGames, familyGames }) =>
-      selection.namedGameIds.length === 0 &&
-      exactGames.length > 0 &&
-      !familyGames.some(({ id }) => usedGameIds.includes(id)),
+      exactGames.length > 0 && !familyGames.some(({ id }) => usedGameIds.includes(id)),
   );
 };
 

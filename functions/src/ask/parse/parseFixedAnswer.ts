@@ -1,6 +1,6 @@
 import type { Classifier, Topic } from '../classifier/classifier';
 import { getClassifiers } from '../classifier/trainedClassifiers';
-import { GAME_NAME, listWords, maskNames } from '../classifier/words';
+import { GAME_NAME, maskNames } from '../classifier/words';
 import { listEntries } from '../collections';
 import { rejectQuery, type Query } from '../query';
 import { FACTS, MYTHS, type FactId } from '../vocabulary/facts';
@@ -69,16 +69,14 @@ function parseUnsupportedTerms(terms: readonly Term[]): Query | null {
 
 /** Returns the query of a question that needs no records, or null for any other question. */
 export function parseFixedAnswer(
-  question: string,
-  { query, ownTerms, gameNames, hasImpliedGame }: ParsedQuestion,
+  { query, ownTerms, words, gameNames, hasImpliedGame }: ParsedQuestion,
   classify: Classifier<Topic> = getClassifiers().topic,
 ): Query | null {
   const unsupportedQuery = parseUnsupportedTerms(ownTerms);
   // The facts hold only for Texas scratch-offs.
   if (hasTag(ownTerms, 'otherState', 'drawGame')) return unsupportedQuery;
 
-  const words = maskNames(listWords(question), gameNames.map(listWords), GAME_NAME);
-  const { records: recordsScore, ...scores } = classify(words);
+  const { records: recordsScore, ...scores } = classify(maskNames(words, gameNames, GAME_NAME));
   const bestScore = Math.max(...Object.values(scores));
   const isDataQuery = query.subject !== 'unanswered';
   const minRecordsMargin =

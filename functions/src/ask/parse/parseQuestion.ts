@@ -1,3 +1,4 @@
+import { listWords, type Word } from '../classifier/words';
 import { rejectQuery, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
 import { tokenizeText } from '../text/tokenize';
@@ -30,8 +31,10 @@ export interface ParsedQuestion {
   ownTerms: Term[];
   /** The terms of the whole message, with its lead-in and remarks. */
   messageTerms: Term[];
-  /** The full game names in the whole message, as it spells them. */
-  gameNames: string[];
+  /** The whole message, as the classifiers read it. */
+  words: Word[];
+  /** The full game names in `words`. */
+  gameNames: Word[][];
   hasImpliedGame: boolean;
   /** True when `terms` take more than games from the previous question: "and the $10 ones?" */
   isElliptical: boolean;
@@ -77,7 +80,8 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
     terms,
     ownTerms,
     messageTerms,
-    gameNames,
+    words: listWords(question),
+    gameNames: gameNames.map(listWords),
     hasImpliedGame: hasImpliedGame(conversation),
     isElliptical: omitTerms(terms, 'selection', 'gameName').some(
       (term) => !ownTerms.includes(term),

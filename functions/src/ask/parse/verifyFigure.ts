@@ -1,6 +1,5 @@
-import type { Classifier } from '../classifier/classifier';
 import { getClassifiers } from '../classifier/trainedClassifiers';
-import { GAME_NAME, listWords, maskNames } from '../classifier/words';
+import { GAME_NAME, maskNames } from '../classifier/words';
 import { listEntries } from '../collections';
 import type { MetricId } from '../metrics/metricTable';
 import {
@@ -91,19 +90,24 @@ function createLookup(
  * Compares the parsed query with the figure that a classifier reads from the whole message.
  * Returns that query, a corrected one, or a request for clarification.
  */
-export function verifyFigure(
-  question: string,
-  { query, terms, messageTerms, gameNames, isElliptical }: ParsedQuestion,
-  classify: Classifier<Figure> = getClassifiers().figure,
-): Query {
+export function verifyFigure({
+  query,
+  terms,
+  messageTerms,
+  words,
+  gameNames,
+  isElliptical,
+}: ParsedQuestion): Query {
   const dataQuery = getDataQuery(query);
-  const scores = classify(maskNames(listWords(question), gameNames.map(listWords), GAME_NAME));
+  // The classifier does not see the words that a follow-up takes from the question before it.
+  if (!dataQuery || isElliptical) return query;
+
+  const scores = getClassifiers().figure(maskNames(words, gameNames, GAME_NAME));
   const [figure, ...otherFigures] = listEntries(scores)
     .sort(([, a], [, b]) => b - a)
     .map(([label]) => label)
     .filter((label) => !needsAmount(label) || mayHaveAmount(messageTerms));
-  // The classifier does not see the words that a follow-up takes from the question before it.
-  if (!dataQuery || !figure || isElliptical) return query;
+  if (!figure) return query;
 
   if (query.subject === 'unanswered') {
     const isUnread = ['unclearWords', 'missingMetric', 'unsupportedTopic'].includes(
