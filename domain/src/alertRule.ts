@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isoDateSchema } from './dates';
-import { isGameOnSale, type Game } from './game';
+import { gameIdSchema, isGameOnSale, type Game } from './game';
 import { MAX_SCORE } from './score';
 import { instantSchema } from './user';
 
@@ -19,23 +19,19 @@ export type AlertRuleType = (typeof ALERT_RULE_TYPES)[number];
 export const scoreThresholdSchema = z.int().min(MIN_SCORE_THRESHOLD).max(MAX_SCORE_THRESHOLD);
 
 /** Null matches any game. */
-const gameIdSchema = z
-  .string()
-  .regex(/^\d{1,6}$/, 'gameId must be a game number')
-  .nullable()
-  .default(null);
+const ruleGameIdSchema = gameIdSchema.nullable().default(null);
 const unusedFieldSchema = z.null().default(null);
 
 /** What a rule matches. A newGame rule has no gameId, because its game does not exist yet. */
 export const alertConditionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['lastTopPrize', 'topPrizeClaimed']),
-    gameId: gameIdSchema,
+    gameId: ruleGameIdSchema,
     threshold: unusedFieldSchema,
   }),
   z.object({
     type: z.literal('scoreAbove'),
-    gameId: gameIdSchema,
+    gameId: ruleGameIdSchema,
     threshold: scoreThresholdSchema,
   }),
   z.object({ type: z.literal('newGame'), gameId: unusedFieldSchema, threshold: unusedFieldSchema }),

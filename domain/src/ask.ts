@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { catalogSchema } from './catalog';
 import { isoDateSchema } from './dates';
-import { gameSchema } from './game';
+import { gameIdSchema, gameSchema } from './game';
 import { storeSchema } from './store';
 import { instantSchema } from './user';
 
@@ -17,10 +17,7 @@ export const askCallSchema = z.object({
   /** A repeated requestId returns the stored answer and is not counted again. */
   requestId: clientIdSchema.nullish(),
   /** The game that a question without a game refers to. */
-  gameId: z
-    .string()
-    .regex(/^\d{1,6}$/)
-    .nullish(),
+  gameId: gameIdSchema.nullish(),
   /** Stored with the question, so that the app can tell which questions belong together. */
   chatId: clientIdSchema.nullish(),
   /** The earlier questions of the same chat, oldest first. */

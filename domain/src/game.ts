@@ -3,6 +3,9 @@ import { addDays, isoDateSchema, type IsoDate } from './dates';
 
 export const CLAIM_PERIOD_DAYS = 180;
 
+/** firestore.rules has the same pattern. */
+export const gameIdSchema = z.string().regex(/^\d{1,6}$/, 'gameId must be a game number');
+
 export const prizeTierSchema = z.object({
   /** The prize in dollars. */
   amount: z.number(),
