@@ -15,7 +15,7 @@ const ENTITLEMENTS_PATH = 'entitlements';
 const storedEntitlementSchema = z.object({ tier: tierSchema, expiresAt: instantSchema });
 
 interface EntitlementWrite extends Entitlement {
-  /** Identifies the subscription or grant. The first user to write it owns it. */
+  /** Identifies the subscription or grant. The first user to write it owns it until it lapses. */
   entitlementId: string;
   userId: string;
   /** Applies to Silver alone. Null keeps the user's price point. */
@@ -37,7 +37,14 @@ export function writeEntitlement(write: EntitlementWrite): Promise<RedemptionRes
       transaction.get(reference),
       transaction.get(queryEntitlements(userId)),
     ]);
-    if (stored.exists && stored.get('userId') !== userId) {
+    // Not the stored expiresAt, which has also passed when the owner has yet to send a renewal.
+    const isLapsed = expiresAt <= Date.now();
+    const hasOtherOwner = stored.exists && stored.get('userId') !== userId;
+    if (hasOtherOwner && isLapsed) {
+      transaction.update(reference, { isLapsed });
+      return { pricePointLockedUntil: null };
+    }
+    if (hasOtherOwner && !stored.get('isLapsed')) {
       throw createRefusalError({ reason: 'receiptInUse' }, 'receipt belongs to another account');
     }
     const otherEntitlements = owned.docs
@@ -45,7 +52,12 @@ export function writeEntitlement(write: EntitlementWrite): Promise<RedemptionRes
       .map((snapshot) => storedEntitlementSchema.parse(snapshot.data()));
     const selected = selectEntitlement([write, ...otherEntitlements], Date.now());
 
-    transaction.set(reference, { userId, tier, expiresAt: Timestamp.fromMillis(expiresAt) });
+    transaction.set(reference, {
+      userId,
+      tier,
+      expiresAt: Timestamp.fromMillis(expiresAt),
+      isLapsed,
+    });
     transaction.update(getUserReference(userId), {
       tier: selected.tier,
       entitlementExpiresAt: Timestamp.fromMillis(selected.expiresAt),

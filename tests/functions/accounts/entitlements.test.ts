@@ -1,4 +1,5 @@
 import { resolveAccess } from '@prizetally/domain/access';
+import { queryEntitlements } from '../../../functions/src/accounts/entitlements';
 import { grantTier } from '../../../functions/src/accounts/grantTier';
 import { buildReceipt, DAY_MS, readUser } from '../../support/accountData';
 import { callFunction, createCaller } from '../../support/callFunction';
@@ -76,6 +77,50 @@ describe('redeemReceipt', () => {
     await redeemPurchase(secondCaller);
 
     expect((await readAccess(secondCaller)).tier).toBe('gold');
+  });
+
+  test.each([
+    ['its previous account', 0],
+    ['another account', 1],
+  ])('gives a lapsed subscription to %s that renews it', async (_account, callerIndex) => {
+    const callers = [await createCaller(), await createCaller()];
+    await redeemPurchase(callers[0]);
+    await redeemPurchase(callers[1], { expiresAt: 1 });
+
+    await redeemPurchase(callers[callerIndex]);
+
+    expect((await readAccess(callers[callerIndex])).tier).toBe('gold');
+  });
+
+  test('refuses the previous account once another has renewed a lapsed subscription', async () => {
+    const [firstCaller, secondCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(firstCaller, { expiresAt: 1 });
+    await redeemPurchase(secondCaller);
+
+    const call = redeemPurchase(firstCaller);
+
+    await expect(call).rejects.toMatchObject({ details: { reason: 'receiptInUse' } });
+  });
+
+  test("copies nothing from another account's lapsed subscription", async () => {
+    const [firstCaller, secondCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(firstCaller);
+    const expectedUser = await readUser(secondCaller.userId);
+
+    await redeemPurchase(secondCaller, { tier: 'silver', pricePoint: 20, expiresAt: 1 });
+
+    expect(await readUser(secondCaller.userId)).toEqual(expectedUser);
+  });
+
+  test('refuses another account a renewal that the owner has not sent yet', async () => {
+    const [firstCaller, secondCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(firstCaller);
+    const [entitlement] = (await queryEntitlements(firstCaller.userId).get()).docs;
+    await entitlement.ref.update({ expiresAt: new Date(1) });
+
+    const call = redeemPurchase(secondCaller);
+
+    await expect(call).rejects.toMatchObject({ details: { reason: 'receiptInUse' } });
   });
 
   test('writes the tier but keeps a locked price point', async () => {

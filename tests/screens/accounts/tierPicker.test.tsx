@@ -35,11 +35,18 @@ async function expectUnlockedPrices(userId: string, expectedPrices: number[]) {
   });
 }
 
-test('needs a price point for Silver, and unlocks that price', async () => {
+test('needs a price point for Silver', async () => {
+  await launchApp();
+
+  await selectOption(/Silver/);
+
+  expect(screen.getByLabelText('Pick a price for Silver')).toBeDisabled();
+});
+
+test("unlocks Silver's price point", async () => {
   const { userId } = await launchApp();
 
   await selectOption(/Silver/);
-  expect(screen.getByLabelText('Pick a price for Silver')).toBeDisabled();
   await pressButton('$10');
   await pressButton('Continue with Silver');
 
@@ -121,6 +128,21 @@ test("refuses before any charge when the subscription is another account's", asy
   expect(await billing.currentEntitlement()).toMatchObject({ tier: 'silver' });
 });
 
+test("sells a plan when another account's subscription has lapsed", async () => {
+  const subscription = { subscriptionId: 'lapsed', tier: 'gold', expiresAt: 1 } as const;
+  await callFunction(
+    'redeemReceipt',
+    { receipt: buildReceipt(subscription) },
+    await createCaller(),
+  );
+  const { userId, billing } = await launchApp();
+  billing.setSubscription(subscription);
+
+  await pressButton('Continue with Gold');
+
+  await expectUnlockedPrices(userId, [1, 5, 10]);
+});
+
 test('locks the games and empties the cache when the subscription expires', async () => {
   const { userId, app, billing } = await launchApp();
   await pressButton('Continue with Gold');
@@ -148,10 +170,16 @@ test('falls back to an unexpired grant when a higher subscription expires', asyn
   await waitFor(async () => expect((await readUser(userId)).tier).toBe('silver'));
 });
 
-test("offers no purchase without a vendor, and follows an operator's grant", async () => {
-  const { userId, email } = await launchApp({}, { billing: unavailableBilling });
+test('offers no purchase without a vendor', async () => {
+  await launchApp({}, { billing: unavailableBilling });
+
   await screen.findByText('Purchases are not available yet.');
   expect(screen.getByLabelText('Continue with Gold')).toBeDisabled();
+});
+
+test("follows an operator's grant without a restart", async () => {
+  const { userId, email } = await launchApp({}, { billing: unavailableBilling });
+  await screen.findByText('Purchases are not available yet.');
 
   await grantTier({ email, tier: 'silver', pricePoint: 5, dayCount: 30 });
 
