@@ -1,6 +1,7 @@
 import { addDays, toIsoDate } from '@prizetally/domain/dates';
 import { formatDate } from '@prizetally/domain/format';
 import { getWeekRange } from '@prizetally/domain/ticketTotals';
+import * as games from '@prizetally/mobile/src/data/games';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGame } from '../support/buildGame';
 import { createTestAccount } from '../support/createTestAccount';
@@ -39,6 +40,17 @@ async function launchWithTickets(tickets, accountOptions = {}) {
   const account = await createTestAccount({ tier: 'gold', ...accountOptions });
   await seedTickets(account, tickets);
   await launchHub(account);
+  return account;
+}
+
+async function launchWithLockedFavorite() {
+  const account = await createTestAccount({ tier: 'silver', pricePoint: 5 });
+  await adminFirestore
+    .doc(`users/${account.userId}/favorites/1002`)
+    .set({ userId: account.userId, gameId: '1002' });
+  await launchHub(account);
+  await selectOption('Favorites');
+  await screen.findByText(/Unlock with Gold/);
   return account;
 }
 
@@ -131,19 +143,34 @@ test('a game starred in Games is listed with its top prizes left', async () => {
   await waitForServerDocuments(account, 'favorites', [{ gameId: '1001' }]);
 });
 
-test('a favorite of a locked game shows no figure and can be removed', async () => {
-  const account = await createTestAccount({ tier: 'silver', pricePoint: 5 });
-  await adminFirestore
-    .doc(`users/${account.userId}/favorites/1002`)
-    .set({ userId: account.userId, gameId: '1002' });
-  await launchHub(account);
-  await selectOption('Favorites');
-  expect(await screen.findByTestId('game-1002')).not.toHaveTextContent(/top prizes/);
+test('a favorite of a locked game shows no figure', async () => {
+  await launchWithLockedFavorite();
+
+  expect(screen.getByTestId('game-1002')).not.toHaveTextContent(/top prizes/);
+});
+
+test('a favorite of a locked game can be removed', async () => {
+  const account = await launchWithLockedFavorite();
 
   await pressButton('Remove Mustang Money from favorites');
 
   await waitForServerDocuments(account, 'favorites', []);
 });
+
+test.each([
+  ['is pending', () => new Promise<never>(() => {}), '#1002 · Loading'],
+  ['fails', () => Promise.reject(new Error('unavailable')), '#1002 · Could not load'],
+])(
+  'an upgrade unlocks a favorite when the game refresh %s',
+  async (_outcome, refreshGameData, expectedText) => {
+    const { userId } = await launchWithLockedFavorite();
+    jest.spyOn(games, 'refreshGameData').mockImplementationOnce(refreshGameData);
+
+    await adminFirestore.doc(`users/${userId}`).update({ tier: 'gold' });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('pulling to refresh loads a ticket from another device', async () => {
   const account = await launchWithTickets([]);
