@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildGame } from '../support/buildGame';
-import { buildLoggedTicket } from '../support/buildLoggedTicket';
 import { createTestAccount } from '../support/createTestAccount';
 import { resetEmulators } from '../support/emulators';
 import { failStorageWrites } from '../support/failStorageWrites';
@@ -13,7 +12,12 @@ import {
   startTicketByHand,
   waitForTotals,
 } from '../support/playerActions';
-import { seedTickets, waitForServerDocuments } from '../support/playerFixtures';
+import {
+  queueTickets,
+  REFUSED_TICKET,
+  seedTickets,
+  waitForServerDocuments,
+} from '../support/playerFixtures';
 import { renderApp } from '../support/renderApp';
 import { seedGameData } from '../support/seedGameData';
 import { openTab, pressButton, selectOption } from '../support/userActions';
@@ -31,17 +35,10 @@ async function launchWithGames() {
   return { app, account };
 }
 
-async function launchWithQueueValue(account, text: string) {
-  await AsyncStorage.setItem(`users/${account.userId}/queue/tickets/ticket`, text);
-  return launchHub(account);
-}
-
-/** The form accepts no value that the rules refuse, so the change is placed in storage. */
 async function launchWithRefusedTicket() {
   const account = await createTestAccount({ tier: 'gold' });
-  const ticket = buildLoggedTicket({ userId: account.userId, cost: 101 });
-  const value = { sequenceNumber: 1, change: { type: 'saveTicket', ticket }, refusalCode: null };
-  const app = await launchWithQueueValue(account, JSON.stringify({ formatVersion: 1, value }));
+  await queueTickets(account, [REFUSED_TICKET]);
+  const app = await launchHub(account);
   await screen.findByText('Not saved to your account');
   return app;
 }
@@ -144,8 +141,9 @@ test('a refused ticket can be discarded', async () => {
 
 test('reports a corrupt queued change', async () => {
   const account = await createTestAccount({ tier: 'gold' });
+  await AsyncStorage.setItem(`users/${account.userId}/queue/tickets/ticket`, '{"formatVer');
 
-  await launchWithQueueValue(account, '{"formatVer');
+  await launchHub(account);
 
   expect(screen.getByText(/1 change on this phone is damaged/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import type { LoggedTicket } from '@prizetally/domain/ticket';
+import { ChangeQueue } from '@prizetally/mobile/src/data/player/changeQueue';
 import { waitFor } from '@testing-library/react-native';
 import { splitIntoChunks } from '../../functions/src/import/storage/splitIntoChunks';
 import { buildLoggedTicket } from './buildLoggedTicket';
@@ -11,6 +12,8 @@ const BATCH_SIZE = 500;
 export const TICKET_NUMBER = '10010012345007';
 export const VALIDATION_DIGITS = '8675309421';
 export const TICKET_BARCODE = TICKET_NUMBER + VALIDATION_DIGITS;
+/** The rules refuse this cost. So does the form, so pass it to queueTickets. */
+export const REFUSED_TICKET = { cost: 101 };
 
 export async function seedTickets({ userId }: TestAccount, tickets: Partial<LoggedTicket>[]) {
   for (const chunk of splitIntoChunks([...tickets.entries()], BATCH_SIZE)) {
@@ -21,6 +24,17 @@ export async function seedTickets({ userId }: TestAccount, tickets: Partial<Logg
     }
     await batch.commit();
   }
+}
+
+/** Stores `tickets` as pending changes, which the next launch sends. */
+export async function queueTickets({ userId }: TestAccount, tickets: Partial<LoggedTicket>[]) {
+  const queue = await ChangeQueue.open(userId);
+  await queue.addChanges(
+    tickets.map((overrides, index) => ({
+      type: 'saveTicket',
+      ticket: buildLoggedTicket({ id: `queued-${index}`, userId, ...overrides }),
+    })),
+  );
 }
 
 /** Waits until the collection holds one matching document for each of expectedDocuments, by id. */

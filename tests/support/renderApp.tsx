@@ -93,6 +93,10 @@ export async function renderApp({ account, services: overrides }: RenderOptions 
     setServerState(state: ServerState) {
       proxies.forEach((proxy) => proxy.setState(state));
     },
+    /** Like setServerState, but Auth and the functions keep their state. */
+    setFirestoreState(state: ServerState) {
+      proxies.find((proxy) => proxy.port === firestore)?.setState(state);
+    },
     async setAirplaneMode(isEnabled: boolean) {
       app.setServerState(isEnabled ? 'down' : 'up');
       await act(async () => deviceServices.network.setConnected(!isEnabled));

@@ -8,6 +8,7 @@ import { getFirebaseErrorCode } from '../data/server';
 import { useAskHistory, type AskHistory } from './useAskHistory';
 import { useAskQuota } from './useAskQuota';
 import { useIsOnline } from './useIsOnline';
+import { usePlayerData } from './usePlayerData';
 import { useServices } from './useServices';
 import { useToday } from './useToday';
 
@@ -23,6 +24,8 @@ export interface Chat {
   /** Whether the next question can refer to the newest turn. */
   hasContext: boolean;
   unansweredQuestion: UnansweredQuestion | null;
+  /** Whether the newest turn's question was sent while ticket or favorite changes were queued. */
+  isLastTurnUnsynced: boolean;
   isLimitReached: boolean;
   canAsk: boolean;
   askQuestion: (question: string) => void;
@@ -35,11 +38,13 @@ function getQuestionStatus(error: Error | null): UnansweredQuestion['status'] {
 
 export function useAskChat(gameId: string | undefined): Chat {
   const { firebase } = useServices();
+  const { store } = usePlayerData();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const today = useToday();
   const history = useAskHistory();
   const { quota, fetchQuota, refreshQuota, setQuota } = useAskQuota();
+  const [unsyncedRequestId, setUnsyncedRequestId] = useState<string | null>(null);
   const [screenId] = useState(() => createAskId(firebase));
   // Each visit from Game Detail is a new chat, so that no earlier topic overrides its game.
   const chatId = gameId === undefined ? null : screenId;
@@ -48,6 +53,9 @@ export function useAskChat(gameId: string | undefined): Chat {
   const { mutate, variables, error, isPending, isSuccess } = useMutation({
     mutationKey,
     async mutationFn(request: { question: string; requestId: string }) {
+      // The server answers from its own copy of the tickets and favorites.
+      const { isQueueEmpty } = await store.flushQueue();
+      if (!isQueueEmpty) setUnsyncedRequestId(request.requestId);
       const { date, clockOffset } = quota ?? (await fetchQuota());
       const chatTurns = selectChatTurns(history.turns, { chatId, date });
       const previousQuestions = listPreviousQuestions(chatTurns);
@@ -82,6 +90,7 @@ export function useAskChat(gameId: string | undefined): Chat {
     unansweredQuestion: openRequest
       ? { text: openRequest.question, status: getQuestionStatus(error) }
       : null,
+    isLastTurnUnsynced: history.turns[0]?.answer.requestId === unsyncedRequestId,
     isLimitReached,
     canAsk: isOnline && !isLimitReached && !isPending,
     askQuestion,

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { ChangeQueue, type QueueEntry } from './changeQueue';
 import {
   readPlayerCache,
@@ -9,6 +10,7 @@ import { applyChanges, type PlayerChange } from './playerChange';
 import type { PlayerServer } from './playerServer';
 
 const RETRY_DELAY_MILLISECONDS = 10_000;
+const FLUSH_TIMEOUT_MILLISECONDS = 5000;
 
 /** The confirmed data with every queued change, pending or refused, applied to it. */
 export interface PlayerState extends ConfirmedData {
@@ -80,6 +82,17 @@ export class PlayerStore {
   async resumeSync(): Promise<void> {
     await this.server.resumeWrites();
     await this.startSync();
+  }
+
+  /** Sends the pending changes, which continues after the timeout. A refused change stays queued. */
+  async flushQueue(): Promise<{ isQueueEmpty: boolean }> {
+    if (this.findPendingEntry()) {
+      await pTimeout(this.resumeSync(), {
+        milliseconds: FLUSH_TIMEOUT_MILLISECONDS,
+        message: false,
+      });
+    }
+    return { isQueueEmpty: this.queue.getEntries().length === 0 };
   }
 
   reloadData(): Promise<void> {

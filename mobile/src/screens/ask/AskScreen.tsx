@@ -31,7 +31,7 @@ function ChatScreen({ route, navigation }: StackScreenProps<'Ask'>): ReactElemen
       subtitle={describeQuota(chat.quota)}
       footer={
         <>
-          <ChatNotices isLimitReached={chat.isLimitReached} />
+          <ChatNotices chat={chat} />
           <Composer ref={composerRef} chat={chat} hasGame={hasGame} />
         </>
       }

@@ -7,6 +7,7 @@ import { WeeklyLimitReminder } from '../../components/WeeklyLimitReminder';
 import { useGameData } from '../../hooks/useGameData';
 import { usePlayerData } from '../../hooks/usePlayerData';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { FavoriteItem } from './FavoriteItem';
 import { HubEmptyCard } from './HubEmptyCard';
@@ -15,7 +16,6 @@ import { buildHubRows, type HubFilter, type HubRow } from './hubRows';
 import { SyncNotices } from './SyncNotices';
 import { TicketListItem } from './TicketListItem';
 import { TotalsCard } from './TotalsCard';
-import { useSyncStatus } from './useSyncStatus';
 import { WeekCard } from './WeekCard';
 
 export function HubList(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { usePlayerData } from '../../hooks/usePlayerData';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { translate } from '../../translations/translate';
 import { RefusedChangesNotice } from './RefusedChangesNotice';
-import { useSyncStatus } from './useSyncStatus';
 
 /** Everything that makes the Hub differ from what the user's account holds. */
 export function SyncNotices(): ReactElement {

@@ -9,10 +9,10 @@ import { PriceTile } from '../../components/PriceTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useGameData } from '../../hooks/useGameData';
+import type { TicketSyncStatus } from '../../hooks/useSyncStatus';
 import { useStackNavigation } from '../../navigation/routes';
 import { formatGameNumber, joinDetails } from '../../translations/describeData';
 import { translate } from '../../translations/translate';
-import type { TicketSyncStatus } from './useSyncStatus';
 
 const RESULT_TONES = { pending: 'warning', loss: 'neutral', win: 'success' } as const;
 

@@ -1,6 +1,6 @@
-import type { QueueEntry } from '../../data/player/changeQueue';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePlayerData } from '../../hooks/usePlayerData';
+import type { QueueEntry } from '../data/player/changeQueue';
+import { useIsOnline } from './useIsOnline';
+import { usePlayerData } from './usePlayerData';
 
 export type TicketSyncStatus = 'waiting' | 'refused' | null;
 
