@@ -75,12 +75,21 @@ test('marks a rule whose game has no top prizes left', async () => {
   expect(await screen.findByText('Cactus Cash · #1002 · No top prizes left')).toBeOnTheScreen();
 });
 
-test('lists the stored rules after an offline restart, and reverts a failed toggle', async () => {
+test('lists the stored rules after an offline restart', async () => {
   const { app } = await renderRuleList({ rules });
   await screen.findByText('New game launched');
   await app.setAirplaneMode(true);
+
   await app.restart();
   await openRuleList();
+
+  expect(await screen.findByText('New game launched')).toBeOnTheScreen();
+});
+
+test('reverts a failed toggle', async () => {
+  const { app } = await renderRuleList({ rules });
+  await screen.findByText('New game launched');
+  await app.setAirplaneMode(true);
 
   await pressText('New game launched');
 

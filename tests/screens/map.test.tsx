@@ -86,15 +86,22 @@ test('opens Store Detail from a pin with one store', async () => {
   expect(await screen.findByText('9 Congress Ave')).toBeOnTheScreen();
 });
 
-test('lists the stores of a shared position, and hides that list behind Store Detail', async () => {
+test('lists the stores of a shared position', async () => {
   await renderMap();
   await pressButton('4 top prizes, zoom in');
 
   await pressButton('3 top prizes at 2 stores');
   expect(listStoreNames('pin-store-list')).toEqual(['Sunrise Food Mart', 'Bayou Mart']);
   expect(screen.getByText('$1,000,500')).toBeOnTheScreen();
+});
+
+test("hides a shared position's store list behind Store Detail", async () => {
+  await renderMap();
+  await pressButton('4 top prizes, zoom in');
+  await pressButton('3 top prizes at 2 stores');
 
   await pressText('1 top prize · 7 Travis St');
+
   expect(await screen.findByText('7 Travis St')).toBeOnTheScreen();
   expect(screen.queryByTestId('pin-store-list', { includeHiddenElements: true })).toBeNull();
 });

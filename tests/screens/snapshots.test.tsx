@@ -19,6 +19,15 @@ async function renderSnapshots(tier = 'gold') {
   return { app, account, latestCard };
 }
 
+async function renderOfflineSnapshots() {
+  const { app } = await renderSnapshots();
+  await app.setAirplaneMode(true);
+  await app.restart();
+  await pressText('Snapshots');
+  await screen.findByTestId('snapshot-2026-06-10');
+  return app;
+}
+
 function listGameNumbers(section) {
   return within(section)
     .getAllByText(/^#/)
@@ -42,22 +51,42 @@ beforeAll(async () => {
   await adminFirestore.doc('snapshots/2026-06-11').set({ ...latest.data(), date: '2026-06-11' });
 });
 
-test('a card lists claims largest first, launches, closings and the ranked top games', async () => {
+test('a card lists its claims, largest first', async () => {
   const { latestCard } = await renderSnapshots();
 
   expect(latestCard).toHaveTextContent(
     /3 top prizes claimed.*#1002 · 3 left1 × \$1M.*#1001 · 2 left2 × \$500/,
   );
+});
+
+test('a card lists the games that launched or closed', async () => {
+  const { latestCard } = await renderSnapshots();
+
   expect(latestCard).toHaveTextContent(/Launched\$5Comet#1004.*Closed\$5Sundown#1003/);
+});
+
+test('ranks the top games', async () => {
+  await renderSnapshots();
+
   expect(listGameNumbers(screen.getByTestId('top-games'))).toEqual(['1004', '1002', '1001']);
 });
 
-test('names missing and quiet days, and omits a day after catalog.asOfDate', async () => {
+test('names a day without a report', async () => {
   const { latestCard } = await renderSnapshots();
 
   expect(latestCard).toHaveTextContent(/Covers Jun 9 – Jun 10/);
   expect(screen.getByText(/No report for Jun 9, 2026/)).toBeOnTheScreen();
+});
+
+test('names a day without a change', async () => {
+  await renderSnapshots();
+
   expect(screen.getByTestId('snapshot-2026-06-08')).toHaveTextContent(/A quiet day/);
+});
+
+test('omits a day after catalog.asOfDate', async () => {
+  await renderSnapshots();
+
   expect(screen.queryByTestId('snapshot-2026-06-11')).toBeNull();
 });
 
@@ -91,11 +120,16 @@ test('browses to a date without a report', async () => {
   expect(screen.queryByTestId('snapshot-2026-06-10')).toBeNull();
 });
 
-test('shows Silver no figure and no rank of a single game', async () => {
+test('shows Silver no figure of a single game', async () => {
   const { latestCard } = await renderSnapshots('silver');
 
   expect(latestCard).toHaveTextContent(/3 top prizes claimed.*Included in Gold/);
   expect(latestCard).not.toHaveTextContent(/\$1M|\d left/);
+});
+
+test('shows Silver the top games without their rank', async () => {
+  await renderSnapshots('silver');
+
   expect(listGameNumbers(screen.getByTestId('top-games'))).toEqual(['1001', '1002', '1004']);
 });
 
@@ -108,16 +142,18 @@ test("a downgrade to Silver does not reuse Gold's cached figures", async () => {
   expect(screen.queryByText(/\$1M/)).toBeNull();
 });
 
-test('shows the cached page after an offline restart, and the next after reconnecting', async () => {
-  const { app } = await renderSnapshots();
-  await app.setAirplaneMode(true);
-  await app.restart();
-  await pressText('Snapshots');
-  await screen.findByText('1 × $1M');
-  expect(screen.getByText("You're offline. Showing saved data.")).toBeOnTheScreen();
+test('shows the cached page after an offline restart', async () => {
+  await renderOfflineSnapshots();
 
+  expect(screen.getByText('1 × $1M')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Showing saved data.")).toBeOnTheScreen();
+});
+
+test('loads the next page after reconnecting', async () => {
+  const app = await renderOfflineSnapshots();
   fireEvent(screen.getByTestId('snapshots-list'), 'endReached');
   await screen.findByText('Could not load the snapshots.');
+
   await app.setAirplaneMode(false);
   await pressButton('Show more');
 
