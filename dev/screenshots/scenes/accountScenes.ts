@@ -110,4 +110,12 @@ export const scenes: Scene[] = [
     ['Settings', 'Delete account', 'Delete my account', 'Hide'],
     'Your account is deleted',
   ),
+  {
+    ...buildPressScene('settings-deletion-unconfirmed', null, [], 'may still exist'),
+    prepare: ({ page }) =>
+      page.addInitScript(
+        (text) => localStorage.setItem('device/deletingUserId', text),
+        JSON.stringify({ formatVersion: 1, value: 'gold' }),
+      ),
+  },
 ];

@@ -121,6 +121,9 @@ export const scenes: Scene[] = [
     prepare: (context) => seedPlayerData(context, 20),
   }),
   buildScene('hub-refused', [OPEN_HUB], 'did not allow it', { prepare: queueInvalidTicket }),
+  buildScene('settings-sign-out-refused', ['Settings tab', 'Sign out'], 'will not be sent', {
+    prepare: queueInvalidTicket,
+  }),
   buildScene('ask-unsynced', ['Ask', 'How much have I spent this month?'], 'You spent', {
     prepare: (context) => Promise.all([seedPlayerData(context), queueInvalidTicket(context)]),
   }),

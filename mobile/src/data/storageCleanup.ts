@@ -6,7 +6,7 @@ export const SIGNED_OUT_USER_ID = 'signedOut';
 const USER_KEY_PATTERN = /^users\//;
 const QUEUE_KEY_PATTERN = /^users\/[^/]+\/queue\//;
 
-/** Keeps each user's unsynced changes, which are sent at that user's next sign-in. */
+/** Keeps each user's unsynced changes for that user's next sign-in. */
 export function clearOtherUsersStorage(currentUserId: string): Promise<void> {
   const currentPrefix = getUserStorageKey(currentUserId, '');
   return removeStoredValues(

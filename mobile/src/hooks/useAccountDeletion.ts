@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createContext, useEffect } from 'react';
-import { deleteAccount } from '../data/signOut';
+import { z } from 'zod';
+import { deleteAccount, DELETING_USER_ID_KEY, type DeletionOutcome } from '../data/signOut';
+import { useDeviceValue, type DeviceValue } from './useDeviceValue';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 import { useUnregisterPush } from './useUnregisterPush';
@@ -14,8 +16,15 @@ export function useStartDeletion(): StartDeletion {
   return useRequiredContext(StartDeletionContext, 'RootNavigator');
 }
 
+/** The user whose deletion is unfinished on this device. */
+export function useDeletingUserId(): DeviceValue<string> {
+  return useDeviceValue(DELETING_USER_ID_KEY, z.string());
+}
+
 /** Deletes the account on mount. `mutate` retries. */
-export function useAccountDeletion(userId: string): UseMutationResult<void, Error, void> {
+export function useAccountDeletion(
+  userId: string,
+): UseMutationResult<DeletionOutcome, Error, void> {
   const { firebase } = useServices();
   const unregisterPush = useUnregisterPush();
   const deletion = useMutation({

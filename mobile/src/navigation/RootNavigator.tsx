@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-import { StartDeletionContext } from '../hooks/useAccountDeletion';
+import { StartDeletionContext, useDeletingUserId } from '../hooks/useAccountDeletion';
 import { useAgeBlock } from '../hooks/useAgeBlock';
-import { useDeviceValue } from '../hooks/useDeviceValue';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { QueryProvider } from '../providers/QueryProvider';
 import { AgeBlockScreen } from '../screens/ageGate/AgeBlockScreen';
@@ -14,7 +12,7 @@ import { SignedOutRoutes } from './SignedOutRoutes';
 function RouteGroup(): ReactElement {
   const user = useSignedInUser();
   const { isBlocked, blockDevice } = useAgeBlock();
-  const deletion = useDeviceValue('device/deletingUserId', z.string());
+  const deletion = useDeletingUserId();
 
   if ([user, isBlocked, deletion.value].includes(undefined)) return <LaunchScreen />;
   if (isBlocked) return <AgeBlockScreen />;

@@ -19,14 +19,17 @@ export function AccountDeletionScreen({
   onClose,
 }: AccountDeletionScreenProps): ReactElement {
   const deletion = useAccountDeletion(userId);
-  const status = deletion.isIdle ? 'pending' : deletion.status;
+  const status = deletion.isError ? 'error' : (deletion.data ?? 'pending');
   return (
     <BrandScreen
       title={translate(`deletion.${status}.title`)}
       description={translate(`deletion.${status}.description`)}
     >
       {status === 'pending' && <ProgressMessage message={translate('deletion.progress')} />}
-      {status === 'success' && <Button label={translate('account.done')} onPress={onClose} />}
+      {status === 'deleted' && <Button label={translate('account.done')} onPress={onClose} />}
+      {status === 'unconfirmed' && (
+        <Button label={translate('deletion.unconfirmed.signIn')} onPress={onClose} />
+      )}
       {status === 'error' && (
         <Box gap="s">
           <Button label={translate('common.retry')} onPress={deletion.mutate} />

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
+import { usePlayerData } from '../../hooks/usePlayerData';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useUnsyncedChangeCount } from '../../hooks/useUnsyncedChangeCount';
 import { ConfirmModal } from '../../modals/ConfirmModal';
 import { translate } from '../../translations/translate';
 
 export function SignOutModal({ onClose }: { onClose: () => void }): ReactElement {
   const signOut = useSignOut();
-  const unsyncedCount = useUnsyncedChangeCount();
+  const { queueEntries, unreadableChangeCount } = usePlayerData();
+  const unsyncedCount = queueEntries.length + unreadableChangeCount;
+  const pendingCount = queueEntries.filter((entry) => entry.refusalCode === null).length;
+  const unsendableCount = unsyncedCount - pendingCount;
   return (
     <ConfirmModal
       title={translate('signOut.title')}
@@ -19,8 +22,14 @@ export function SignOutModal({ onClose }: { onClose: () => void }): ReactElement
       }}
       onClose={onClose}
     >
-      {unsyncedCount > 0 && (
-        <Notice tone="warning" message={translate('signOut.unsynced', { count: unsyncedCount })} />
+      {pendingCount > 0 && (
+        <Notice tone="warning" message={translate('signOut.pending', { count: pendingCount })} />
+      )}
+      {unsendableCount > 0 && (
+        <Notice
+          tone="error"
+          message={translate('signOut.unsendable', { count: unsendableCount })}
+        />
       )}
       {signOut.isError && <Notice tone="error" message={translate('signOut.failed')} />}
     </ConfirmModal>
