@@ -5,6 +5,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readExamples, readGameNames } from '../src/ask/classifier/training/readExamples';
 import { trainIntentModel, trainMulticlassModel } from '../src/ask/classifier/training/trainModel';
+import { trainRemarkModel } from '../src/ask/classifier/training/trainRemarkModel';
 
 const MODEL_FILE = path.join(__dirname, '../generated/askModels.json');
 
@@ -31,8 +32,15 @@ export async function updateAskModels(): Promise<void> {
   const intentExamples = readExamples('intents');
   const topicExamples = readExamples('topics');
   const figureExamples = readExamples('figures');
+  const remarkExamples = readExamples('remarks');
   const gameNames = readGameNames();
-  const inputHash = await hashInputs([intentExamples, topicExamples, figureExamples, gameNames]);
+  const inputHash = await hashInputs([
+    intentExamples,
+    topicExamples,
+    figureExamples,
+    remarkExamples,
+    gameNames,
+  ]);
   if (inputHash === (await readStoredHash())) return;
 
   // The standard output of ask:batch holds only answers.
@@ -41,6 +49,7 @@ export async function updateAskModels(): Promise<void> {
     intent: trainIntentModel(intentExamples),
     topic: trainMulticlassModel(topicExamples, gameNames),
     figure: trainMulticlassModel(figureExamples, gameNames),
+    remark: trainRemarkModel(remarkExamples, gameNames),
   });
   // The rename keeps a concurrent process from reading a partial file.
   const temporaryFile = `${MODEL_FILE}.${process.pid}`;

@@ -6,6 +6,7 @@ import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
 import { replacePersons } from './discourse/replacePersons';
 import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
+import { scoreRelevance } from './discourse/scoreRelevance';
 import { splitClauses } from './discourse/splitClauses';
 import { findIgnoredTerm } from './findIgnoredTerm';
 import { parseDataQuery } from './parseDataQuery';
@@ -63,7 +64,7 @@ function parseTerms(
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
-  const messageTerms = tagTokens(tokens, names, calendar);
+  const messageTerms = scoreRelevance(tagTokens(tokens, names, calendar), tokens);
   const ownTerms = applyContext(splitClauses(messageTerms, tokens));
   const terms = resolveReferences(ownTerms, conversation);
   const query = parseTerms(terms, messageTerms, calendar);

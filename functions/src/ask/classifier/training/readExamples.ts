@@ -19,7 +19,7 @@ export function readGameNames(): string[] {
 }
 
 /** Reads examples/<corpus>/<label>/<voice>.txt: model-written, model-labelled messages, one per line. */
-export function readExamples(corpus: 'intents' | 'topics' | 'figures'): Example[] {
+export function readExamples(corpus: 'intents' | 'topics' | 'figures' | 'remarks'): Example[] {
   const directory = path.join(EXAMPLE_DIRECTORY, corpus);
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.txt'))

@@ -6,6 +6,7 @@ import {
   filterTerms,
   hasTag,
   hasText,
+  isRemark,
   isTagged,
   omitTerms,
   type Tag,
@@ -50,8 +51,8 @@ function isAskingFragment(fragment: Clause, clauses: readonly Clause[]): boolean
 
   const sentence = clauses.filter((clause) => clause.sentenceIndex === sentenceIndex);
   if (!sentence.some((clause) => questions.includes(clause))) {
-    const isRemark = unknownCount > 0 || sentence.some(({ kind }) => kind === 'narration');
-    return isRemark ? isRestriction(terms) : isConstraint(terms);
+    const isAside = unknownCount > 0 || sentence.some(({ kind }) => kind === 'narration');
+    return isAside ? isRestriction(terms) : isConstraint(terms);
   }
   // "…, in the $50 bracket?" goes on with the question.
   const previousKind = sentence
@@ -73,23 +74,33 @@ export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
   );
 }
 
-function listTerms(clauses: readonly Clause[]): Term[][] {
-  return clauses.map((clause) => clause.terms);
-}
-
 /** Separates what is asked from the talk around it. With no asking clause, all of it is asked. */
 export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): SplitQuestion {
   const clauses = listClauses(terms, tokens);
-  const askingClauses = clauses.filter((clause) => isAsking(clause, clauses));
-  const askingTerms = joinClauses(listTerms(askingClauses));
+  const askingTerms = joinClauses(
+    clauses
+      .filter((clause) => isAsking(clause, clauses))
+      .map((clause) => clause.terms.filter((term) => !isRemark(term)))
+      .filter((clauseTerms) => clauseTerms.length > 0),
+  );
   if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp', 'which', 'howMany')) {
-    const allTerms = omitTerms(joinClauses(listTerms(clauses)), 'narration');
-    return { askingTerms: allTerms, contextClauses: [] };
+    const allTerms = omitTerms(joinClauses(clauses.map((clause) => clause.terms)), 'narration');
+    const isOnTopic = hasTag(allTerms, ...DOMAIN_TAGS);
+    return {
+      askingTerms: allTerms.filter(
+        (term) => !(isOnTopic && term.tag === 'unknown' && isRemark(term)),
+      ),
+      contextClauses: [],
+    };
   }
   return {
     askingTerms,
     contextClauses: clauses
-      .filter((clause) => !askingClauses.includes(clause))
+      .map((clause) => ({
+        ...clause,
+        terms: clause.terms.filter((term) => !askingTerms.includes(term)),
+      }))
+      .filter((clause) => clause.terms.length > 0)
       .map((clause) => markPreferences(clause, tokens)),
   };
 }

@@ -99,6 +99,7 @@ function createTerm({ meaning, start, end }: Candidate, tokens: readonly Token[]
     previousWord: hasArticle ? getWordAt(tokens, start - 2) : wordBefore,
     article: hasArticle ? wordBefore : '',
     isCapitalized: wordBefore !== '' && (tokens[start]?.isCapitalized ?? false),
+    relevance: 1,
   };
 }
 

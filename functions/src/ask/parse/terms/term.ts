@@ -4,6 +4,8 @@ import type { DateRange, GameSelection, Location } from '../../query';
 import type { NumberUnit } from '../../text/token';
 import type { Concept } from '../../vocabulary/concepts';
 
+const MIN_RELEVANCE = 0.2;
+
 /** One wording of a time has a different range for each kind of question. */
 export interface Period {
   /** For the state's data: "July" is the last one, and "the last 7 days" end on asOfDate. */
@@ -56,6 +58,8 @@ interface TermText {
   /** The article directly before the term, or an empty string. */
   article: string;
   isCapitalized: boolean;
+  /** The probability that the answer depends on the term. It is near 0 in a story or an aside. */
+  relevance: number;
 }
 
 export type Term = Meaning & TermText;
@@ -114,10 +118,15 @@ export function createImpliedTerm(meaning: Meaning): Term {
     previousWord: '',
     article: '',
     isCapitalized: false,
+    relevance: 1,
   };
 }
 
 /** Returns true for "sold there", and false for "are there". */
 export function isLocative({ tag, previousWord }: Term): boolean {
   return tag === 'there' && !['', 'is', 'are', 'was', 'were', 'have', 'has'].includes(previousWord);
+}
+
+export function isRemark({ relevance }: Term): boolean {
+  return relevance < MIN_RELEVANCE;
 }
