@@ -9,8 +9,10 @@ import { LOOKUP_CASES } from './cases/lookupCases';
 import { MEANING_CASES } from './cases/meaningCases';
 import { OUTCOME_CASES } from './cases/outcomeCases';
 import { PLAYER_CASES } from './cases/playerCases';
+import { QUERY_CASES } from './cases/queryCases';
 import { SAFETY_CASES } from './cases/safetyCases';
 import { STORE_CASES } from './cases/storeCases';
+import { WORDING_CASES } from './cases/wordingCases';
 
 /**
  * Model-written and model-labelled chats about the sample site. Each chat of a group gets the
@@ -28,8 +30,10 @@ export const ASK_CASES = [
   ...MEANING_CASES,
   ...OUTCOME_CASES,
   ...PLAYER_CASES,
+  ...QUERY_CASES,
   ...SAFETY_CASES,
   ...STORE_CASES,
+  ...WORDING_CASES,
 ].flatMap(({ chats, options = {}, outcome = 'answer', substrings = [] }) =>
   chats.map((chat) => ({ chat, options, outcome, substrings })),
 );
