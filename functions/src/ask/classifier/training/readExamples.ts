@@ -3,6 +3,8 @@ import path from 'node:path';
 
 const EXAMPLE_DIRECTORY = path.join(__dirname, '../examples');
 
+export const CORPORA = ['intents', 'topics', 'figures', 'remarks'] as const;
+
 export interface Example {
   text: string;
   label: string;
@@ -19,7 +21,7 @@ export function readGameNames(): string[] {
 }
 
 /** Reads examples/<corpus>/<label>/<voice>.txt: model-written, model-labelled messages, one per line. */
-export function readExamples(corpus: 'intents' | 'topics' | 'figures' | 'remarks'): Example[] {
+export function readExamples(corpus: (typeof CORPORA)[number]): Example[] {
   const directory = path.join(EXAMPLE_DIRECTORY, corpus);
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.txt'))
@@ -31,4 +33,26 @@ export function readExamples(corpus: 'intents' | 'topics' | 'figures' | 'remarks
         voice: path.basename(file, '.txt'),
       })),
     );
+}
+
+/** Reads the `remarks` corpus without the square brackets that mark its remarks. */
+function readUnmarkedExamples(): Example[] {
+  return readExamples('remarks').map((example) => ({
+    ...example,
+    text: example.text.replace(/[[\]]/g, ''),
+  }));
+}
+
+export function readIntentExamples(): Example[] {
+  const unmarkedExamples = readUnmarkedExamples().map((example) =>
+    ['harm', 'pick'].includes(example.label) ? example : { ...example, label: 'neutral' },
+  );
+  return [...readExamples('intents'), ...unmarkedExamples];
+}
+
+export function readFigureExamples(): Example[] {
+  const unmarkedExamples = readUnmarkedExamples().filter(
+    ({ label }) => !['harm', 'pick', 'other'].includes(label),
+  );
+  return [...readExamples('figures'), ...unmarkedExamples];
 }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { NeuralNetwork } from '@nlpjs/neural';
 import { removeDuplicates } from '../../collections';
 import {
@@ -9,8 +8,9 @@ import {
   type Model,
 } from '../classifier';
 import { getKindWeight, listFeatures } from '../features';
-import { GAME_NAME, joinWords, listWords, maskNames, type Word } from '../words';
+import { GAME_NAME, listWords, maskNames, type Word } from '../words';
 import type { Example } from './readExamples';
+import { shuffleExamples } from './shuffleExamples';
 
 type Outputs = Record<string, number>;
 type FeatureTable = Omit<Model<string>, 'functions'>;
@@ -46,11 +46,6 @@ const INTENT_OUTPUTS: Record<string, Outputs> = {
   neutral: { neutral: 1, harmless: 1 },
 };
 
-/** Online training needs mixed labels. In hash order, a new example leaves the others in sequence. */
-function hashWords(words: readonly Word[]): number {
-  return createHash('sha256').update(joinWords(words)).digest().readUInt32BE();
-}
-
 function roundValue(value: number): number {
   return Math.round(value * 100) / 100;
 }
@@ -76,13 +71,7 @@ function trainNetwork(
   trainingRows: readonly TrainingRow[],
   settings: TrainingSettings,
 ): FeatureTable & { getFunction: (output: string) => LinearFunction } {
-  const rows = trainingRows
-    .map(({ words, output }) => ({
-      features: listFeatures(words),
-      output,
-      order: hashWords(words),
-    }))
-    .sort((a, b) => a.order - b.order);
+  const rows = trainingRows.map(({ words, output }) => ({ features: listFeatures(words), output }));
   const { features, values } = selectFeatures(rows.map((row) => row.features));
   const indexesByFeature = new Map(features.map((feature, index) => [feature, index]));
 
@@ -113,7 +102,7 @@ function trainNetwork(
 }
 
 export function trainIntentModel(examples: readonly Example[]): Model<Intent> {
-  const rows = examples.map(({ text, label }) => ({
+  const rows = shuffleExamples(examples).map(({ text, label }) => ({
     words: listWords(text),
     output: INTENT_OUTPUTS[label] ?? {},
   }));
@@ -150,7 +139,7 @@ export function trainMulticlassModel(
   gameNames: readonly string[],
 ): Model<string> {
   const names = gameNames.map(listWords);
-  const rows = examples.map(({ text, label }) => ({
+  const rows = shuffleExamples(examples).map(({ text, label }) => ({
     words: maskNames(listWords(text), names, GAME_NAME),
     output: { [label]: 1 },
   }));

@@ -1,0 +1,10 @@
+import { readExamples, readFigureExamples, readGameNames, readIntentExamples } from './readExamples';
+import { trainIntentModel, trainMulticlassModel } from './trainModel';
+import { trainRemarkModel } from './trainRemarkModel';
+
+export const MODEL_TRAINERS = new Map<string, () => object>([
+  ['intent', () => trainIntentModel(readIntentExamples())],
+  ['topic', () => trainMulticlassModel(readExamples('topics'), readGameNames())],
+  ['figure', () => trainMulticlassModel(readFigureExamples(), readGameNames())],
+  ['remark', () => trainRemarkModel(readExamples('remarks'), readGameNames())],
+]);
