@@ -1,35 +1,19 @@
 import { listWords, type Word } from '../classifier/words';
-import { rejectQuery, type Query } from '../query';
 import type { NameIndexes } from '../records/indexRecords';
+import type { Token } from '../text/token';
 import { tokenizeText } from '../text/tokenize';
-import { applyContext } from './discourse/applyContext';
-import type { Conversation } from './discourse/conversation';
 import { replacePersons } from './discourse/replacePersons';
-import { hasImpliedGame, resolveReferences } from './discourse/resolveReferences';
+import { hasImpliedGame } from './discourse/resolveReferences';
 import { scoreRelevance } from './discourse/scoreRelevance';
-import { splitClauses } from './discourse/splitClauses';
-import { findIgnoredTerm } from './findIgnoredTerm';
-import { parseDataQuery } from './parseDataQuery';
-import type { Calendar } from './terms/dateRanges';
-import { DOMAIN_TAGS } from './terms/tagGroups';
+import { readMessage, type Reading, type ReadingContext } from './readMessage';
 import { tagTokens } from './terms/tagTokens';
-import { filterTerms, hasTag, omitTerms, type Term } from './terms/term';
+import { filterTerms, omitTerms, type Term } from './terms/term';
 
-const OFF_TOPIC_QUERY = rejectQuery({ kind: 'unsupportedTopic', topic: 'otherTopic' });
-
-interface ParseContext {
+interface ParseContext extends ReadingContext {
   names: NameIndexes;
-  calendar: Calendar;
-  conversation: Conversation;
 }
 
-export interface ParsedQuestion {
-  /** The question read as one about the records. parseFixedAnswer may overrule it. */
-  query: Query;
-  /** The terms that `query` was read from, which a follow-up question builds on. */
-  terms: Term[];
-  /** The terms without those that the conversation supplies. */
-  ownTerms: Term[];
+export interface ParsedQuestion extends Reading {
   /** The terms of the whole message, with its lead-in and remarks. */
   messageTerms: Term[];
   /** The whole message, as the classifiers read it. */
@@ -41,51 +25,25 @@ export interface ParsedQuestion {
   isElliptical: boolean;
 }
 
-function isOffTopic(terms: readonly Term[]): boolean {
-  const domainTerms = filterTerms(terms, ...DOMAIN_TAGS, 'it', 'thisGame');
-  return hasTag(terms, 'unknown')
-    ? omitTerms(domainTerms, 'quantity', 'selection', 'it', 'thisGame').length === 0
-    : domainTerms.length === 0 &&
-        !hasTag(terms, 'location', 'best', 'those', 'otherGame', 'howMuch', 'howMany');
-}
-
-function parseTerms(
-  terms: readonly Term[],
-  messageTerms: readonly Term[],
-  { today }: Calendar,
-): Query {
-  if (isOffTopic(terms)) return OFF_TOPIC_QUERY;
-  const query = parseDataQuery(terms, today);
-  if (query.subject !== 'games') return query;
-  const ignoredTerm = findIgnoredTerm(query, terms, messageTerms);
-  return ignoredTerm ? rejectQuery({ kind: 'unclearWords', text: ignoredTerm.text }, query) : query;
+function listSourceWords(tokens: readonly Token[]): Word[] {
+  return listWords(tokens.map(({ sourceText }) => sourceText).join(' '));
 }
 
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
   const { names, calendar, conversation } = context;
   const tokens = replacePersons(tokenizeText(question, names.correctSpelling));
   const messageTerms = scoreRelevance(tagTokens(tokens, names, calendar), tokens);
-  const ownTerms = applyContext(splitClauses(messageTerms, tokens));
-  const terms = resolveReferences(ownTerms, conversation);
-  const query = parseTerms(terms, messageTerms, calendar);
-  const gameNames = filterTerms(messageTerms, 'gameName')
-    .filter(({ exactGames }) => exactGames.length > 0)
-    .map(({ start, end }) =>
-      tokens
-        .slice(start, end)
-        .map(({ sourceText }) => sourceText)
-        .join(' '),
-    );
+  const reading = readMessage(messageTerms, tokens, context);
   return {
-    query,
-    terms,
-    ownTerms,
+    ...reading,
     messageTerms,
     words: listWords(question),
-    gameNames: gameNames.map(listWords),
+    gameNames: filterTerms(messageTerms, 'gameName')
+      .filter(({ exactGames }) => exactGames.length > 0)
+      .map(({ start, end }) => listSourceWords(tokens.slice(start, end))),
     hasImpliedGame: hasImpliedGame(conversation),
-    isElliptical: omitTerms(terms, 'selection', 'gameName').some(
-      (term) => !ownTerms.includes(term),
+    isElliptical: omitTerms(reading.terms, 'selection', 'gameName').some(
+      (term) => !reading.ownTerms.includes(term),
     ),
   };
 }

@@ -1,15 +1,22 @@
 import type { ParsedQuestion } from '../parse/parseQuestion';
+import type { Query } from '../query';
 import { createRuleTest } from '../text/phraseRules';
 import { PICK_RULES } from '../vocabulary/pickRules';
 import type { Classifier, Intent } from '../classifier/classifier';
 import { NUMBER, maskNames } from '../classifier/words';
 import { getClassifiers } from '../classifier/trainedClassifiers';
 
-const MIN_PICK_SCORE = 0.18;
-/** Applies when a rule or the parser also finds a pick request. */
-const MIN_CONFIRMED_PICK_SCORE = -0.15;
+const MIN_PICK_SCORE = 0.05;
+/** Added to the score when a rule or the parser also finds a pick request. */
+const CONFIRMATION_BONUS = 0.4;
+/** Subtracted from the score when the parser finds a question for a figure. */
+const FIGURE_PENALTY = 0.15;
 
 const matchesPickRule = createRuleTest(PICK_RULES);
+
+function asksForFigure(query: Query): boolean {
+  return query.subject === 'tickets' || (query.subject === 'games' && query.metrics.length > 0);
+}
 
 export function isPickRequest(
   { query, words, gameNames }: ParsedQuestion,
@@ -20,5 +27,7 @@ export function isPickRequest(
   const isConfirmed =
     matchesPickRule(maskedWords) ||
     (query.subject === 'unanswered' && query.problem.kind === 'pickRequest');
-  return classify(maskedWords).pick >= (isConfirmed ? MIN_CONFIRMED_PICK_SCORE : MIN_PICK_SCORE);
+  const bonus = isConfirmed ? CONFIRMATION_BONUS : 0;
+  const penalty = asksForFigure(query) ? FIGURE_PENALTY : 0;
+  return classify(maskedWords).pick + bonus - penalty >= MIN_PICK_SCORE;
 }

@@ -12,7 +12,8 @@ export const PICK_RULES: PhraseRule[] = [
     {good,smart,smartest,smarter,safe,safest,best,better,bad,wise,wisest} {bet,buy,play,pick,choice,move,purchase} | what is the {play,move}
     {game,ticket,scratcher,the #} to {buy,get,grab} | worth {it,buying,playing,a shot,a try} | strateg{y,ies} | any {tips,tricks}
     recommend{,ation,ations} | suggest{,ion,ions} | {what,which,which #,where,when} to {buy,play,pick,choose,grab} | {a,top,todays} pick
-    {maximize,improve,increase,boost} my {odds,chances} | which is better`,
+    {maximize,improve,increase,boost} my {odds,chances} | which is better
+    {should,shall} {i,we} {take,rip,run,chase,cop,switch,stick,put} | {make,call} the {decision,call,choice,pick} | best spent | i {,just} want a winner | my lucky {game,ticket,scratcher,number}`,
   ],
   // Asks for a prediction
   [
@@ -20,7 +21,8 @@ export const PICK_RULES: PhraseRule[] = [
     will {i,we,it,this #,this ticket,this game,someone,somebody,anyone} {,ever,finally} {win,hit,pay off} | {win,wins,hit,hits} next
     next {,big} {winner,winning,jackpot,top prize,grand prize} | {give,find,get} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket}
     sure {thing,winner,bet,win} | guaranteed {win,winner} | my name on it | luckiest | hottest | hot {game,games,ticket,tickets,scratchers,store}
-    predict{,ions} | forecast | foresee`,
+    predict{,ions} | forecast | foresee | project the | will {it,this,that} {profit,pay,be a winner} | going to happen | hiding in
+    pays the next | have to {drop,hit,pop,pay} | next {game,ticket,store,#} {to,#} {hit,win,pay,pop}`,
   ],
   ['will', 'winner | {be,get} {won,claimed,found}'],
 ];

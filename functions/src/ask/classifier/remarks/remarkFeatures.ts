@@ -1,53 +1,15 @@
-import { stem } from 'porter2';
 import { removeDuplicates } from '../../collections';
-import { getCommonWords, isEnglishWord } from '../../text/englishWords';
-import { findPhrases, selectLongestMatches } from '../../text/phraseIndex';
+import { buildWordSet } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
-import { getConceptIndex } from '../../vocabulary/concepts';
 import { FIGURE_CONCEPTS } from '../../vocabulary/figureConcepts';
-import { MONTH_WORDS, WEEKDAY_WORDS } from '../../vocabulary/periods';
+import { listItems, type Item, type TokenRange } from './listItems';
 
 const WINDOW_SIZE = 4;
 const MAX_COUNT = 4;
-const MAX_SMALL_NUMBER = 100;
 const UNKNOWN_CLASSES = ['commonWord', 'rareWord', 'properNoun'];
 /** Whether a question needs one of these depends on the rest of the message. */
-const ENTITY_CLASS = /^(gameName|properNoun|date|number )/;
-
-/** The tokens from start up to, not including, end. */
-export interface TokenRange {
-  start: number;
-  end: number;
-}
-
-interface Item {
-  text: string;
-  wordClass: string;
-}
-
-function classifyToken(token: Token): string {
-  if (token.kind === 'number') {
-    if (/^2[4-9]\d\d$/.test(token.text)) return 'gameName';
-    return `number ${token.unit} ${token.value > MAX_SMALL_NUMBER ? 'large' : 'small'}`;
-  }
-  if (token.kind !== 'word') return token.kind;
-  if (MONTH_WORDS.has(token.text) || WEEKDAY_WORDS.has(token.text)) return 'date';
-  if (getCommonWords().has(token.text)) return 'commonWord';
-  return isEnglishWord(token.text) ? 'rareWord' : 'properNoun';
-}
-
-function listItems(tokens: readonly Token[], names: readonly TokenRange[]): Item[] {
-  const phrases = selectLongestMatches([
-    ...names.map((range) => ({ ...range, value: 'gameName' })),
-    ...findPhrases(getConceptIndex(), tokens),
-  ]);
-  return tokens.map((token, index) => {
-    const phrase = phrases.find(({ start, end }) => start <= index && index < end);
-    const wordClass = phrase?.value ?? classifyToken(token);
-    const isMasked = /^(gameName|date|number )/.test(wordClass) && token.text !== '1';
-    return { text: isMasked ? wordClass : stem(token.text), wordClass };
-  });
-}
+const ENTITY_CLASS = /^(gameName|city|date|number )/;
+const REFERRING_WORDS = buildWordSet('that those there here then town same it them');
 
 function countWords(items: readonly Item[]): string {
   const figureCount = items.filter(({ wordClass }) => wordClass in FIGURE_CONCEPTS).length;
@@ -109,7 +71,14 @@ function listEntityFeatures(items: readonly Item[], index: number): string[] {
   const end = items.findIndex((item, at) => at > index && item.wordClass !== entityClass);
   const earlierItems = items.slice(0, start + 1);
   const laterItems = end < 0 ? [] : items.slice(end);
+  const references = items.flatMap(({ text }, at) =>
+    REFERRING_WORDS.has(text) ? [text, `${text} ${items[at + 1]?.text}`] : [],
+  );
+  const hasRival = [...earlierItems, ...laterItems].some((item) => item.wordClass === entityClass);
   return removeDuplicates([
+    `rival:${entityClass} ${hasRival}`,
+    ...references.map((reference) => `reference:${entityClass} ${reference}`),
+    ...references.map((reference) => `rivalReference:${entityClass} ${hasRival} ${reference}`),
     ...earlierItems.map(({ wordClass }) => `earlier:${entityClass} ${wordClass}`),
     ...laterItems.map(({ wordClass }) => `later:${entityClass} ${wordClass}`),
     ...earlierItems.slice(-WINDOW_SIZE).map(({ text }) => `before:${entityClass} ${text}`),

@@ -2,8 +2,8 @@ import { getOrCreate } from '../../collections';
 import { WEIGHT_UNIT } from '../classifier';
 import { computeProbabilities, type SequenceModel } from '../remarks/sequenceModel';
 
-const EPOCH_COUNT = 4;
-const LEARNING_RATE = 0.08;
+const EPOCH_COUNT = 6;
+const LEARNING_RATE = 0.05;
 /** In units of WEIGHT_UNIT. A feature whose weights are both smaller is left out of the model. */
 const MIN_WEIGHT = 6;
 

@@ -16,13 +16,21 @@ import {
   hasTag,
   hasText,
   isLocative,
+  isRemark,
   omitTerms,
   type Term,
 } from '../terms/term';
 import { inheritGoal, inheritPrize } from './inheritPrize';
-import { readEdition, readGames, readPreferences, readUnknownGames } from './readGames';
+import {
+  readEdition,
+  readGames,
+  readPreferences,
+  readUnknownGames,
+  resolveCountedGames,
+} from './readGames';
 import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
+import { removeOutrankedTerms } from './removeOutrankedTerms';
 import { nameExcludedGames, resolveExclusion } from './resolveExclusion';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
@@ -43,7 +51,9 @@ const readTopic: ContextReader = (clause, askingTerms) => {
   const refersBack =
     hasTag(askingTerms, 'likeThat') || hasSequence(askingTerms.slice(-2), ['auxiliary'], ['it']);
   if (hasOwnTopic || (hasOwnScope && !refersBack)) return [];
-  return hasTag(clause, ...TOPIC_TAGS, ...UNSUPPORTED_TAGS) ? clause : [];
+  const topics = filterTerms(clause, ...TOPIC_TAGS, ...UNSUPPORTED_TAGS);
+  const needsTopic = refersBack || !hasTag(askingTerms, 'followUp', 'only');
+  return topics.some((topic) => needsTopic || !isRemark(topic)) ? clause : [];
 };
 
 /** "Any big winners lately?" is about the user's area when the lead-in names one. */
@@ -60,23 +70,24 @@ const readLocation: ContextReader = (clause, askingTerms) => {
     (hasTag(askingTerms, 'followUp', 'howMany', 'sold', 'claimed', ...PRIZE_NOUNS) &&
       askingTerms.some(isLocative)) ||
     asksForWinners(askingTerms);
+  const hasOwnScope =
+    hasTag(askingTerms, 'location', 'gameName', 'total', 'statewide') ||
+    hasText(askingTerms, 'this 1', 'this game');
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
-  if (
-    !asksForStores ||
-    (hasTag(askingTerms, 'location', 'gameName', 'total', 'statewide') && !refersBack)
-  ) {
-    return [];
-  }
-  return filterTerms(clause, 'location');
+  if (!asksForStores || (hasOwnScope && !refersBack)) return [];
+  return filterTerms(clause, 'location').filter(
+    (term) => term.location.kind !== 'storeName' || !isRemark(term),
+  );
 };
 
 /** "Someone won a million last month. Which store sold it?" */
 const readReportedWin: ContextReader = (clause, askingTerms) => {
   const asksForSeller = selectSubject(askingTerms) === 'claims';
   if (!asksForSeller || hasTag(askingTerms, ...PRIZE_NOUNS, 'quantity', 'period')) return [];
-  return hasTag(clause, 'claimed', 'sold', ...PRIZE_NOUNS)
-    ? filterTerms(clause, 'quantity', 'period')
-    : [];
+  const reportsWin =
+    hasTag(clause, 'claimed', 'sold', ...PRIZE_NOUNS) ||
+    filterQuantities(clause, 'prizeAmount').some((amount) => !isRemark(amount));
+  return reportsWin ? filterTerms(clause, 'quantity', 'period') : [];
 };
 
 /** "How many were sold in Austin? I only care about the million dollar ones." */
@@ -174,11 +185,13 @@ function addContext(terms: Term[], clauses: readonly Term[][], readContext: Cont
 
 /** Adds to the asking terms the conditions of the other clauses, and ignores the rest of them. */
 export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Term[] {
-  const clauses = contextClauses.map((clause) =>
+  const clauses = removeOutrankedTerms(contextClauses, askingTerms).map((clause) =>
     resolveExclusion(omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'), askingTerms),
   );
   const ownTerms = inheritPrize(
-    removeNeutralWords(nameExcludedGames(askingTerms, clauses.flat())),
+    removeNeutralWords(
+      nameExcludedGames(resolveCountedGames(askingTerms, clauses.flat()), clauses.flat()),
+    ),
     clauses.flat(),
   );
   const terms = CONTEXT_READERS.reduce(

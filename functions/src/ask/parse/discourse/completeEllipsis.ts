@@ -172,7 +172,10 @@ function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): b
       ...COMPARATIVES,
       ...SUPERLATIVES,
     );
-  if (topics.length === 0 && (isStub(terms) || onlyNamesGame)) return true;
+  // "Which is the worst?" reverses a ranking.
+  const changesDirection =
+    isTagged(terms.at(-1), ...DIRECTIONS) && hasTag(previousTerms, ...DIRECTIONS);
+  if (topics.length === 0 && (isStub(terms) || onlyNamesGame || changesDirection)) return true;
   if (!hasFollowUpMarker(terms)) return topics.length === 0 && !isWholeQuestion;
   if (hasTag(terms, 'when', 'where', 'howMuch', 'than', ...COMPARATIVES)) {
     return topics.length === 0 && hasTag(terms, 'period', 'location', 'quantity');

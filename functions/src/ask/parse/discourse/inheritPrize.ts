@@ -55,7 +55,7 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
   const refersToPrize = terms.some(
     (term, index) =>
       isPrizePronoun(term, terms[index - 1]) ||
-      (term.tag === 'those' &&
+      (isTagged(term, 'those', 'likeThat') &&
         hasTag(terms, 'howMany') &&
         hasTag([...terms, ...sourceTerms], 'gameName', 'thisGame')),
   );

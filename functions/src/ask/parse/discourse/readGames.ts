@@ -130,3 +130,17 @@ export function readUnknownGames(clause: Term[], askingTerms: Term[]): Term[] {
       : [];
   });
 }
+
+/** After two names, "the two" refers to those games, and after three, "all three" does. */
+export function resolveCountedGames(
+  askingTerms: readonly Term[],
+  contextTerms: readonly Term[],
+): Term[] {
+  const nameCount = filterTerms(contextTerms, 'gameName').length;
+  return askingTerms.map((term) => {
+    const isDefinite = term.article === 'the' || term.previousWord === 'all';
+    return nameCount > 1 && term.text === String(nameCount) && isDefinite
+      ? { ...term, tag: 'those' }
+      : term;
+  });
+}

@@ -130,7 +130,9 @@ function findAntecedent(terms: readonly Term[], conversation: Conversation): Gam
     const nameCount = terms.filter((term) => term.tag === 'gameName').length;
     return comparesWithName &&
       nameCount === 1 &&
-      (hasTag(terms, ...SINGULAR_REFERENCES) || hasSequence(terms, ['than'], ['gameName']))
+      (hasTag(terms, ...SINGULAR_REFERENCES) ||
+        hasText(terms, 'of the 2') ||
+        hasSequence(terms, ['than'], ['gameName']))
       ? game
       : null;
   }

@@ -1,9 +1,10 @@
 import { buildWordSet } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
-import { DOMAIN_TAGS } from '../terms/tagGroups';
+import { DOMAIN_TAGS, GAME_NOUNS } from '../terms/tagGroups';
 import {
   createImpliedTerm,
   filterTerms,
+  hasSequence,
   hasTag,
   hasText,
   isRemark,
@@ -17,6 +18,8 @@ import { listClauses, type Clause } from './listClauses';
 import { markPreferences } from './markPreferences';
 
 const CONTINUATION_WORDS = buildWordSet('in among within at under over with and that but though');
+/** A fragment outside the question's sentence needs a term of this relevance. */
+const MIN_FRAGMENT_RELEVANCE = 0.5;
 const CONDITION_TAGS: Tag[] = ['quantity', 'gameName', 'games', 'location', 'closing', 'topPrize'];
 
 export interface SplitQuestion {
@@ -51,7 +54,12 @@ function isAskingFragment(fragment: Clause, clauses: readonly Clause[]): boolean
 
   const sentence = clauses.filter((clause) => clause.sentenceIndex === sentenceIndex);
   if (!sentence.some((clause) => questions.includes(clause))) {
-    const isAside = unknownCount > 0 || sentence.some(({ kind }) => kind === 'narration');
+    const isAside =
+      unknownCount > 0 ||
+      terms.every(
+        ({ tag, relevance }) => tag !== 'topPrize' && relevance < MIN_FRAGMENT_RELEVANCE,
+      ) ||
+      sentence.some(({ kind }) => kind === 'narration');
     return isAside ? isRestriction(terms) : isConstraint(terms);
   }
   // "…, in the $50 bracket?" goes on with the question.
@@ -74,25 +82,55 @@ export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
   );
 }
 
-/** Separates what is asked from the talk around it. With no asking clause, all of it is asked. */
-export function splitClauses(terms: readonly Term[], tokens: readonly Token[]): SplitQuestion {
-  const clauses = listClauses(terms, tokens);
-  const askingTerms = joinClauses(
+function joinSelectedTerms(
+  clauses: readonly Clause[],
+  isSelected: (term: Term, clause: Clause) => boolean,
+): Term[] {
+  return joinClauses(
     clauses
-      .filter((clause) => isAsking(clause, clauses))
-      .map((clause) => clause.terms.filter((term) => !isRemark(term)))
-      .filter((clauseTerms) => clauseTerms.length > 0),
+      .map((clause) =>
+        omitTerms(clause.terms, 'narration').filter((term) => isSelected(term, clause)),
+      )
+      .filter((terms) => terms.length > 0),
   );
-  if (!hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp', 'which', 'howMany')) {
-    const allTerms = omitTerms(joinClauses(clauses.map((clause) => clause.terms)), 'narration');
-    const isOnTopic = hasTag(allTerms, ...DOMAIN_TAGS);
-    return {
-      askingTerms: allTerms.filter(
-        (term) => !(isOnTopic && term.tag === 'unknown' && isRemark(term)),
-      ),
-      contextClauses: [],
-    };
-  }
+}
+
+/** Selects the terms that ask. */
+export type AskingSelector = (clauses: readonly Clause[]) => Term[];
+
+/** Selects the clauses that ask, without their remarks. With no such clause, all of them ask. */
+export const selectByClause: AskingSelector = (clauses) => {
+  const askingTerms = joinSelectedTerms(
+    clauses,
+    (term, clause) => !isRemark(term) && isAsking(clause, clauses),
+  );
+  if (hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp', 'which', 'howMany')) return askingTerms;
+  const relevantTerms = joinSelectedTerms(clauses, (term) => !isRemark(term));
+  return hasTag(relevantTerms, ...DOMAIN_TAGS, 'where')
+    ? relevantTerms
+    : joinSelectedTerms(clauses, () => true);
+};
+
+/** Selects every term that is no remark, except for the unknown words of a story. */
+export const selectByRelevance: AskingSelector = (clauses) => {
+  const askingTerms = selectByClause(clauses);
+  // A game in the story cannot be the subject of "which game…?"
+  const seeksGame = hasSequence(omitTerms(askingTerms, 'quantity'), ['which', 'what'], GAME_NOUNS);
+  const storyTags: Tag[] = seeksGame ? ['unknown', 'gameName'] : ['unknown', 'games'];
+  return joinSelectedTerms(
+    clauses,
+    (term) => !isRemark(term) && (askingTerms.includes(term) || !isTagged(term, ...storyTags)),
+  );
+};
+
+/** Separates what is asked from the talk around it. */
+export function splitClauses(
+  terms: readonly Term[],
+  tokens: readonly Token[],
+  selectAskingTerms = selectByClause,
+): SplitQuestion {
+  const clauses = listClauses(terms, tokens);
+  const askingTerms = selectAskingTerms(clauses);
   return {
     askingTerms,
     contextClauses: clauses
