@@ -91,15 +91,19 @@ export interface ChangeQuery {
   isRankedByCount: boolean;
 }
 
-export type TicketMeasure = 'spent' | 'won' | 'net' | 'count' | 'largestWin';
+export type TicketMeasure = 'spent' | 'won' | 'net' | 'count' | 'largestWin' | 'averageCost';
 
 export interface TicketQuery {
   subject: 'tickets';
   selection: GameSelection;
   measure: TicketMeasure;
+  /** When set, only the wins whose prize satisfies it count. */
+  amount: Condition | null;
   dateRange: DateRange | null;
   /** When set, the answer ranks the games by measure. */
   gameOrder: SortDirection | null;
+  /** When set, the answer lists the tickets of the last day with a purchase, or with a win. */
+  latest: 'purchase' | 'win' | null;
 }
 
 export type DataQuery = GameQuery | ClaimQuery | ChangeQuery | TicketQuery;

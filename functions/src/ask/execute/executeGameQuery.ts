@@ -1,6 +1,6 @@
 import type { Game } from '@prizetally/domain/game';
 import { sumValues } from '../collections';
-import { METRICS } from '../metrics/metricTable';
+import { isLowerBetter, METRICS } from '../metrics/metricTable';
 import type { GameQuery, Sort } from '../query';
 import type { RestrictedRecords } from '../records/restrictRecords';
 import { getMetricValue, selectGames, type ExecutionContext } from './selectGames';
@@ -13,7 +13,7 @@ export interface GameResult {
   /** The sum or average of the first metric; null when no game has it. */
   aggregateValue: number | null;
   /** The position of a single named game in the ranking that query.sort asks for. */
-  rank: { position: number; gameCount: number } | null;
+  rank: { position: number; gameCount: number; leader: Game } | null;
 }
 
 /** The sort is stable, so ties stay in the order of gameNumber. */
@@ -28,17 +28,40 @@ function sortGames(games: Game[], { metric, direction }: Sort, records: Restrict
     .map(({ game }) => game);
 }
 
-/** A total lists its largest parts first, and a list with a date the nearest date. */
+/**
+ * An answer shows only the first games, so a figure that was asked for puts its best values first,
+ * and a date the nearest.
+ */
+function findDefaultSort(games: Game[], { metrics, selection }: GameQuery): Sort | undefined {
+  const requestedMetric = metrics.find(
+    ({ id }) =>
+      id !== 'price' &&
+      METRICS[id].unit !== 'date' &&
+      !selection.filters.some(({ metric }) => metric.id === id),
+  );
+  if (requestedMetric) {
+    return {
+      metric: requestedMetric,
+      direction: isLowerBetter(requestedMetric.id) ? 'ascending' : 'descending',
+    };
+  }
+  const metric = metrics.find(({ id }) => METRICS[id].unit === 'date');
+  if (!metric) return undefined;
+  const isPast = metric.id === 'startDate' || games.every((game) => game.status === 'closed');
+  return {
+    metric,
+    direction: isPast && metric.id !== 'claimDeadline' ? 'descending' : 'ascending',
+  };
+}
+
+/** A total lists its largest parts first. */
 function orderList(games: Game[], query: GameQuery, records: RestrictedRecords): Game[] {
   const { metrics, aggregate } = query;
   if (aggregate === 'sum' && metrics[0]) {
     return sortGames(games, { metric: metrics[0], direction: 'descending' }, records);
   }
-  const metric = metrics.find(({ id }) => METRICS[id].unit === 'date');
-  if (!metric) return games;
-  const isPast = metric.id === 'startDate' || games.every((game) => game.status === 'closed');
-  const direction = isPast && metric.id !== 'claimDeadline' ? 'descending' : 'ascending';
-  return [...new Set([...sortGames(games, { metric, direction }, records), ...games])];
+  const sort = findDefaultSort(games, query);
+  return sort ? [...new Set([...sortGames(games, sort, records), ...games])] : games;
 }
 
 function calculateAggregate(
@@ -58,7 +81,7 @@ function findRank(games: Game[], query: GameQuery, context: ExecutionContext): G
   const peers = selectGames({ ...query.selection, namedGameIds: [] }, context);
   const ranking = sortGames(peers, query.sort, context.records);
   return ranking.includes(game)
-    ? { position: ranking.indexOf(game) + 1, gameCount: ranking.length }
+    ? { position: ranking.indexOf(game) + 1, gameCount: ranking.length, leader: ranking[0] ?? game }
     : null;
 }
 

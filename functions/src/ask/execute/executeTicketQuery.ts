@@ -17,6 +17,7 @@ export function measureTickets(tickets: readonly AskTicket[], measure: TicketMea
   if (measure === 'largestWin') {
     return tickets.reduce((largest, ticket) => Math.max(largest, ticket.prizeAmount), 0);
   }
+  if (measure === 'averageCost') return calculateTicketTotals(tickets).spent / tickets.length;
   return measure === 'count' ? tickets.length : calculateTicketTotals(tickets)[measure];
 }
 
@@ -38,15 +39,26 @@ function isSelected(
   );
 }
 
+function selectLatest(tickets: AskTicket[], latest: TicketQuery['latest']): AskTicket[] {
+  if (!latest) return tickets;
+  const candidates = tickets.filter(({ result }) => latest === 'purchase' || result === 'win');
+  const latestDate = candidates
+    .map(({ purchasedAt }) => purchasedAt)
+    .sort()
+    .at(-1);
+  return candidates.filter(({ purchasedAt }) => purchasedAt === latestDate);
+}
+
 export function executeTicketQuery(query: TicketQuery, context: ExecutionContext): TicketResult {
-  const { selection, dateRange, measure, gameOrder } = query;
+  const { selection, amount, dateRange, measure, gameOrder } = query;
   const tickets = context.tickets.filter(
     (ticket) =>
       isSelected(ticket, selection, context) &&
+      (!amount || (ticket.result === 'win' && satisfiesCondition(ticket.prizeAmount, amount))) &&
       (!dateRange || isInDateRange(ticket.purchasedAt, dateRange)),
   );
   const games = [...groupBy(gameOrder ? tickets : [], (ticket) => ticket.gameId)]
     .map(([gameId, gameTickets]) => ({ gameId, value: measureTickets(gameTickets, measure) }))
     .sort((a, b) => (gameOrder === 'ascending' ? a.value - b.value : b.value - a.value));
-  return { subject: 'tickets', query, tickets, games };
+  return { subject: 'tickets', query, tickets: selectLatest(tickets, query.latest), games };
 }

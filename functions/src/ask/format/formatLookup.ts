@@ -5,7 +5,7 @@ import { getMetricValue } from '../execute/selectGames';
 import type { MetricId } from '../metrics/metricTable';
 import type { Metric } from '../query';
 import type { RestrictedRecords } from '../records/restrictRecords';
-import { describeMetric } from './describeMetric';
+import { describeMetric, formatCell } from './describeMetric';
 import { describeConditions, describePlanLimit } from './describeSelection';
 import { markBold, MAX_ROW_COUNT, type Draft, type Row } from './draft';
 import { listMetricNotes, removeDuplicateMetrics, STATEWIDE_NOTE } from './metricNotes';
@@ -76,7 +76,14 @@ function describeRank({ rank, query }: GameResult, records: RestrictedRecords): 
   if (!rank || !query.sort) return '';
   const peers = `${formatNounCount(rank.gameCount, 'game')} on sale${describeConditions(query.selection, records)}`;
   const position = markBold(`number ${rank.position}`);
-  return `For the ${describeSort(query.sort).toLowerCase()}, it is ${position} of ${peers}. ${describePlanLimit(records)}`.trim();
+  const leaderValue = formatCell(rank.leader, query.sort.metric, records, { hasLabel: false });
+  return [
+    `For the ${describeSort(query.sort).toLowerCase()}, it is ${position} of ${peers}.`,
+    rank.position > 1 && `${formatGameName(rank.leader)} is first: ${leaderValue}.`,
+    describePlanLimit(records),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function formatLookup(result: GameResult, records: RestrictedRecords): Draft {

@@ -1,4 +1,4 @@
-import { formatDollars } from '@prizetally/domain/format';
+import { formatDate, formatDollars } from '@prizetally/domain/format';
 import type { TicketResult as TicketOutcome } from '@prizetally/domain/ticket';
 import { calculateTicketTotals } from '@prizetally/domain/ticketTotals';
 import type { AskTicket } from '../askRequest';
@@ -8,7 +8,14 @@ import type { RestrictedRecords } from '../records/restrictRecords';
 import { describeGames } from './describeSelection';
 import { markBold, type Draft, type Row } from './draft';
 import { TICKET_SUGGESTIONS } from './suggestions';
-import { capitalizeText, describeDateRange, formatGameId, formatNounCount } from './wording';
+import {
+  capitalizeText,
+  describeAmount,
+  describeDateRange,
+  formatGameId,
+  formatNounCount,
+  formatValue,
+} from './wording';
 
 function describeNet(net: number): string {
   return net === 0 ? 'even, at $0' : `${net > 0 ? 'up' : 'down'} ${formatDollars(Math.abs(net))}`;
@@ -19,6 +26,8 @@ const MEASURE_WORDINGS: Record<TicketMeasure, (value: number) => string> = {
   won: (value) => `you won ${markBold(formatDollars(value))}`,
   net: (value) => `you are ${markBold(describeNet(value))}`,
   count: (value) => `you logged ${markBold(formatNounCount(value, 'ticket'))}`,
+  averageCost: (value) =>
+    `you spent ${markBold(formatValue(value, { id: 'price' }))} a ticket on average`,
   largestWin: (value) =>
     value > 0
       ? `your biggest win is ${markBold(formatDollars(value))}`
@@ -33,15 +42,38 @@ function summarizeTickets(tickets: readonly AskTicket[]): string {
   return `${formatNounCount(ticketCount, 'logged ticket')} (${results}): ${formatDollars(spent)} spent, ${formatDollars(won)} in prizes, ${describeNet(net)}.`;
 }
 
+function formatTicketRow(
+  { gameId, cost, result, prizeAmount }: AskTicket,
+  records: RestrictedRecords,
+): Row {
+  const outcomes: Record<TicketOutcome, string> = {
+    win: `won ${formatDollars(prizeAmount)}`,
+    loss: 'lost',
+    pending: 'pending',
+  };
+  return {
+    text: `${formatGameId(gameId, records.names)}: ${formatDollars(cost)} ticket, ${outcomes[result]}`,
+    gameId: records.gamesById.get(gameId)?.id,
+  };
+}
+
 export function formatTickets(
   { query, tickets, games }: TicketResult,
   records: RestrictedRecords,
 ): Draft {
-  const { selection, dateRange, measure } = query;
-  const scope = `${describeGames(selection, records)}${dateRange ? ` ${describeDateRange(dateRange)}` : ''}`;
+  const { selection, amount, dateRange, measure, latest } = query;
+  const prize = amount ? ` with a prize${describeAmount(amount)}` : '';
+  const scope = `${prize}${describeGames(selection, records)}${dateRange ? ` ${describeDateRange(dateRange)}` : ''}`;
   const draft = { outcome: 'answer', suggestions: TICKET_SUGGESTIONS } as const;
-  if (tickets.length === 0)
-    return { ...draft, lead: `You have ${markBold('no tickets')} logged${scope}.` };
+  const noun = latest === 'win' ? 'winning ticket' : 'ticket';
+  if (!tickets[0]) return { ...draft, lead: `You have ${markBold(`no ${noun}s`)} logged${scope}.` };
+  if (latest) {
+    return {
+      ...draft,
+      lead: `Your last logged ${noun}${scope} is from ${markBold(formatDate(tickets[0].purchasedAt))}:`,
+      rows: tickets.map((ticket) => formatTicketRow(ticket, records)),
+    };
+  }
 
   const describeMeasure = MEASURE_WORDINGS[measure];
   const rows = games.map(({ gameId, value }): Row => ({

@@ -45,10 +45,13 @@ const findUnusedChoice: Guard = ({ selection }, terms) => {
 const findMisreadCount: Guard = ({ selection }, terms) => {
   const prices = selection.namedGameIds.length === 0 ? filterQuantities(terms, 'price') : [];
   const hasExactPrice = prices.some(({ unit, comparator }) => unit === 'dollars' && !comparator);
-  return prices.find(
-    ({ text, unit, values }) =>
-      unit === 'none' && (text === '2' || (hasExactPrice && !values.includes(1))),
-  );
+  return prices.find((price) => {
+    const isSingular =
+      price.previousWord === 'which' && terms[terms.indexOf(price) + 1]?.text === 'has';
+    const isCount =
+      price.text === '2' && !isSingular && !/^(costs?|price)$/.test(price.previousWord);
+    return price.unit === 'none' && (isCount || (hasExactPrice && !price.values.includes(1)));
+  });
 };
 
 /** Returns a term of the message that could change the answer, and that `query` does not reflect. */

@@ -22,7 +22,13 @@ function isNameLike({ tag, text, isCapitalized }: Term): boolean {
 }
 
 /** "Lucky Leprechaun" and "Cowboys Stampede" hold the words of a game, and name another. */
-function altersName({ terms }: Run): boolean {
+function altersName({ terms, previous }: Run): boolean {
+  const areSeparateNames = terms.every(
+    (term) => term.tag === 'gameName' && term.text.includes(' '),
+  );
+  // "non-loteria tens"
+  const isExcludedFamily = isTagged(previous, ...NEGATIONS) && !hasTag(terms, 'unknown');
+  if (areSeparateNames || isExcludedFamily) return false;
   const isPartial = terms.some((term) => term.tag === 'gameName' && term.exactGames.length === 0);
   const hasAddedNoun = terms.some(
     (term) => isNameLike(term) && (term.isCapitalized || isEnglishWord(term.text)),
@@ -39,6 +45,14 @@ function standsAsName({ terms, previous, next }: Run): boolean {
     WORDS_BEFORE_NAME.has(terms[0]?.previousWord ?? '') ||
     (isTagged(next, ...GAME_NOUNS, ...STORE_NOUNS, 'than', 'or') && areAdjacent(terms.at(-1), next))
   );
+}
+
+/** The word stands for the games that a condition describes: "zorks over 50% sold", "any zork with". */
+function standsAsSubject({ terms, previous, next }: Run): boolean {
+  const isNoun = previous ? previous.text === 'any' : terms.some(({ text }) => text.endsWith('s'));
+  const opensCondition =
+    next?.text === 'with' || (next?.tag === 'quantity' && next.comparator !== null);
+  return isNoun && !hasTag(terms, 'quantity') && opensCondition && areAdjacent(terms.at(-1), next);
 }
 
 function standsAsCondition(run: Run): boolean {
@@ -68,11 +82,27 @@ function isAskedFor({ terms, previous, next }: Run, namesFigure: boolean): boole
   );
 }
 
-/** The word only links a superlative to its figure: "is hauling the most", "the biggest pile of". */
+/** The word only links the parts of a figure: "is hauling the most", "the odds of turning a profit". */
 function isLinkingWord({ terms, previous, next }: Run): boolean {
   return (
     (terms.every(({ text }) => /(ed|ing)$/.test(text)) && isTagged(next, 'most', 'highest')) ||
+    (isTagged(previous, 'odds') &&
+      terms.every(({ text }) => text.endsWith('ing')) &&
+      isTagged(next, 'profit', 'topPrize')) ||
     (isTagged(previous, 'highest') && next?.previousWord === 'of')
+  );
+}
+
+/** The word only names a price point: "on the $10 board", "for a $20 stake". */
+function isPricePointNoun({ terms: [word, ...otherWords], previous, next }: Run): boolean {
+  if (!word || otherWords.length > 0 || previous?.tag !== 'quantity') return false;
+  const endsPhrase = !next || isTagged(next, 'comma');
+  return (
+    previous.unit === 'dollars' &&
+    previous.article !== '' &&
+    endsPhrase &&
+    !isNameLike(word) &&
+    !word.text.endsWith('s')
   );
 }
 
@@ -94,13 +124,14 @@ function createProblem(
 function findUnknownCondition(
   unknownRuns: readonly Run[],
   subject: DataQuery['subject'],
+  isRanking: boolean,
 ): Problem | null {
   const condition = unknownRuns
-    .filter((run) => !isLinkingWord(run))
+    .filter((run) => !isLinkingWord(run) && !(isRanking && isPricePointNoun(run)))
     .find(
       (run) =>
         standsAsCondition(run) ||
-        (subject !== 'games' && isInnerName(run)) ||
+        (subject === 'games' ? standsAsSubject(run) : isInnerName(run)) ||
         run.terms.filter(isNameLike).length > 1,
     );
   // The number of "Electric 10s" reads as a price.
@@ -158,6 +189,6 @@ export function findUnknownWords(
   if (askedWord) return createProblem('unclearWords', askedWord);
 
   return isList && !hasTag(terms, 'gameName')
-    ? findUnknownCondition(unknownRuns, subject)
+    ? findUnknownCondition(unknownRuns, subject, hasTag(terms, ...SUPERLATIVES))
     : findUnknownName(unknownRuns, terms);
 }

@@ -1,4 +1,5 @@
 import { NAME_LIKE_WORDS } from '../vocabulary/names';
+import { getQuantityRole } from './games/quantityRoles';
 import { areAdjacent, isTagged, type Term } from './terms/term';
 
 /** Consecutive terms that could together be a name, and the terms on either side. */
@@ -12,6 +13,13 @@ function isNamePart(term: Term): boolean {
   const isBareNumber =
     term.tag === 'quantity' && term.unit !== 'scaled' && /^\d+s?$/.test(term.text);
   return isBareNumber || isTagged(term, 'unknown', 'gameName') || NAME_LIKE_WORDS.has(term.text);
+}
+
+/** "all 3 Monaco games" */
+function countsFamily(term: Term, terms: readonly Term[]): boolean {
+  return (
+    isTagged(terms[terms.indexOf(term) + 1], 'gameName') && getQuantityRole(term, terms) === 'limit'
+  );
 }
 
 /** A small word can stand inside a name that starts with an unknown word: "Wheel of Fortune". */
@@ -28,7 +36,7 @@ function continuesName(lastTerm: Term | undefined, term: Term): boolean {
 export function listRuns(terms: readonly Term[]): Run[] {
   const runs: Run[] = [];
   for (const [index, term] of terms.entries()) {
-    if (!isNamePart(term)) continue;
+    if (!isNamePart(term) || countsFamily(term, terms)) continue;
     const run = runs.at(-1);
     if (run && continuesName(run.terms.at(-1), term)) {
       run.terms.push(term);

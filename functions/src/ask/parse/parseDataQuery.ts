@@ -57,9 +57,15 @@ function parseGameQuery(terms: readonly Term[], parsed: ParsedSelection, today: 
     hasTag(terms, 'games', 'quantity') &&
     !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe') &&
     hasText(terms, 'is', 'are');
+  // "Where do its jackpot odds stand?"
+  const looksUpOdds =
+    selection.namedGameIds.length > 0 &&
+    hasTag(terms, 'odds') &&
+    !hasTag(terms, ...STORE_NOUNS, 'location', 'nearMe', 'onSale', ...SUPERLATIVES) &&
+    (selection.namedGameIds.length > 1 || !hasTag(terms, ...COMPARATIVES));
   const parse = isGameList(terms, selection) ? parseGameList : parseLookup;
   const query = parse(terms, selection, readAmounts(terms, remainingTerms), today);
-  return asksForOne || (seeksPrize && !ranksGames && hasTag(terms, 'left', 'odds'))
+  return asksForOne || (seeksPrize && !ranksGames && !looksUpOdds && hasTag(terms, 'left', 'odds'))
     ? rejectQuery({ kind: 'pickRequest' }, getDataQuery(query))
     : query;
 }
@@ -83,8 +89,9 @@ function findWordProblem(terms: readonly Term[], parsed: ParsedSelection): Probl
 
   if (lacksAntecedent(terms)) return { kind: 'missingGame' };
 
+  const { namedGameIds, nameFilters } = parsed.selection;
   const samePrice = findTerm(terms, 'samePrice');
-  if (samePrice && parsed.selection.namedGameIds.length < 2)
+  if (samePrice && namedGameIds.length < 2 && nameFilters.length === 0)
     return { kind: 'unclearWords', text: samePrice.text };
 
   const time = findTerm(terms, 'thatTime');

@@ -1,13 +1,23 @@
 import type { DataQuery } from '../query';
 import { filterQuantities } from './games/quantityRoles';
+import { statesAge } from './games/statesAge';
 import {
   GAME_METRIC_TAGS,
   GAME_NOUNS,
   OWN_TICKET_TAGS,
   PRIZE_NOUNS,
   STORE_NOUNS,
+  SUPERLATIVES,
 } from './terms/tagGroups';
-import { filterTerms, hasSequence, hasTag, omitTerms, type Term } from './terms/term';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Term,
+} from './terms/term';
 
 /** "Today" and "ever" add nothing to a question about the current figures. */
 export function hasSpecificPeriod(terms: readonly Term[]): boolean {
@@ -18,9 +28,20 @@ export function hasSpecificPeriod(terms: readonly Term[]): boolean {
   );
 }
 
+/** "lifetime spend", "November spending", "my ticket count" */
+function namesOwnTotal(terms: readonly Term[]): boolean {
+  const isSpending =
+    hasText(terms, 'spend', 'spending') &&
+    (hasSpecificPeriod(terms) || hasText(terms, 'lifetime', 'all time'));
+  const isOwnCount = terms.some(
+    ({ text, previousWord }) => previousWord === 'my' && /^(ticket count|win)$/.test(text),
+  );
+  return isOwnCount || (isSpending && !hasTag(terms, 'which', 'games', ...SUPERLATIVES));
+}
+
 function isAboutTickets(terms: readonly Term[]): boolean {
   return (
-    hasTag(terms, ...OWN_TICKET_TAGS) &&
+    (hasTag(terms, ...OWN_TICKET_TAGS) || namesOwnTotal(terms)) &&
     !hasTag(terms, 'odds', 'topPrize', 'left', 'deadline', 'lastDay', 'redeem', 'score', 'close')
   );
 }
@@ -34,6 +55,17 @@ function isPrizeSold(terms: readonly Term[]): boolean {
   return hasSequence(contentTerms, hasAmount ? [...PRIZE_NOUNS, 'tickets'] : PRIZE_NOUNS, ['sold']);
 }
 
+/** "Loterias where the jackpots are all gone" asks for no location. */
+export function hasWhereCondition(terms: readonly Term[]): boolean {
+  return terms.some(
+    ({ tag, previousWord }, index) =>
+      tag === 'where' &&
+      !['', 'me', 'know'].includes(previousWord) &&
+      !isTagged(terms[index + 1], 'auxiliary') &&
+      hasTag(terms.slice(index), 'gone', 'dead', 'price'),
+  );
+}
+
 function isAboutClaims(terms: readonly Term[]): boolean {
   if (isPrizeSold(terms)) return true;
   if (hasTag(terms, ...GAME_METRIC_TAGS, 'left', 'sortBy') && !hasTag(terms, 'stores', 'city')) {
@@ -43,12 +75,19 @@ function isAboutClaims(terms: readonly Term[]): boolean {
   }
   if (hasTag(terms, 'odds', 'left', 'return') || hasSequence(terms, ['lastDay'], STORE_NOUNS))
     return false;
-  if (hasTag(terms, ...STORE_NOUNS, 'where', 'city', 'zipCode')) return true;
+  if (hasTag(terms, ...STORE_NOUNS, 'city', 'zipCode')) return true;
+  if (hasTag(terms, 'where') && !hasWhereCondition(terms)) return true;
   const hasClaimWord = hasTag(terms, ...PRIZE_NOUNS, 'sold', 'claimed', 'win');
   return (
     hasTag(terms, 'location', 'nearMe') &&
     (hasClaimWord || !hasTag(terms, ...GAME_NOUNS, 'gameName', 'selection'))
   );
+}
+
+/** "Which jackpots got claimed?" names no game, so it asks for the latest claims. */
+function asksForClaimedPrizes(terms: readonly Term[]): boolean {
+  const tags = omitTerms(terms, 'auxiliary').map(({ tag }) => tag);
+  return /^(which|what) topPrize claimed$/.test(tags.join(' '));
 }
 
 function isAboutChanges(terms: readonly Term[]): boolean {
@@ -64,17 +103,24 @@ function isAboutChanges(terms: readonly Term[]): boolean {
     hasTag(terms, 'claimed', 'dead') ||
     (hasTag(terms, 'gone', 'sold') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
   // "Games from November" are chosen by their start date.
-  if (
-    !hasClaimWord &&
-    hasSequence(terms, GAME_NOUNS, ['period']) &&
-    filterTerms(terms, 'period')[0]?.previousWord === 'from'
-  )
-    return false;
+  const datesGames =
+    hasSequence(terms, GAME_NOUNS, ['period']) || hasSequence(terms, ['period'], ['games']);
+  if (!hasClaimWord && datesGames && statesAge(terms)) return false;
   const asksForDate =
-    hasTag(terms, 'when') || hasSequence(terms, ['newest'], [...PRIZE_NOUNS, 'claimed', 'gone']);
-  const isAboutToday = hasSequence(terms, ['claimed'], ['period']) && !hasTag(terms, 'not');
+    hasTag(terms, 'when') ||
+    hasText(terms, 'most recently') ||
+    hasSequence(
+      omitTerms(terms, 'quantity', 'gameName', 'game'),
+      ['newest'],
+      [...PRIZE_NOUNS, 'claimed', 'gone'],
+    );
+  const isAboutToday =
+    (hasSequence(terms, ['claimed'], ['period']) ||
+      (hasClaimWord && hasText(terms, 'lose', 'lost'))) &&
+    !hasTag(terms, 'not');
   return (
     hasTag(terms, 'change') ||
+    asksForClaimedPrizes(terms) ||
     (asksForDate && (hasClaimWord || (hasTag(terms, 'when') && hasTag(terms, ...PRIZE_NOUNS)))) ||
     (hasSpecificPeriod(terms) && (hasClaimWord || hasTag(terms, ...PRIZE_NOUNS))) ||
     (isAboutToday && terms.some(({ text }) => text === 'today'))

@@ -1,1 +1,85 @@
-export const QUERY_CASES = [];
+export const QUERY_CASES = [
+  {
+    chats: ['odds of a hundred on Longhorn Loot', 'how likely is a 100 on Longhorn Loot'],
+    substrings: ['odds of about', '$100 prizes'],
+  },
+  {
+    chats: [
+      'which $2 game has the best odds for twenty bucks or more',
+      'best odds for 20 or more on a $2',
+    ],
+    substrings: ['Best current odds for prizes of $20 or more', 'ticket price $2'],
+  },
+  {
+    chats: ["I'd like $50. Which $5 game has the best odds of it?"],
+    substrings: ['odds for $50 prizes'],
+  },
+  {
+    chats: ['which two dollar ticket most often pays more than two dollars'],
+    substrings: ['Best current odds for prizes over $2'],
+  },
+  {
+    chats: [
+      'which three $10 games have the best odds',
+      'best odds among all four tens',
+      'lowest rtp ten',
+    ],
+    substrings: ['among', '(ticket price $10)'],
+  },
+  {
+    chats: ['any game paying back over 60 cents a dollar'],
+    substrings: ['(return per $1 over 60.0¢)'],
+  },
+  {
+    chats: ['does any game win more often than 1 in 3.9', 'any 5 better than 1 in 3.9'],
+    substrings: ['overall odds better than 1 in 3.90'],
+  },
+  { chats: ['which games score in the 70s'], substrings: ['score from 70 to 79'] },
+  {
+    chats: ['Skip games where the top prize is under $10,000. Which has the best jackpot odds?'],
+    substrings: ['top prize $10,000 or more'],
+  },
+  {
+    chats: ['Rank tens under 90% sold by expected value per dollar.'],
+    substrings: ['Highest return per $1', 'sold under 90%'],
+  },
+  { chats: ['top 3 closing games by prize money left'], substrings: ['Most prize money left'] },
+  {
+    chats: ['which $5 game has the largest advertised jackpot', 'sort the $5 games by top prize'],
+    substrings: ['Highest top prize'],
+  },
+  { chats: ['which ten has the bigger prize still available'], substrings: ['largest prize left'] },
+  { chats: ['closing games by tickets left'], substrings: ['Most tickets left'] },
+  { chats: ['odds for the October games'], substrings: ['start date from Oct 1'] },
+  {
+    chats: ["What's the newest $10 ticket, and when did it come out?"],
+    substrings: ['Latest start date', 'ticket price $10'],
+  },
+  { chats: ['which $5 games already lost a top prize'], substrings: ['with top prizes claimed'] },
+  {
+    chats: ['which game had a jackpot claimed most recently'],
+    substrings: ['The latest top prizes claimed'],
+  },
+  {
+    chats: ['which stores sold a top prize of at least $100,000 but under $1 million'],
+    substrings: ['from $100,000 to $999,999'],
+  },
+  { chats: ['does Longhorn Loot have the best odds'], substrings: ['is first: 1 in'] },
+  { chats: ['what was my last ticket'], substrings: ['last logged ticket is from Jan 2'] },
+  {
+    chats: ['when did I last have a winner in my log'],
+    substrings: ['last logged winning ticket'],
+  },
+  { chats: ["what's my average spend per ticket"], substrings: ['$13 a ticket on average'] },
+  { chats: ['how many times have i won $10 or more'], substrings: ['with a prize of $10 or more'] },
+  { chats: ['whats my all time spend'], substrings: ['You spent $130'] },
+  {
+    chats: [
+      'any zork with odds better than 1 in 4',
+      'are the fifties better than the twenties on payback per dollar',
+      'which $20 games score at least that',
+      'Longhorn Loot vs the one next to it odds',
+    ],
+    outcome: 'clarification',
+  },
+];

@@ -5,6 +5,7 @@ import {
   createImpliedTerm,
   filterTerms,
   findTerm,
+  hasSequence,
   hasTag,
   hasText,
   isTagged,
@@ -14,6 +15,7 @@ import {
 } from '../terms/term';
 import { FALLBACK_METRIC_RULES } from './fallbackMetricRules';
 import { METRIC_RULES, SHARED_TAGS, type MetricRule } from './metricRules';
+import { statesAge } from './statesAge';
 
 export interface MetricMention {
   metric: Metric;
@@ -33,9 +35,16 @@ const UNIT_MEANINGS: Partial<Record<Quantity['unit'], Meaning>> = {
   scaled: { tag: 'count' },
 };
 
-/** "Games from December" and "under a month old" are about the start date. */
-function statesAge({ tag, text, previousWord }: Term): boolean {
-  return tag === 'period' && (previousWord === 'from' || /\b(old|older|newer)\b/.test(text));
+/** "Ranked by jackpot" and "how high do the prizes go" ask for an amount, not for a count. */
+function listAmountMeanings(phrase: readonly Term[]): Meaning[] {
+  if (
+    phrase.some(
+      ({ tag, text, previousWord }) =>
+        tag === 'topPrize' && previousWord === 'by' && !text.endsWith('s'),
+    )
+  )
+    return hasTag(phrase, 'odds', 'left') ? [] : [{ tag: 'size' }];
+  return hasText(phrase, 'how high') && hasTag(phrase, 'prize') ? [{ tag: 'highest' }] : [];
 }
 
 /** "Jackpot odds" is one metric, whatever else the phrase says about the jackpot. */
@@ -70,11 +79,13 @@ function applyRules(
 ): MetricMention[] {
   const impliedMeanings: Meaning[] = [
     ...filterTerms(phrase, 'quantity').flatMap(({ unit }) => UNIT_MEANINGS[unit] ?? []),
-    ...(phrase.some(statesAge) && !hasTag(phrase, ...CLOSE_TAGS)
-      ? [{ tag: 'start' } as const]
-      : []),
+    ...(statesAge(phrase) && !hasTag(phrase, ...CLOSE_TAGS) ? [{ tag: 'start' } as const] : []),
     ...(namesTopPrizeOdds(phrase) ? [{ tag: 'win' } as const] : []),
     ...(impliesTickets(phrase) ? [{ tag: 'tickets' } as const] : []),
+    ...listAmountMeanings(phrase),
+    ...(phrase.some(({ previousWord }) => previousWord === 'by')
+      ? [{ tag: 'sortBy' } as const]
+      : []),
     ...(isLookup ? [{ tag: 'lookup' } as const] : []),
   ];
   let unusedTerms = [...phrase, ...impliedMeanings.map(createImpliedTerm)];
@@ -101,8 +112,9 @@ export function findMetricMentions(phrases: readonly Term[][], isLookup: boolean
   const fallbackPhrases = phrases.filter(
     (phrase) =>
       mentions.length === 0 ||
-      (isLookup &&
-        hasTag(phrase, 'howMuch', 'onSale') &&
+      ((isLookup
+        ? hasTag(phrase, 'howMuch', 'onSale')
+        : hasSequence(phrase, ['most', 'fewest'], ['sold'])) &&
         !mentions.some((m) => m.phrase === phrase)),
   );
   return [

@@ -1,4 +1,4 @@
-import { CLOSE_TAGS, GAME_NOUNS, SINGULAR_REFERENCES } from '../terms/tagGroups';
+import { CLOSE_TAGS, GAME_NOUNS, SINGULAR_REFERENCES, SUPERLATIVES } from '../terms/tagGroups';
 import {
   hasSequence,
   hasTag,
@@ -43,9 +43,17 @@ function asksByStatus(terms: readonly Term[]): boolean {
 function hasIndefiniteSubject(terms: readonly Term[]): boolean {
   return (
     hasText(omitTerms(terms, 'prize'), 'anything', 'something', 'everything', 'nothing') ||
-    hasSequence(terms, ['any', 'all', 'each', 'there'], ['game', 'ticket']) ||
+    hasSequence(
+      omitTerms(terms, 'closing', 'onSale', 'new'),
+      ['any', 'all', 'each', 'there'],
+      ['game', 'ticket'],
+    ) ||
     hasSequence(omitTerms(terms, 'quantity'), ['any', 'new'], ['ticket', 'tickets', 'connector']) ||
-    hasSequence(terms, ['tickets'], ['quantity']) ||
+    hasSequence(terms, ['tickets'], ['quantity', 'period']) ||
+    hasSequence(terms, ['period'], ['start']) ||
+    filterQuantities(terms, 'price').some(
+      (price) => terms[terms.indexOf(price) + 1]?.text === 'with',
+    ) ||
     hasSequence(terms, ['game', 'ticket', 'tickets'], ['connector', 'onSale', 'closing'])
   );
 }
@@ -62,6 +70,19 @@ function searchesByFigure(terms: readonly Term[]): boolean {
   );
 }
 
+/** "the newest $20 game", "the biggest top prize on any ticket" */
+function describesRankedGame(terms: readonly Term[]): boolean {
+  const wording = omitTerms(terms, 'quantity');
+  return (
+    hasSequence(
+      wording.filter(({ text }) => text !== 'last'),
+      ['newest', 'oldest', 'cheapest', 'priciest'],
+      ['game', 'ticket', 'pack'],
+    ) ||
+    (hasTag(terms, ...SUPERLATIVES) && hasSequence(wording, ['any'], ['game', 'ticket']))
+  );
+}
+
 /** Returns true for a question about a set of games, and false for one game, named or not. */
 export function isListQuestion(terms: readonly Term[]): boolean {
   if (hasTag(terms, ...PLURAL_TAGS)) return true;
@@ -72,11 +93,19 @@ export function isListQuestion(terms: readonly Term[]): boolean {
   const referenceIndex = terms.findIndex((term) => isTagged(term, ...SINGULAR_REFERENCES));
   if (referenceIndex >= 0) {
     const earlierTerms = terms.slice(0, referenceIndex);
-    return terms[referenceIndex]?.text === 'it'
-      ? hasTag(earlierTerms, 'connector', 'and', 'exclude') &&
-          !hasTag(earlierTerms, 'comma') &&
-          isListQuestion(earlierTerms)
-      : terms[referenceIndex]?.text === 'its' && hasIndefiniteSubject(earlierTerms);
+    const pronoun = terms[referenceIndex]?.text;
+    if (pronoun === 'its')
+      return (
+        hasIndefiniteSubject(earlierTerms) ||
+        asksByStatus(earlierTerms) ||
+        describesRankedGame(earlierTerms)
+      );
+    const isInCondition =
+      hasTag(earlierTerms, 'connector', 'and', 'exclude') && !hasTag(earlierTerms, 'comma');
+    return (
+      pronoun === 'it' &&
+      (describesRankedGame(earlierTerms) || (isInCondition && isListQuestion(earlierTerms)))
+    );
   }
   return (
     hasTag(terms, ...RANKING_TAGS) ||

@@ -1,5 +1,6 @@
 import { NEGATIONS, PRIZE_NOUNS } from '../terms/tagGroups';
 import { areAdjacent, hasTag, isTagged, omitTerms, type Meaning, type Term } from '../terms/term';
+import { PAYOUT_VERB } from './roles/oddsRules';
 
 /** Returns the one meaning of two consecutive terms, or null when they have two. */
 type PairRule = (first: Term, second: Term, phrase: readonly Term[]) => Meaning | null;
@@ -30,6 +31,19 @@ const PAIR_RULES: PairRule[] = [
       : null,
   // a $500 payout
   (first, second) => (first.tag === 'prizeAmount' && second.text === 'payout' ? first : null),
+  // the odds that it pays $50
+  (first, second, phrase) =>
+    isTagged(first, 'return', 'spend') &&
+    PAYOUT_VERB.test(first.text) &&
+    second.tag === 'prizeAmount' &&
+    hasTag(phrase, 'odds')
+      ? { tag: 'prizeAmount', prizes: second.prizes }
+      : null,
+  // the unclaimed prize total
+  (first, second, phrase) =>
+    first.text === 'prize' && second.text === 'total' && !hasTag(phrase, 'howMany')
+      ? { tag: 'money' }
+      : null,
   // the second prize; the third largest
   (first, second, phrase) =>
     first.tag === 'quantity' &&
@@ -38,9 +52,11 @@ const PAIR_RULES: PairRule[] = [
     hasTag(phrase, 'prize')
       ? { tag: 'prizeAmount', prizes: { kind: 'rank', rank: Math.max(...first.values) } }
       : null,
-  // the odds of the biggest prize
+  // the odds of the biggest prize; the biggest prize is gone
   (first, second, phrase) =>
-    first.tag === 'highest' && second.tag === 'prize' && hasTag(phrase, 'odds', 'howMany')
+    first.tag === 'highest' &&
+    second.tag === 'prize' &&
+    (hasTag(phrase, 'odds', 'howMany') || phrase[phrase.indexOf(second) + 1]?.tag === 'gone')
       ? { tag: 'topPrize' }
       : null,
   // the highest number of

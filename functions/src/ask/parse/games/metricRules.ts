@@ -44,6 +44,7 @@ const COUNTED: Tag[] = [
   'less',
   'sortBy',
   'lookup',
+  'each',
   'total',
   'highest',
   'lowest',
@@ -155,7 +156,7 @@ export const METRIC_RULES: MetricRule[] = [
   {
     metricId: 'remainingValue',
     needs: [['howMuch', 'size'], 'left'],
-    unless: ['topPrize', 'prizeAmount', 'tickets', 'highest'],
+    unless: ['topPrize', 'prizeAmount', 'tickets', 'highest', 'best'],
     absorbs: ['prize'],
   },
 
@@ -170,13 +171,15 @@ export const METRIC_RULES: MetricRule[] = [
   { metricId: 'prizesRemaining', needs: ['prizeAmount'], absorbs: ['prize', 'win', ...LEFT] },
 
   { metricId: 'largestRemainingPrize', needs: ['highest', PRIZE_NOUNS, LEFT], unless: ['howMany'] },
+  { metricId: 'largestRemainingPrize', needs: ['larger', 'prize', LEFT], unless: ['howMany'] },
+  { metricId: 'largestRemainingPrize', needs: ['best', 'prize', 'size', LEFT] },
   { metricId: 'largestRemainingPrize', needs: ['maxWin', LEFT] },
   { metricId: 'topPrizeAmount', needs: ['maxWin'], absorbs: [...PRIZE_NOUNS, 'money'] },
   {
     metricId: 'topPrizeAmount',
     needs: ['highest', [...PRIZE_NOUNS, 'win']],
     unless: ['howMany'],
-    absorbs: ['win'],
+    absorbs: ['win', 'printed'],
   },
   {
     metricId: 'topPrizeAmount',
@@ -207,7 +210,12 @@ export const METRIC_RULES: MetricRule[] = [
 
   { metricId: 'ticketsRemaining', needs: [TICKETS, 'left', COUNTED] },
   { metricId: 'ticketsSold', needs: ['tickets', USED, COUNTED], unless: ['game', 'games'] },
-  { metricId: 'ticketsPrinted', needs: ['printed', COUNTED], unless: ['overall'] },
+  {
+    metricId: 'ticketsPrinted',
+    needs: ['printed', COUNTED],
+    unless: ['overall', 'highest', 'lowest'],
+  },
+  { metricId: 'ticketsPrinted', needs: ['printed', TICKETS, ['highest', 'lowest']] },
   { metricId: 'startDate', needs: [['start', 'new']], absorbs: ['start', 'new'] },
   { metricId: 'price', needs: [['price', 'samePrice']], absorbs: ['price'] },
 ];

@@ -97,12 +97,17 @@ function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): F
       ['all', 'newest'],
       ['topPrize', 'claimed', 'left', 'gone', 'still'],
     );
+  const hasLostOne = phrase.some(
+    ({ tag, article, previousWord }) =>
+      tag === 'topPrize' && article === 'a' && previousWord === 'lost',
+  );
   const createFilter = (condition: Condition, id = metric.id): Filter => ({
     metric: { ...metric, id },
     condition,
   });
   switch (metric.id) {
     case 'topPrizesRemaining':
+      if (hasLostOne) return createFilter(conditions.IS_POSITIVE, 'topPrizesClaimed');
       if (hasTag(phrase, 'gone', 'dead')) return createFilter(conditions.IS_ZERO);
       if (hasTag(phrase, 'exactly', 'newest'))
         return createFilter({ operator: 'oneOf', values: [1] });

@@ -2,12 +2,23 @@ import { isGameOnSale, isOpenGame, type CatalogGame } from '@prizetally/domain/g
 import { removeDuplicates } from '../../collections';
 import { satisfiesCondition, type Condition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
+import { hasWhereCondition, selectSubject } from '../selectSubject';
 import { SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
-import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+import {
+  areAdjacent,
+  filterTerms,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+  type TermOf,
+} from '../terms/term';
 import { findNegation, readCondition } from './quantityConditions';
 import { filterQuantities } from './quantityRoles';
 
 type NameTerm = TermOf<'gameName'>;
+
+const NAME_SUFFIX = / in \w+ (name|title)s?$/;
 
 export interface ParsedSelection {
   selection: GameSelection;
@@ -46,6 +57,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   const countsEditions = ['2', 'both'].includes(name.previousWord) && name.exactGames.length > 1;
   if (name.familyGames.length < 2 || countsEditions) return false;
   if (isTagged(next, 'games') && next?.text !== 'ones') return true;
+  if (NAME_SUFFIX.test(name.text)) return true;
   if (name.familyGames.filter(isGameOnSale).length < 2) return false;
   if (isTagged(previous, 'which', 'all', 'each') || hasTag(terms, 'anyPrice')) return true;
   // Beside a whole name, a partial one is one game too: "Lucky 7 Doubler and Multiplier".
@@ -54,7 +66,10 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
     filterTerms(terms, 'gameName').some(({ exactGames }) => exactGames.length > 0);
   if (isListed || name.exactGames.some(isOpenGame)) return false;
   return (
-    isTagged(next, 'games', 'tickets', 'connector') ||
+    // Claims and logged tickets add up over a family.
+    (selectSubject(terms) !== 'games' && (name.exactGames.length === 0 || name.article === 'a')) ||
+    isTagged(next, 'games', 'tickets', 'connector', 'not') ||
+    hasWhereCondition(terms) ||
     isTagged(previous, 'any', 'howMany') ||
     filterQuantities(terms, 'threshold').some(({ comparator }) => comparator !== null) ||
     (name.text.endsWith('s') && !isTagged(next, 'pronoun', 'game', 'ticket')) ||
@@ -70,15 +85,22 @@ function createNameFilter(name: NameTerm, terms: readonly Term[]): NameFilter {
   const isExcluded = findNegation(name, terms) !== undefined;
   const isSingleGame = name.exactGames.some(isOpenGame) && !isFamilyName(name, terms);
   const gameIds = listIds(isSingleGame ? name.exactGames : name.familyGames);
-  return { text: name.text.replace(/ in \w+ (name|title)s?$/, ''), gameIds, isExcluded };
+  return { text: name.text.replace(NAME_SUFFIX, ''), gameIds, isExcluded };
 }
 
-/** In "Cowboys, game 2754", the name adds nothing to the number. */
+/** In "Cowboys, game 2754", the name adds nothing to the number; nor does "Lucky 7" in "Tripler Lucky 7". */
 function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
-  return names.some(
-    ({ familyGames: [game], text }) =>
-      game && text.endsWith(game.id) && text !== name.text && name.familyGames.includes(game),
-  );
+  return names.some((other) => {
+    const [game, ...otherGames] = other.familyGames;
+    if (!game || other.text === name.text || !name.familyGames.includes(game)) return false;
+    const isNarrower = otherGames.length === 0 && name.familyGames.length > 1;
+    return (
+      other.text.endsWith(game.id) ||
+      (isNarrower &&
+        other.exactGames.length === 0 &&
+        (areAdjacent(name, other) || areAdjacent(other, name)))
+    );
+  });
 }
 
 function readEdition(terms: readonly Term[]): GameSelection['edition'] {

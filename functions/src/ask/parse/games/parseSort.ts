@@ -46,13 +46,24 @@ function getDirection(term: Term, { metric, terms, phrase }: MetricMention): Sor
   return isUnfavorable && !meansSmallestNumber ? 'descending' : 'ascending';
 }
 
+/** Returns true for a figure that states no condition when it has no number. */
+function isRankable({ metric, phrase }: MetricMention): boolean {
+  const { unit } = METRICS[metric.id];
+  return !['date', 'count'].includes(unit) && metric.id !== 'price' && !hasTag(phrase, 'quantity');
+}
+
 function readSort(term: Term, mentions: MetricMention[], terms: readonly Term[]): SortMention[] {
   const intrinsicSort = INTRINSIC_SORTS[term.text === 'cheaper than' ? 'cheapest' : term.tag];
   const candidates = mentions.filter(({ metric, phrase }) => {
     const isDate = METRICS[metric.id].unit === 'date';
     if (isTagged(term, ...DATE_SUPERLATIVES)) return isDate && phrase.includes(term);
     if (intrinsicSort) return metric.id === 'packCost';
-    return term.tag === 'sortBy' || !isDate || phrase.includes(term);
+    if (!isDate || term.tag === 'sortBy') return true;
+    // In "the closing game with the most prize money", the date only selects the games.
+    return (
+      phrase.includes(term) &&
+      !mentions.some((other) => other.phrase === phrase && isRankable(other))
+    );
   });
   const mention = findNearestMention(term, candidates, terms);
   if (!mention) return intrinsicSort ? [{ ...intrinsicSort, term, mention }] : [];

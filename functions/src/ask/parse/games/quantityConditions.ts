@@ -1,7 +1,8 @@
 import { negateCondition, type Condition, type Operator } from '../../metrics/condition';
 import type { Concept } from '../../vocabulary/concepts';
+import { MAX_TICKET_PRICE } from '../terms/composeQuantities';
 import { GAME_NOUNS, NEGATIONS } from '../terms/tagGroups';
-import { isTagged, type Tag, type Term, type TermOf } from '../terms/term';
+import { isTagged, omitTerms, type Tag, type Term, type TermOf } from '../terms/term';
 
 const OPERATORS: Partial<Record<Concept, Operator>> = {
   above: 'above',
@@ -39,12 +40,29 @@ const TRANSPARENT_TAGS: Tag[] = [
   'connector',
 ];
 
+/** Returns "skip" for the amount of "skip games where the top prize is only $500". */
+function findTopPrizeExclusion(
+  term: Term,
+  earlierTerms: readonly Term[],
+  terms: readonly Term[],
+): Term | undefined {
+  const [exclusion, noun] = omitTerms(earlierTerms, 'only').slice(-2);
+  const isAmount =
+    term.tag === 'quantity' &&
+    Math.min(...term.values) > MAX_TICKET_PRICE &&
+    !isTagged(terms[terms.indexOf(term) + 1], 'prize');
+  return isAmount && exclusion?.tag === 'exclude' && noun?.tag === 'topPrize'
+    ? exclusion
+    : undefined;
+}
+
 /** Returns the negation that applies to `term`, which is an element of `terms`. */
 export function findNegation(term: Term, terms: readonly Term[]): Term | undefined {
-  const previous = terms
-    .slice(0, terms.indexOf(term))
-    .findLast((earlier) => !isTagged(earlier, ...TRANSPARENT_TAGS));
-  return isTagged(previous, ...NEGATIONS) ? previous : undefined;
+  const earlierTerms = omitTerms(terms.slice(0, terms.indexOf(term)), ...TRANSPARENT_TAGS);
+  const previous = earlierTerms.at(-1);
+  return isTagged(previous, ...NEGATIONS)
+    ? previous
+    : findTopPrizeExclusion(term, earlierTerms, terms);
 }
 
 export function readCondition(

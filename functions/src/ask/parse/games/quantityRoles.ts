@@ -1,127 +1,28 @@
-import { TICKET_PRICES } from '../terms/composeQuantities';
-import { GAME_NOUNS, PRIZE_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
+import { filterTerms, hasTag, isTagged, omitTerms, type Term, type TermOf } from '../terms/term';
+import { describeSurroundings, THRESHOLD_NOUNS, type Surroundings } from './quantitySurroundings';
+import { isGameCount, isItemCount, isResultCount } from './roles/countRules';
+import { isAmountPaidOut, isObjectOfOdds, isPrizeOfOdds } from './roles/oddsRules';
 import {
-  areAdjacent,
-  filterTerms,
-  hasTag,
-  isTagged,
-  omitTerms,
-  type Term,
-  type TermOf,
-} from '../terms/term';
+  isImpliedPrice,
+  isPriceOfGames,
+  isStatedPrice,
+  isTicketNickname,
+} from './roles/priceRules';
 import {
-  describeSurroundings,
-  THRESHOLD_NOUNS,
-  WIN_VERBS,
-  type Surroundings,
-} from './quantitySurroundings';
+  isAboveEveryPrice,
+  isAmountWon,
+  isBeforePrize,
+  isBesideTopPrize,
+  isCountedInGame,
+  isNotGamePrice,
+} from './roles/prizeRules';
 
 /** A `threshold` belongs to the nearest metric of its unit. */
-type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'threshold';
-
-const MAX_LIMIT = 25;
+type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'rateUnit' | 'threshold';
 
 /** "1 in 4", "80%", "0.75" */
 function hasMetricUnit({ quantity: { unit, values } }: Surroundings): boolean {
   return ['odds', 'percent', 'cents', 'ordinal'].includes(unit) || Math.max(...values) < 1;
-}
-
-/** A price can stand for its ticket: "which fifty", "on a 20", "the highest scoring twenty". */
-function isTicketNickname({ quantity, isBare, terms }: Surroundings): boolean {
-  if (!isBare || !quantity.values.every((value) => TICKET_PRICES.includes(value))) return false;
-  const next = terms[terms.indexOf(quantity) + 1];
-  const isCount =
-    areAdjacent(quantity, next) &&
-    (isTagged(
-      next,
-      'games',
-      'tickets',
-      'stores',
-      'city',
-      'quantity',
-      'gameName',
-      ...PRIZE_NOUNS,
-      ...SUPERLATIVES,
-    ) ||
-      ['have', 'are', 'score'].includes(next?.text ?? ''));
-  if (isCount) return false;
-  const { article, previousWord } = quantity;
-  if (article === 'a')
-    return ['on', 'for'].includes(previousWord) && !hasTag(terms, 'gameName', 'selection');
-  return (
-    ['which', 'what'].includes(previousWord) ||
-    (['scoring', 'rated', 'paying', 'recent'].includes(previousWord) &&
-      hasTag(terms, ...SUPERLATIVES))
-  );
-}
-
-/** "top 3", "the 3 newest", "show 3 games" */
-function isResultCount({ quantity, isBare, previous, noun, terms }: Surroundings): boolean {
-  if (!isBare || Math.max(...quantity.values) > MAX_LIMIT) return false;
-  const followsSuperlative = isTagged(previous, ...SUPERLATIVES) && areAdjacent(previous, quantity);
-  const precedesPrice =
-    (quantity.article === 'the' || !previous) &&
-    noun?.tag === 'quantity' &&
-    noun.unit === 'dollars';
-  const isRequested =
-    isTagged(noun, 'games', 'tickets') &&
-    (previous
-      ? isTagged(previous, 'request', 'which', 'what', 'auxiliary')
-      : hasTag(terms, ...SUPERLATIVES) && noun?.tag === 'games');
-  return (
-    followsSuperlative ||
-    isRequested ||
-    precedesPrice ||
-    isTagged(noun, ...SUPERLATIVES, ...STORE_NOUNS, 'city')
-  );
-}
-
-/** "a $200K top prize", "a jackpot over $1M", "jackpot odds of the $1M games" */
-function isBesideTopPrize({ isMoney, isPriceSized, noun, head, terms }: Surroundings): boolean {
-  if (!isMoney || isPriceSized || isTagged(noun, 'prize', 'money')) return false;
-  const describesGame =
-    hasTag(terms, 'topPrize') && (isTagged(noun, 'games') || head?.text === 'paying');
-  return describesGame || isTagged(noun, 'topPrize') || isTagged(head, 'topPrize');
-}
-
-/** "$500 prizes", "500 winners" */
-function isBeforePrize({ quantity, isMoney, isBare, noun }: Surroundings): boolean {
-  return isTagged(noun, 'prize') && (isMoney || (isBare && Math.min(...quantity.values) > 1));
-}
-
-/** "how many 50s are left on it" */
-function isCountedInGame({ previous, noun, terms }: Surroundings): boolean {
-  if (
-    !isTagged(previous, 'howMany') ||
-    isTagged(noun, 'tickets', 'topPrize') ||
-    noun?.text === 'games'
-  )
-    return false;
-  return (
-    hasTag(terms, 'gameName', 'selection', 'it', 'thisGame') &&
-    hasTag(terms, 'left', 'still', 'claimed')
-  );
-}
-
-/** "Cowboys $100 odds", where Cowboys does not cost $100 */
-function isNotGamePrice({ quantity, isMoney, noun, head, terms }: Surroundings): boolean {
-  const isAmount = isMoney || (quantity.comparator === 'orMore' && head?.tag === 'odds');
-  if (!isAmount || isTagged(noun, ...GAME_NOUNS) || isTagged(head, 'price', 'spend')) return false;
-  const prices = filterTerms(terms, 'gameName')
-    .filter((name) => !areAdjacent(quantity, name))
-    .flatMap(({ exactGames }) => exactGames.map((game) => game.price));
-  const isOtherAmount =
-    prices.length > 0 && !prices.some((price) => quantity.values.includes(price));
-  return isOtherAmount && hasTag(terms, 'odds', 'left', 'howMany');
-}
-
-/** "$5 games", "costs under $10". With a pack, "50 tickets" is its size. */
-function isStatedPrice({ isPriceSized, isMoney, noun, head, terms }: Surroundings): boolean {
-  if (!isPriceSized) return false;
-  const qualifiesGame = isTagged(noun, ...GAME_NOUNS, 'price');
-  return hasTag(terms, 'pack')
-    ? qualifiesGame && isMoney
-    : qualifiesGame || isTagged(head, 'price', 'spend');
 }
 
 /** "over $50M in prize money", "a score above 80" */
@@ -135,77 +36,50 @@ function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroun
   );
 }
 
-/** "3 top prizes", "1 million tickets", "2 of them" */
-function isItemCount({
-  quantity: { unit, previousWord },
-  isMoney,
-  noun,
-  previous,
-}: Surroundings): boolean {
-  if (isTagged(noun, 'tickets')) return unit !== 'dollars';
-  // "games of 20" states a price.
-  if (previousWord === 'of' && isTagged(previous, ...GAME_NOUNS)) return false;
-  return (
-    unit === 'none' &&
-    !isMoney &&
-    isTagged(noun, ...PRIZE_NOUNS, 'quantity', 'left', 'still', 'those')
-  );
-}
-
-/** "win $100", but not "win on $5" */
-function isAmountWon({ quantity, head, terms }: Surroundings): boolean {
-  const isObject =
-    head?.text === 'hits' || !['for', 'on', 'at', 'off', 'from'].includes(quantity.previousWord);
-  return isObject && isTagged(head, ...WIN_VERBS, 'prize') && !hasTag(terms, 'highest');
-}
-
-/** "odds of $50" and "a shot at $50", but not "best odds at $50" or "best odds of the $50s" */
-function isObjectOfOdds({
-  quantity: { previousWord, article },
-  isMoney,
-  isPriceSized,
-  head,
-  terms,
-}: Surroundings): boolean {
-  const isPricePoint = !isMoney || (article === 'the' && hasTag(terms, ...SUPERLATIVES));
-  if (head?.tag !== 'odds' || (isPriceSized && isPricePoint)) return false;
-  return previousWord === 'at'
-    ? head.text !== 'odds'
-    : ['of', 'get', 'getting', 'gives'].includes(previousWord);
-}
-
-/** "a million up for grabs" */
-function isAboveEveryPrice({ quantity, isMoney, isBare, isPriceSized }: Surroundings): boolean {
-  return !isPriceSized && (isMoney || isBare || quantity.unit === 'plural');
-}
-
-/** "under $10", "the 20s", "best odds 5", but not "5 minutes" */
-function isImpliedPrice({
-  quantity,
-  isMoney,
-  isBare,
-  isPriceSized,
-  head,
-  noun,
-}: Surroundings): boolean {
-  const { unit, values } = quantity;
-  if (isMoney || unit === 'plural') return isPriceSized;
-  if (noun?.tag === 'unknown' && noun.text.endsWith('s') && areAdjacent(quantity, noun))
+/** "75 cents a dollar", "return/dollar" */
+function isRateUnit({ quantity, previous, noun }: Surroundings): boolean {
+  if (!/^(\$1|dollar)$/.test(quantity.text) || isTagged(noun, 'game', 'games', 'ticket', 'tickets'))
     return false;
-  const standsAlone = isBare || (!head && Math.max(...values) > 1);
-  return standsAlone && values.every((value) => TICKET_PRICES.includes(value));
+  if (previous?.tag === 'quantity') return previous.unit === 'cents';
+  return previous?.tag === 'return' && quantity.text === 'dollar' && quantity.article === '';
+}
+
+/** "over $75 million unclaimed in total", "under 4 million unsold" */
+function isGameTotal({ quantity, isPriceSized, next, terms }: Surroundings): boolean {
+  if (isPriceSized || !quantity.comparator) return false;
+  const isSum =
+    isTagged(next, 'total', 'left') && hasTag(terms, 'total') && !hasTag(terms, 'howMany', 'prize');
+  return isSum || (next?.text === 'unsold' && quantity.unit !== 'dollars');
+}
+
+/** "the biggest prize left is under $10,000", "a bigger prize than $5 million" */
+function boundsLargestPrize({ quantity, isPriceSized, head, terms }: Surroundings): boolean {
+  if (isPriceSized || head?.tag !== 'prize' || !['is', 'than'].includes(quantity.previousWord))
+    return false;
+  return isTagged(
+    omitTerms(terms.slice(0, terms.indexOf(head)), 'left').at(-1),
+    'highest',
+    'larger',
+  );
 }
 
 /** The first rule that applies gives the role. */
 const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
   [hasMetricUnit, 'threshold'],
+  [isRateUnit, 'rateUnit'],
+  [isGameCount, 'limit'],
   [isTicketNickname, 'price'],
   [isResultCount, 'limit'],
   [isBesideTopPrize, 'topPrizeAmount'],
   [isBeforePrize, 'prizeAmount'],
   [isCountedInGame, 'prizeAmount'],
   [isNotGamePrice, 'prizeAmount'],
+  [isAmountPaidOut, 'prizeAmount'],
+  [isPrizeOfOdds, 'prizeAmount'],
   [isStatedPrice, 'price'],
+  [isPriceOfGames, 'price'],
+  [isGameTotal, 'threshold'],
+  [boundsLargestPrize, 'threshold'],
   [isBesideMetric, 'threshold'],
   [isItemCount, 'threshold'],
   [isAmountWon, 'prizeAmount'],

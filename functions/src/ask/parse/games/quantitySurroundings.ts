@@ -41,6 +41,7 @@ export interface Surroundings {
   /** True for a number with no unit and no comparator. */
   isBare: boolean;
   previous: Term | undefined;
+  next: Term | undefined;
   /** The noun that the quantity qualifies: "prizes" in "$500 Cowboys prizes". */
   noun: Term | undefined;
   /** The nearest earlier noun or verb of the same phrase: "jackpot" in "jackpot over $1M". */
@@ -73,6 +74,7 @@ export function describeSurroundings(
     isPriceSized: values.every((value) => value >= 1 && value <= MAX_TICKET_PRICE),
     isBare: unit === 'none' && comparator === null,
     previous: terms[index - 1],
+    next: terms[index + 1],
     noun: findNoun(quantity, terms.slice(index + 1)),
     head: isTagged(head, ...HEAD_NOUNS) ? head : undefined,
     terms,

@@ -1,6 +1,7 @@
 import type { Filter } from '../../query';
 import { PRIZE_STATES } from '../terms/tagGroups';
 import { hasSequence, hasTag, omitTerms, type Term, type TermOf } from '../terms/term';
+import { completeThresholds } from './completeThresholds';
 import { findNegation, readCondition } from './quantityConditions';
 import { filterQuantities } from './quantityRoles';
 import { splitPhrases } from './splitPhrases';
@@ -31,7 +32,7 @@ function removeTopPrizeAmounts(phrase: Term[], amounts: readonly Term[]): Term[]
 
 /** remainingTerms is `terms` without the selection. Roles are read from the whole of `terms`. */
 export function readAmounts(terms: readonly Term[], remainingTerms: readonly Term[]): Amounts {
-  const limits: Term[] = filterQuantities(terms, 'limit');
+  const nonConditions: Term[] = filterQuantities(terms, 'limit', 'rateUnit');
   const prizeAmounts = filterQuantities(terms, 'prizeAmount');
   const topPrizeAmounts = filterQuantities(terms, 'topPrizeAmount');
   const toPrizeAmount = (quantity: TermOf<'quantity'>): Term => ({
@@ -42,7 +43,7 @@ export function readAmounts(terms: readonly Term[], remainingTerms: readonly Ter
   });
 
   const convertedTerms = remainingTerms
-    .filter((term) => !limits.includes(term))
+    .filter((term) => !nonConditions.includes(term))
     .map((term): Term => {
       if (term.tag === 'doubling') {
         return { ...term, tag: 'prizeAmount', prizes: { kind: 'priceMultiple', multiple: 2 } };
@@ -50,7 +51,7 @@ export function readAmounts(terms: readonly Term[], remainingTerms: readonly Ter
       return term.tag === 'quantity' && prizeAmounts.includes(term) ? toPrizeAmount(term) : term;
     });
   return {
-    phrases: splitPhrases(convertedTerms).map((phrase) =>
+    phrases: splitPhrases(completeThresholds(convertedTerms)).map((phrase) =>
       removeTopPrizeAmounts(phrase, topPrizeAmounts),
     ),
     topPrizeFilters: topPrizeAmounts.map((amount) => ({

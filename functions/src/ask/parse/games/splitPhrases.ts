@@ -7,7 +7,7 @@ import {
   SUPERLATIVES,
   TOPIC_TAGS,
 } from '../terms/tagGroups';
-import { hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term';
+import { hasSequence, hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term';
 import { mergePairs } from './mergePairs';
 
 const PHRASE_OPENERS: Tag[] = [
@@ -42,6 +42,7 @@ const CONTINUATION_TAGS: Tag[] = [
 function qualifiesOdds(phrase: readonly Term[], oddsPhrase: readonly Term[]): boolean {
   const isQualifier =
     hasTag(phrase, 'breakEven', 'profit') ||
+    (hasTag(phrase, 'prizeAmount') && hasSequence(oddsPhrase, ['odds'], ['it'])) ||
     (hasTag(phrase, 'topPrize', 'prizeAmount') &&
       omitTerms(phrase, ...PRIZE_NOUNS, 'prizeAmount', 'comma', 'win', 'only').length === 0);
   return (

@@ -1,5 +1,6 @@
 import { countDaysBetween } from '@prizetally/domain/dates';
 import { groupBy } from '../../collections';
+import { METRICS } from '../../metrics/metricTable';
 import type { Problem } from '../../query';
 import type { FilterContext, FilterMention } from '../games/parseFilters';
 import type { SortMention } from '../games/parseSort';
@@ -38,10 +39,11 @@ function findUnclearTerms(
   const idleMentions = mentions.filter(
     (mention) =>
       mention.phrase[0]?.text === 'that' &&
+      !hasTag(mention.terms, 'new') &&
       ![...filters, ...sorts].some((use) => use.mention?.phrase === mention.phrase),
   );
   return [
-    ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', ...COMPARATIVES),
+    ...filterTerms(unusedTerms, 'quantity', 'vaguePeriod', 'atLeast', ...COMPARATIVES),
     ...filterTerms(unusedTerms, ...NEGATIONS).filter((term) => !isStatusNegation(term)),
     ...filterTerms(unusedTerms, 'period').filter(
       ({ futureRange }) =>
@@ -49,7 +51,10 @@ function findUnclearTerms(
         MAX_CURRENT_PERIOD_AGE_DAYS,
     ),
     ...filterTerms(terms, 'prizeAmount', 'money', 'percent', 'redeem').filter(
-      (term) => !mentions.some((mention) => mention.terms.includes(term)),
+      (term) =>
+        !mentions.some(
+          (mention) => mention.terms.includes(term) || METRICS[mention.metric.id].unit === term.tag,
+        ),
     ),
     ...findMixedUnits(filters),
     // A list has one order, and its filters combine with "and" only.

@@ -1,8 +1,17 @@
 import { areContradictory } from '../../metrics/condition';
 import { METRICS, type MetricUnit } from '../../metrics/metricTable';
 import type { Filter, GameQuery, Problem } from '../../query';
+import { filterQuantities } from '../games/quantityRoles';
 import { CLOSE_TAGS, TOPIC_TAGS } from '../terms/tagGroups';
-import { filterTerms, findTerm, hasSequence, hasTag, omitTerms, type Term } from '../terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasTag,
+  isTagged,
+  omitTerms,
+  type Term,
+} from '../terms/term';
 import { findUnknownTime } from './readClaimConditions';
 
 /** Returns the term that shows `query` to be a misreading of `terms`. */
@@ -71,11 +80,36 @@ const findLostCondition: Guard = ({ selection, metrics, sort, aggregate }, terms
   return asksForEveryGame ? undefined : findTerm(terms, ...TOPIC_TAGS);
 };
 
+/** "Are the fifties better than the twenties?" compares two groups of games, and bounds no price. */
+const findComparedPrice: Guard = (_, terms) =>
+  filterQuantities(terms, 'price').find(
+    ({ comparator }) => comparator === 'betterThan' || comparator === 'worseThan',
+  );
+
+/** "That or less" needs a bound among the filters. */
+const findLostBound: Guard = ({ selection }, terms) =>
+  selection.filters.some(({ condition }) => ['atLeast', 'atMost'].includes(condition.operator))
+    ? undefined
+    : filterTerms(terms, 'orMore', 'orLess').find(({ previousWord }) => previousWord === 'that');
+
+/** "the zorkiest prize" */
+const findUnknownSuperlative: Guard = ({ sort }, terms) =>
+  terms.find(
+    ({ tag, text }, index) =>
+      !sort &&
+      tag === 'unknown' &&
+      text.endsWith('est') &&
+      isTagged(terms[index + 1], ...TOPIC_TAGS),
+  );
+
 const GUARDS: Guard[] = [
   findContradiction,
   findLostComparison,
   findLostOrder,
   findLostCondition,
+  findComparedPrice,
+  findLostBound,
+  findUnknownSuperlative,
   (_, terms) => findUnknownTime(terms),
 ];
 

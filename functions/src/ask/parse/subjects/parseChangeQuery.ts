@@ -1,18 +1,24 @@
 import { rejectQuery, type ChangeQuery, type Query } from '../../query';
 import type { ParsedSelection } from '../games/parseSelection';
 import { SINGULAR_REFERENCES } from '../terms/tagGroups';
-import { hasSequence, hasTag, hasText, omitTerms, type Term } from '../terms/term';
+import { filterTerms, hasSequence, hasTag, hasText, omitTerms, type Term } from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
 
 function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['view'] {
+  const subjectTerms = terms.filter((_, index) => terms[index - 1]?.tag !== 'exclude');
   const isAboutLastPrize =
     hasTag(terms, 'dead') ||
     terms.some(({ tag, text }) => tag === 'gone' && text.includes('out')) ||
-    ((hasTag(terms, 'game', 'games') || hasText(terms, 'anything')) &&
+    ((hasTag(subjectTerms, 'game', 'games') || hasText(terms, 'anything')) &&
       hasSequence(omitTerms(terms, 'left'), ['newest', 'all'], ['topPrize']));
   if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
   if (!hasTag(terms, 'period')) return hasTag(terms, 'change') ? 'claimed' : 'latestClaim';
-  const asksForCount = hasTag(terms, 'left', 'still') || hasText(terms, 'have', 'count');
+  const isAsOfDate =
+    hasNamedGames &&
+    !hasTag(terms, 'unknown', 'any', 'win', 'redeem') &&
+    filterTerms(terms, 'period').some(({ previousWord }) => ['on', 'at'].includes(previousWord));
+  const asksForCount =
+    isAsOfDate || hasTag(terms, 'left', 'still') || hasText(terms, 'have', 'count');
   return asksForCount && !hasTag(terms, 'claimed', 'gone', 'sold', 'change')
     ? 'remaining'
     : 'claimed';

@@ -19,7 +19,13 @@ import {
 } from '../games/parseFilters';
 import { parseSorts, type SortMention } from '../games/parseSort';
 import { readLimit, type Amounts } from '../games/readAmounts';
-import { GAME_NOUNS, NEGATIONS, PAST_AUXILIARIES, PRIZE_NOUNS } from '../terms/tagGroups';
+import {
+  CLOSE_TAGS,
+  GAME_NOUNS,
+  NEGATIONS,
+  PAST_AUXILIARIES,
+  PRIZE_NOUNS,
+} from '../terms/tagGroups';
 import { hasSequence, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
 import { findListProblem } from './findListProblem';
 import { findMisreading } from './findMisreading';
@@ -38,6 +44,16 @@ function isAskedFor({ terms, phrase }: MetricMention): boolean {
       (isTagged(term, 'howMany', 'howMuch') && isCounted && terms.some((own) => own === next))
     );
   });
+}
+
+/** "Include the closing ones" widens a list, unlike "only include" and "do not include". */
+function isInclusion(mention: MetricMention, terms: readonly Term[]): boolean {
+  return mention.terms.some(
+    (term) =>
+      isTagged(term, ...CLOSE_TAGS) &&
+      term.previousWord.startsWith('includ') &&
+      !isTagged(terms[terms.indexOf(term) - 1], 'only', ...NEGATIONS),
+  );
 }
 
 /** "Games with top prizes left" is a condition; "top prizes left in my favorites" is not. */
@@ -62,7 +78,11 @@ function isCondition(mention: MetricMention, terms: readonly Term[]): boolean {
   const isAdjective =
     METRICS[mention.metric.id].unit === 'date' ||
     hasTag(mention.phrase, 'dead', 'gone', 'still', ...NEGATIONS);
-  return !isAskedFor(mention) && (followsSubject || isAdjective || hasTag(mention.terms, 'win'));
+  return (
+    !isAskedFor(mention) &&
+    !isInclusion(mention, terms) &&
+    (followsSubject || isAdjective || hasTag(mention.terms, 'win'))
+  );
 }
 
 function readAggregate(terms: readonly Term[], mentions: MetricMention[]): GameQuery['aggregate'] {

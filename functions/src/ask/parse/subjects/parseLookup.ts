@@ -12,7 +12,15 @@ import { parseEditionFilters } from '../games/parseEditionFilters';
 import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
 import { PAST_AUXILIARIES } from '../terms/tagGroups';
-import { filterTerms, hasTag, hasText, isTagged, type Term } from '../terms/term';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Term,
+} from '../terms/term';
 import { findLookupProblem } from './findLookupProblem';
 
 /** "$500 and $1,000 prizes" asks for two figures, not for their sum. */
@@ -30,6 +38,14 @@ function separateAmounts(metric: Metric): Metric[] {
 function listReadings({ metric, phrase, isFallback }: MetricMention): Metric[] {
   const isUndecided = isFallback && metric.id === 'closeDate' && hasTag(phrase, 'when');
   return isUndecided ? [{ id: 'startDate' }, metric] : [metric];
+}
+
+/** "Cowboys versus the one next to it" compares one game with nothing that is known. */
+function lacksSecondGame({ selection }: GameQuery, terms: readonly Term[]): boolean {
+  return (
+    selection.namedGameIds.length === 1 &&
+    hasSequence(omitTerms(terms, 'those'), ['than', 'betterThan', 'worseThan'], ['pronoun', 'game'])
+  );
 }
 
 export function hasPastPeriod(
@@ -81,11 +97,18 @@ export function parseLookup(
     hasLocation: hasTag(terms, 'location', 'nearMe'),
   };
 
-  if (selection.namedGameIds.length === 0 || hasTag(terms, 'otherGame')) {
+  if (
+    selection.namedGameIds.length === 0 ||
+    hasTag(terms, 'otherGame') ||
+    lacksSecondGame(query, terms)
+  ) {
     return rejectQuery({ kind: 'missingGame' }, query);
   }
   // "Which games cost the same as Cowboys?" is not about Cowboys.
-  const likeness = hasTag(terms, 'games') && terms.find(({ text }) => /^(same|similar)/.test(text));
+  const likeness =
+    hasTag(terms, 'games') &&
+    (selection.namedGameIds.length === 1 || hasTag(terms, 'which', 'what', 'other', 'any')) &&
+    terms.find(({ text }) => /^(same|similar)/.test(text));
   if (likeness) return rejectQuery({ kind: 'unclearWords', text: likeness.text }, query);
   if (metrics.length === 0) {
     if (hasTag(terms, 'best', 'worst', 'better', 'betterThan', 'worse', 'worseThan')) {

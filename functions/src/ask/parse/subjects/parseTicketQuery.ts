@@ -1,8 +1,53 @@
 import { rejectQuery, type Query, type TicketMeasure, type TicketQuery } from '../../query';
-import type { ParsedSelection } from '../games/parseSelection';
+import { parseSelection } from '../games/parseSelection';
+import { readCondition } from '../games/quantityConditions';
 import { GAME_NOUNS } from '../terms/tagGroups';
-import { filterTerms, hasTag, type Term } from '../terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Term,
+  type TermOf,
+} from '../terms/term';
 import { readClaimConditions, rejectUnusedTerms } from './readClaimConditions';
+
+const LATEST_WORDING = /\b(last|latest|most recent)\b/;
+
+/** Returns "minus" for "winnings minus spending". */
+function findSubtraction(terms: readonly Term[]): Term | undefined {
+  const wording = omitTerms(terms, 'comma', 'what');
+  return wording.find(
+    ({ text }, index) =>
+      text === 'minus' && isTagged(wording[index + 1], 'ownSpending', 'spend', 'price'),
+  );
+}
+
+/** A period's words are not searched: "last month". */
+function findWording(terms: readonly Term[], pattern: RegExp): Term | undefined {
+  return terms.find(({ tag, text }) => tag !== 'period' && pattern.test(text));
+}
+
+/** "My last win" selects wins, and "my last ticket, and did it win?" does not. */
+function readLatest(terms: readonly Term[]): TicketQuery['latest'] {
+  if (!findWording(terms, LATEST_WORDING)) return null;
+  const end = terms.findIndex((term) => isTagged(term, 'and'));
+  const isAboutWins = hasTag(end < 0 ? terms : terms.slice(0, end), 'ownWinnings', 'prize', 'win');
+  const asksForResult = terms.some(({ text }) => /^((my )?(last|latest) )?ticket$/.test(text));
+  return isAboutWins && !asksForResult ? 'win' : 'purchase';
+}
+
+/** "My last five tickets" and "my total since my last win" cover more than one day. */
+function findLatestProblem(terms: readonly Term[]): Term | undefined {
+  const latest = findWording(terms, LATEST_WORDING);
+  const isRange =
+    latest &&
+    (['since', 'after', 'before'].includes(latest.previousWord) ||
+      isTagged(terms[terms.indexOf(latest) + 1], 'quantity', 'tickets'));
+  return isRange ? latest : findTerm(terms, 'unknown', 'total', 'howMany', 'ownNet');
+}
 
 function readMeasure(terms: readonly Term[]): TicketMeasure {
   const isAboutWins = hasTag(terms, 'ownWinnings', 'prize', 'claimed', 'win');
@@ -12,11 +57,12 @@ function readMeasure(terms: readonly Term[]): TicketMeasure {
     (hasTag(terms, 'most', 'best') && !hasTag(terms, 'which', 'game', 'games'));
   if (hasTag(terms, 'ownBestWin') || (isAboutWins && isSuperlative)) return 'largestWin';
   const asksForCount = terms.some(
-    ({ tag, text }) => tag === 'howMany' || /^(how many|pending)/.test(text),
+    ({ tag, text }) => tag === 'howMany' || /^(how many|pending|ticket count)/.test(text),
   );
   if (asksForCount && !hasTag(terms, 'money')) return 'count';
-  if (hasTag(terms, 'ownNet', 'profit', 'gone')) return 'net';
-  if (hasTag(terms, 'ownSpending', 'spend', 'price')) return 'spent';
+  if (hasTag(terms, 'ownNet', 'profit', 'gone') || findSubtraction(terms)) return 'net';
+  const isPerTicket = hasText(terms, 'per ticket') && !isAboutWins;
+  if (hasTag(terms, 'ownSpending', 'spend', 'price')) return isPerTicket ? 'averageCost' : 'spent';
   if (isAboutWins) return 'won';
   return hasTag(terms, 'most') ? 'count' : 'net';
 }
@@ -28,10 +74,26 @@ function findAmountWon(terms: readonly Term[]): Term | undefined {
     : undefined;
 }
 
-export function parseTicketQuery(
-  terms: readonly Term[],
-  { selection, remainingTerms }: ParsedSelection,
-): Query {
+/** Returns the bound of "how many of my wins were over $50". */
+function findPrizeBound(terms: readonly Term[]): TermOf<'quantity'> | undefined {
+  const wording = omitTerms(terms, 'auxiliary');
+  return filterTerms(hasTag(terms, 'howMany', 'any') ? wording : [], 'quantity').find(
+    (quantity) => {
+      const index = wording.indexOf(quantity);
+      return (
+        quantity.comparator !== null &&
+        quantity.previousWord !== 'on' &&
+        isTagged(wording[index - 1], 'ownWinnings', 'claimed', 'win', 'prize') &&
+        !isTagged(wording[index + 1], ...GAME_NOUNS)
+      );
+    },
+  );
+}
+
+export function parseTicketQuery(question: readonly Term[]): Query {
+  const prizeBound = findPrizeBound(question);
+  const terms = question.filter((term) => term !== prizeBound);
+  const { selection, remainingTerms } = parseSelection(terms);
   if (terms.every(({ text }) => text === 'did i win')) {
     return rejectQuery({ kind: 'unsupportedTopic', topic: 'ticketCheck' });
   }
@@ -50,16 +112,17 @@ export function parseTicketQuery(
     subject: 'tickets',
     selection: { ...selection, status: 'any' },
     measure,
+    amount: prizeBound ? readCondition(prizeBound, question) : null,
     dateRange: period?.ticketRange ?? null,
     gameOrder: ranksGames ? direction : null,
+    latest: readLatest(terms),
   };
   // No measure answers these.
   const unclearTerm =
     findAmountWon(terms) ??
-    terms.find(
-      ({ tag, text }) =>
-        tag !== 'period' && /\b(average|last|latest|when|expensive|cheapest)\b/.test(text),
-    );
+    findWording(terms, /\b(expensive|cheapest)\b/) ??
+    (measure === 'averageCost' ? undefined : findWording(terms, /\baverage\b/)) ??
+    (query.latest ? findLatestProblem(terms) : findWording(terms, /\bwhen\b/));
   if (unclearTerm) return rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query);
   return rejectUnusedTerms(
     query,

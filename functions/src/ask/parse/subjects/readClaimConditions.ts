@@ -14,9 +14,21 @@ interface ClaimConditions {
   usedTerms: (Term | undefined)[];
 }
 
+/** Joins "at least $100,000 but under $1 million". Prizes are whole dollars, so the range is inclusive. */
+function joinBounds(lower: Condition, upper: Condition): Condition | null {
+  if (
+    !['above', 'atLeast'].includes(lower.operator) ||
+    !['below', 'atMost'].includes(upper.operator)
+  )
+    return null;
+  const minimum = Math.min(...lower.values) + (lower.operator === 'above' ? 1 : 0);
+  const maximum = Math.max(...upper.values) - (upper.operator === 'below' ? 1 : 0);
+  return minimum <= maximum ? { operator: 'between', values: [minimum, maximum] } : null;
+}
+
 /** Reads the prize amount and the period, which claims and daily changes both filter by. */
 export function readClaimConditions(terms: readonly Term[]): ClaimConditions {
-  const quantity = filterTerms(terms, 'quantity').find(
+  const [quantity, secondQuantity] = filterTerms(terms, 'quantity').filter(
     ({ unit, values }) => unit === 'dollars' || Math.min(...values) > MAX_CLAIM_COUNT,
   );
   const periods = filterTerms(terms, 'period');
@@ -25,10 +37,20 @@ export function readClaimConditions(terms: readonly Term[]): ClaimConditions {
     ({ text, reportRange }) =>
       text === 'today' || reportRange.startDate === period?.reportRange.startDate,
   );
+  const amount = quantity ? readCondition(quantity, terms) : null;
+  const range =
+    amount && secondQuantity && joinBounds(amount, readCondition(secondQuantity, terms));
+  const amountTerms = [quantity, range && secondQuantity].flatMap((term) =>
+    term ? [term, findNegation(term, terms)] : [],
+  );
   return {
-    amount: quantity ? readCondition(quantity, terms) : null,
+    amount: range ?? amount,
     period,
-    usedTerms: [quantity, quantity && findNegation(quantity, terms), ...samePeriods],
+    usedTerms: [
+      ...amountTerms,
+      ...terms.filter(({ text }) => text === 'at least 1'),
+      ...samePeriods,
+    ],
   };
 }
 
