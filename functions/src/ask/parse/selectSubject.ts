@@ -32,9 +32,12 @@ export function hasSpecificPeriod(terms: readonly Term[]): boolean {
 function namesOwnTotal(terms: readonly Term[]): boolean {
   const isSpending =
     hasText(terms, 'spend', 'spending') &&
+    !hasText(terms, 'can', 'will') &&
     (hasSpecificPeriod(terms) || hasText(terms, 'lifetime', 'all time'));
   const isOwnCount = terms.some(
-    ({ text, previousWord }) => previousWord === 'my' && /^(ticket count|win)$/.test(text),
+    ({ text, previousWord }) =>
+      previousWord === 'my' &&
+      (text === 'ticket count' || (text === 'win' && hasTag(terms, 'howMany', 'total'))),
   );
   return isOwnCount || (isSpending && !hasTag(terms, 'which', 'games', ...SUPERLATIVES));
 }
@@ -101,6 +104,7 @@ function isAboutChanges(terms: readonly Term[]): boolean {
   // Without a prize, "gone" and "sold" are about the game.
   const hasClaimWord =
     hasTag(terms, 'claimed', 'dead') ||
+    (hasText(terms, 'latest', 'most recent') && hasText(terms, 'to be claimed', 'to be won')) ||
     (hasTag(terms, 'gone', 'sold') && hasTag(terms, ...PRIZE_NOUNS, 'quantity'));
   // "Games from November" are chosen by their start date.
   const datesGames =

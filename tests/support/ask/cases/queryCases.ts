@@ -49,6 +49,11 @@ export const QUERY_CASES = [
     substrings: ['Highest top prize'],
   },
   { chats: ['which ten has the bigger prize still available'], substrings: ['largest prize left'] },
+  { chats: ['odds of the $10 Longhorn Loot'], substrings: ['has overall odds'] },
+  {
+    chats: ['which games have more top prizes left than 3'],
+    substrings: ['top prizes left over 3'],
+  },
   { chats: ['closing games by tickets left'], substrings: ['Most tickets left'] },
   { chats: ['odds for the October games'], substrings: ['start date from Oct 1'] },
   {
@@ -57,7 +62,7 @@ export const QUERY_CASES = [
   },
   { chats: ['which $5 games already lost a top prize'], substrings: ['with top prizes claimed'] },
   {
-    chats: ['which game had a jackpot claimed most recently'],
+    chats: ['which game had a jackpot claimed most recently', 'the latest top prize to be claimed'],
     substrings: ['The latest top prizes claimed'],
   },
   {

@@ -56,7 +56,10 @@ function attachComparative(terms: Term[]): Term[] {
     .filter((term) => (term !== comparative || namesFigure) && term !== terms[index]);
 }
 
-/** Gives each threshold the comparison and the figure that its wording implies. Every quantity of `terms` is a threshold. */
+/**
+ * Gives each threshold the comparison and the figure that its wording implies.
+ * Every quantity of `terms` is a threshold.
+ */
 export function completeThresholds(terms: readonly Term[]): Term[] {
   return attachComparative(
     terms.map(

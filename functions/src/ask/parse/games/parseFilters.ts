@@ -10,6 +10,7 @@ import {
   filterTerms,
   hasSequence,
   hasTag,
+  hasText,
   omitTerms,
   type Quantity,
   type Term,
@@ -109,7 +110,7 @@ function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): F
     case 'topPrizesRemaining':
       if (hasLostOne) return createFilter(conditions.IS_POSITIVE, 'topPrizesClaimed');
       if (hasTag(phrase, 'gone', 'dead')) return createFilter(conditions.IS_ZERO);
-      if (hasTag(phrase, 'exactly', 'newest'))
+      if (hasTag(phrase, 'exactly') || hasText(phrase, 'last'))
         return createFilter({ operator: 'oneOf', values: [1] });
       return coversAll
         ? createFilter(conditions.IS_ZERO, 'topPrizesClaimed')

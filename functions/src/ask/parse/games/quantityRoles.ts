@@ -5,6 +5,7 @@ import { isAmountPaidOut, isObjectOfOdds, isPrizeOfOdds } from './roles/oddsRule
 import {
   isImpliedPrice,
   isPriceOfGames,
+  isPriceOfName,
   isStatedPrice,
   isTicketNickname,
 } from './roles/priceRules';
@@ -72,6 +73,7 @@ const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
   [isResultCount, 'limit'],
   [isBesideTopPrize, 'topPrizeAmount'],
   [isBeforePrize, 'prizeAmount'],
+  [isPriceOfName, 'price'],
   [isCountedInGame, 'prizeAmount'],
   [isNotGamePrice, 'prizeAmount'],
   [isAmountPaidOut, 'prizeAmount'],

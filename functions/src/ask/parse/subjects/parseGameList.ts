@@ -92,7 +92,9 @@ function readAggregate(terms: readonly Term[], mentions: MetricMention[]): GameQ
     (mention) =>
       METRICS[mention.metric.id].isAdditive &&
       (isAskedFor(mention) ||
-        (hasTag(mention.phrase, 'total') && !hasTag(terms, 'howMany', 'which'))),
+        (hasTag(mention.phrase, 'total') &&
+          !hasTag(mention.phrase, 'quantity') &&
+          !hasTag(terms, 'howMany', 'which'))),
   );
   if (isSummed) return hasTag(terms, 'each') ? null : 'sum';
   return hasTag(terms, 'howMany') && !mentions.some(({ metric }) => metric.id === 'packSize')

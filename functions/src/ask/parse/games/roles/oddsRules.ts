@@ -72,7 +72,10 @@ function listOtherPrices({ quantity, terms }: Surroundings): number[] {
     .flatMap((other) => other.quantity.values);
 }
 
-/** The games are already chosen, so the number is a prize: "odds of 100 on Cowboys", "which $2 game has the best odds for $20 or more". */
+/**
+ * A number beside "odds" is a prize when it cannot be the odds or the ticket price:
+ * "odds of 100 on Cowboys", "which $2 game has the best odds for $20 or more".
+ */
 export function isPrizeOfOdds(surroundings: Surroundings): boolean {
   const { quantity, isMoney, isPriceSized, previous, next, head, terms } = surroundings;
   const { comparator, previousWord, unit, values } = quantity;
@@ -92,6 +95,7 @@ export function isPrizeOfOdds(surroundings: Surroundings): boolean {
   if (!isPriceSized) return isBound && !hasTag(terms, 'topPrize');
   if (!isBound && (comparator || !(isReferredTo || WORDS_BEFORE_PRIZE.includes(previousWord))))
     return false;
+  if (isBound && previousWord === 'of' && !hasTag(terms, 'topPrize')) return true;
   const prices = listOtherPrices(surroundings);
   return prices.length > 0
     ? amount > Math.max(...prices) || (comparator === 'above' && prices.includes(amount))

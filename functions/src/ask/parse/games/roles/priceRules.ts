@@ -70,7 +70,8 @@ export function isImpliedPrice({
   if (isMoney || unit === 'plural') return isPriceSized;
   if (noun?.tag === 'unknown' && noun.text.endsWith('s') && areAdjacent(quantity, noun))
     return false;
-  const standsAlone = isBare || (!head && Math.max(...values) > 1);
+  const standsAlone =
+    (isBare && quantity.previousWord !== 'than') || (!head && Math.max(...values) > 1);
   return standsAlone && values.every((value) => TICKET_PRICES.includes(value));
 }
 
@@ -90,5 +91,14 @@ export function isPriceOfGames({
     isTagged(previous, 'tickets') &&
     areAdjacent(previous, quantity) &&
     !hasTag(terms, 'pack')
+  );
+}
+
+/** "the $10 Mega Loteria" */
+export function isPriceOfName({ quantity, isMoney, next }: Surroundings): boolean {
+  if (!isMoney || quantity.article !== 'the' || next?.tag !== 'gameName') return false;
+  return (
+    areAdjacent(quantity, next) &&
+    next.familyGames.some(({ price }) => quantity.values.includes(price))
   );
 }
