@@ -10,6 +10,7 @@ import {
   filterTerms,
   hasSequence,
   hasTag,
+  hasText,
   omitTerms,
   type Quantity,
   type Term,
@@ -97,14 +98,19 @@ function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): F
       ['all', 'newest'],
       ['topPrize', 'claimed', 'left', 'gone', 'still'],
     );
+  const hasLostOne = phrase.some(
+    ({ tag, article, previousWord }) =>
+      tag === 'topPrize' && article === 'a' && previousWord === 'lost',
+  );
   const createFilter = (condition: Condition, id = metric.id): Filter => ({
     metric: { ...metric, id },
     condition,
   });
   switch (metric.id) {
     case 'topPrizesRemaining':
+      if (hasLostOne) return createFilter(conditions.IS_POSITIVE, 'topPrizesClaimed');
       if (hasTag(phrase, 'gone', 'dead')) return createFilter(conditions.IS_ZERO);
-      if (hasTag(phrase, 'exactly', 'newest'))
+      if (hasTag(phrase, 'exactly') || hasText(phrase, 'last'))
         return createFilter({ operator: 'oneOf', values: [1] });
       return coversAll
         ? createFilter(conditions.IS_ZERO, 'topPrizesClaimed')
