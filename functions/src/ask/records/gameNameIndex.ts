@@ -54,9 +54,9 @@ function listSpellings({ name, price }: CatalogGame): string[] {
   );
   const joinedName = name.replace(/(?<=[a-z]) (?=[a-z])/gi, '');
   const variants = NAME_VARIANTS.map(([pattern, variant]) => name.replace(pattern, variant));
-  // In "the $20 Million Dollar Loteria", the price and the first word read as one number.
-  const pricedNames = /^million /i.test(name) ? [`$${price} ${name}`] : [];
-  return [...new Set([name, joinedName, spokenName, ...variants, ...pricedNames])];
+  // In "the $20 Million Dollar Loteria", a price or count and the first word read as one number.
+  const prefixedNames = /^million /i.test(name) ? [`$${price} ${name}`, `two ${name}`] : [];
+  return [...new Set([name, joinedName, spokenName, ...variants, ...prefixedNames])];
 }
 
 export function buildGameNameIndex(games: readonly CatalogGame[]): GameNameIndex {

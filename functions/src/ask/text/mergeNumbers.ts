@@ -4,6 +4,7 @@ import {
   INFLECTED_NUMBER_WORDS,
   SCALE_WORDS,
   SMALL_NUMBER_WORDS,
+  TRAILING_FRACTIONS,
   UNIT_WORDS,
 } from '../vocabulary/numberWords';
 import type { NumberToken, NumberUnit, TextToken, Token } from './token';
@@ -63,9 +64,8 @@ function readDigits(token: TextToken, index: number): Reading {
 
 function readFraction(tokens: readonly TextToken[], whole: Reading): Reading {
   const followingText = [0, 1, 2].map((offset) => getText(tokens, whole.end + offset)).join(' ');
-  if (followingText === 'and a half') {
-    return { ...whole, value: whole.value + 0.5, end: whole.end + 3 };
-  }
+  const fraction = TRAILING_FRACTIONS.get(followingText);
+  if (fraction) return { ...whole, value: whole.value + fraction, end: whole.end + 3 };
   const firstGroup = followingText.startsWith('point ') && readGroup(tokens, whole.end + 1);
   if (!firstGroup) return whole;
   const [digits, end] = readSpokenDigits(tokens, firstGroup.end);

@@ -1,6 +1,7 @@
 import moo from 'moo';
 import { MONTH_WORDS, WEEKDAY_WORDS } from '../vocabulary/periods';
 import { ABBREVIATIONS } from '../vocabulary/replacements';
+import { NOTATION_STEPS } from './notationSteps';
 import type { TextToken } from './token';
 
 const LEXER = moo.compile({
@@ -16,6 +17,7 @@ const TOKEN_KINDS = ['serial', 'date', 'word', 'digits', 'comma', 'stop'] as con
 
 const MONTH = `\\b(?:${[...MONTH_WORDS].join('|')})\\b\\.?`;
 const DAY = '\\d\\d?(?:st|nd|rd|th)?\\b';
+const RANGE_WORD = '(?:to|through|thru|and|n|or)';
 
 const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   // "'26" → "2026"
@@ -24,6 +26,8 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/\p{Mark}|['’‘`]/gu, ''],
   // "Ca$h" → "Cash"
   [/(?<=[a-z])\$(?=[a-z])/gi, 's'],
+  // "12.22.26" → "12/22/26"
+  [/\b(\d\d?)\.(\d\d?)\.((?:20)?[23]\d)\b/g, '$1/$2/$3'],
   // "$5-$10" → "$5 to $10"
   [/(\$[\d,]+k?) ?[-–] ?(?=\$?\d)/gi, '$1 to '],
   // "60-70%" and "12/1-12/15", but not "2-17-27", "10-4" or the store "7-11"
@@ -32,6 +36,16 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [new RegExp(`\\b(?:${[...WEEKDAY_WORDS].join('|')}),? (?=${MONTH} \\d|\\d\\d?/)`, 'gi'), ''],
   // "from Nov 15 on" → "since Nov 15"
   [new RegExp(`\\bfrom (${MONTH}(?: ${DAY})?|\\d\\d?/[\\d/]+) on(?:wards?)?\\b`, 'gi'), 'since $1'],
+  // "closing in 30 days" → "closing within 30 days"
+  [
+    /(?<=\b(?:clos|end|expir)(?:e|es|s|ing)? )in(?= \w+ (?:day|week|month)s?\b)(?! (?:the|this|that|what|which) )/gi,
+    'within',
+  ],
+  // "with under 30 days left" → "closing within 30 days"
+  [
+    /\bwith (?:under|less than|fewer than) (\w+ (?:day|week|month)s?) (?:left|to go)\b(?! to)/gi,
+    'closing within $1',
+  ],
   // "12/1 - 12/15"
   [/(?<=\/\d+) [-–] (?=\d\d?\/)/g, ' to '],
   // "Jul-Dec" and "Dec 20 - Jan 1"
@@ -39,10 +53,18 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   // "Oct 1 to 15" → "Oct 1 to Oct 15"
   [
     new RegExp(
-      `(${MONTH}) (${DAY} (?:to|through|thru|and) )(?:the )?(?=${DAY}(?! (?:of )?${MONTH}|/))`,
+      `(${MONTH}) (${DAY} ${RANGE_WORD} )(?:the )?(?=${DAY}(?! (?:of )?${MONTH}|/))`,
       'gi',
     ),
     '$1 $2$1 ',
+  ],
+  // "the 22nd to the 29th of Dec" → "the 22nd Dec to 29th of Dec"
+  [
+    new RegExp(
+      `(?<![$\\w/,.-]|${MONTH} )(${DAY}) (${RANGE_WORD}) (?:the )?(?=${DAY} (?:of )?(${MONTH}))`,
+      'gi',
+    ),
+    '$1 $3 $2 ',
   ],
   // "$5,000s" and "25ks" → "$5,000 prizes" and "25k prizes"
   [/(?<=\d,\d{3}|\dk)s\b/gi, ' prizes'],
@@ -60,10 +82,7 @@ const CLEANUP_STEPS: [pattern: RegExp, replacement: string][] = [
   [/([a-z])\1{2,}/gi, '$1$1'],
   // "20G" → "20k"
   [/(?<=\d)g\b/gi, 'k'],
-  // "≥" → ">="
-  [/≥|=>/g, '>='],
-  [/≤/g, '<='],
-  [/!=|<>/g, ' other than '],
+  ...NOTATION_STEPS,
   // ".75" → "0.75"
   [/(?<=[ $])\.(?=\d)/g, '0.'],
   // The period of "Dec." ends no sentence.

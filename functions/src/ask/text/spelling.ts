@@ -9,9 +9,12 @@ const MIN_LENGTH_FOR_TWO_EDITS = 7;
 /** The result has a space when `word` is two words run together. */
 export type CorrectSpelling = (word: string) => string;
 
+function listCorrections(words: Iterable<string>): string[] {
+  return [...words].filter((word) => word.length >= MIN_CORRECTION_LENGTH);
+}
+
 function groupByInitial(words: Iterable<string>): Map<string, string[]> {
-  const corrections = [...words].filter((word) => word.length >= MIN_CORRECTION_LENGTH);
-  return groupBy(corrections, (word) => word.charAt(0));
+  return groupBy(listCorrections(words), (word) => word.charAt(0));
 }
 
 const getCommonWordsByInitial = createLazyGetter(() => groupByInitial(getCommonWords()));
@@ -36,6 +39,20 @@ function findNearestWord(
         countMissingLetters(candidate, word) <= editCount &&
         measureDistance(word, candidate).steps === editCount,
     );
+}
+
+/** Returns `word` without repeated letters and without the vowels after its first letter. */
+function getConsonantKey(word: string): string {
+  return word.replace(/(.)\1/g, '$1').replace(/(?<=.)[aeiou]/g, '');
+}
+
+/** Most typos keep the consonants: "winer" is "winner", not "winter", and "prz" is "prize". */
+function findConsonantMatch(word: string, wordsByKey: Map<string, string[]>): string | undefined {
+  const maxEditCount = /[aeiou]/.test(word) ? 1 : 2;
+  const candidates = wordsByKey.get(getConsonantKey(word)) ?? [];
+  const findWithin = (editCount: number): string | undefined =>
+    candidates.find((candidate) => measureDistance(word, candidate).steps <= editCount);
+  return findWithin(1) ?? findWithin(maxEditCount);
 }
 
 /** Undoes the swaps that findNearestWord cannot: in a three-letter word, or of the first letter. */
@@ -63,12 +80,14 @@ function splitJoinedWords(word: string, domainWords: ReadonlySet<string>): strin
  */
 export function createSpellingCorrector(domainWords: ReadonlySet<string>): CorrectSpelling {
   const domainWordsByInitial = groupByInitial(domainWords);
+  const domainWordsByKey = groupBy(listCorrections(domainWords), getConsonantKey);
   return (word) => {
     const isCorrectable = word.length >= MIN_TYPO_LENGTH && /^[a-z]+$/.test(word);
     if (!isCorrectable || domainWords.has(word) || isEnglishWord(word)) return word;
     if (word.endsWith('in') && isEnglishWord(`${word}g`)) return `${word}g`;
     return (
       findTransposition(word, domainWords) ??
+      findConsonantMatch(word, domainWordsByKey) ??
       findNearestWord(word, domainWordsByInitial, 1) ??
       findNearestWord(word, getCommonWordsByInitial(), 1) ??
       splitJoinedWords(word, domainWords) ??

@@ -1,4 +1,5 @@
 import { createLazyGetter } from '../collections';
+import { JARGON } from '../vocabulary/jargon';
 import { MISHEARD_WORDS } from '../vocabulary/misheardWords';
 import { NUMBER_VOCABULARY } from '../vocabulary/numberWords';
 import { REPLACEMENTS } from '../vocabulary/replacements';
@@ -11,7 +12,9 @@ import type { TextToken, Token } from './token';
 
 const getReplacementIndex = createLazyGetter(() =>
   buildPhraseIndex(
-    [REPLACEMENTS, MISHEARD_WORDS, SPANISH_REPLACEMENTS].flatMap((table) => Object.entries(table)),
+    [REPLACEMENTS, JARGON, MISHEARD_WORDS, SPANISH_REPLACEMENTS].flatMap((table) =>
+      Object.entries(table),
+    ),
   ),
 );
 

@@ -37,6 +37,8 @@ export const FILLER_WORDS = `
   thereabouts hereabouts indeed rather somewhat mind trouble bother cheers regards
   sincerely customer customers regulars guy gal fella feller whichever
   upcoming coming fucking fuckin effing freakin goddamn purchase purchasing
+  inclusive upon apps retail unit gross notional whatsoever solely band rung division numbered persons
+  ooh aw aww huh whoa geez jeez yikes ugh welp alrighty ish rq
 `;
 
 /** Idioms that never change an answer, though their words alone would. */
@@ -62,7 +64,14 @@ export const FILLER_PHRASES = `
   of the bunch | lucky {folks,people,person} | sent from my iphone | in line | {ended,ending} up | alone
   the names of | the word | for my stats class
   if you {have,got,know} {that,it,the} {,info,information,data,handy} | if you know | q | if that {helps,matters}
+  to {its,their} name | {,in the,over the} long {run,term,haul} | on the {,whole} {board,wall,menu} | market wide
+  due to | road trip | high roller | {that,this,my} kind of luck | once you | hanging on | to choose from | mail carrier
+  winter texan{,s} | for my {,stats,math} homework
+  {closers,closing games,closing ones} included | {include,including} {,the} {closers,closing games,closing ones}
 `;
+
+/** The term after one of these replaces the term before it: "$5, actually $10". */
+export const CORRECTION_FILLERS = ['sorry', 'oops', 'actually', 'er'];
 
 /** A word after one of these stands where a name or a location would. */
 export const NAME_PREPOSITIONS =

@@ -4,24 +4,29 @@ const RELATIVE = `{wife,husband,spouse,mom,mother,dad,father,son,daughter,brothe
 /** The words that ask, compare, negate, refer back and join phrases. */
 export const GRAMMAR_CONCEPTS = {
   howMany: `how many | {,total} {number,count} of | count
-    {quantity,tally} of`,
+    {quantity,tally} of | headcount | head count | quantity`,
   howMuch: `how much`,
   which: `which {,1}`,
   what: `what {,all}`,
-  when: `when | {what,which} {day,date,month} | how {soon,long ago} | the date the`,
-  where: `where | whereabouts | who {,has,all} {sold,sells,had}`,
+  when: `when | {what,which} {day,date,month} | how {soon,long ago} | the date the
+    {what,which} {year,month and year} | timestamp`,
+  where: `where | whereabouts | who {,has,all} {sold,sells,had} | sold by {who,whom}`,
   request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display {the,all} | let me know | check
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
     i {,just,only} {want,need} | i would like | {can,could,may} i {see,ask,have} | how | anybody know | anyone know
     {they,it} {need,needs,has,have} to {have,be,cost} | {they,it} {must,should} {have,be,cost}
     {wants,wanted,would like,needs} to know | {is,was,keeps} {asking,wondering} | asked {,me} {if,whether} | asks
-    {kindly,please} share`,
+    {kindly,please} share
+    enumerate | tabulate | itemize | identify | furnish | recite | disclose | {rattle,read} {,me} off | name and shame
+    express`,
   followUp: `{what,how} about | same {,thing,question} {for,but,with} | {,i} meant | instead | what if
     {switch,change it,change that} to | make {it,that} | now do | try
     no wait | wait no | or rather | scratch that
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
-    no {for,of,on} | go {up,down} to | {raise,lower} the price to | flip it`,
+    no {for,of,on} | go {up,down} to | {raise,lower} the price to | flip it
+    {switch,change,raise,lower,bump,move} the {city,game,price} to
+    no {sorry,actually} | actually no | correction | go back to`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
@@ -34,15 +39,17 @@ export const GRAMMAR_CONCEPTS = {
   best: `best | top | strongest | most favorable | shortest | good | great | decent | loosest
     leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
     number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th
-    best {to worst,2 worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}`,
+    best {to worst,2 worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}
+    king of the | most {forgiving,efficient} | top seed`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
     sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}
-    bottom of the barrel`,
+    bottom of the barrel | crummiest | stiffest | saddest | dreariest`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
-    heftiest | hugest | juiciest | grandest | heaviest | desc`,
+    heftiest | hugest | juiciest | grandest | heaviest | desc
+    peak | tallest | loftiest | deepest | argmax | most valuable`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending
-    skimpiest | measliest | puniest | thinnest | asc`,
+    skimpiest | measliest | puniest | thinnest | asc | shallowest | skinniest | leanest`,
   most: `most | closest to | furthest | farthest | almost | nearly | {greatest,highest,largest} number of`,
   fewest: `fewest | least | {smallest,lowest} number of`,
   newest: `newest | latest | {most,more} recent{,ly} | freshest | newer | last
@@ -51,16 +58,19 @@ export const GRAMMAR_CONCEPTS = {
   earliest: `earliest | soonest | next | sooner | earlier | 1th`,
   cheapest: `cheapest | cheaper | cheap | {least,less} expensive | inexpensive`,
   priciest: `priciest | pricier | {,most,more} expensive | costliest`,
-  better: `better | beat{,s}`,
-  worse: `worse`,
+  better: `better | beat{,s} | superior`,
+  worse: `worse | inferior`,
   more: `more`,
   larger: `higher | bigger | larger | greater`,
   less: `less | fewer`,
   smaller: `lower | smaller`,
-  than: `than | compared {to,with} | versus | vs | v | against | compare | comparison | stack{,s} up | side by side`,
-  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order | leaderboard | arrange{,d} | line up`,
+  than: `than | compared {to,with} | versus | vs | v | against | compare | comparison | stack{,s} up | side by side
+    head to head | benchmark | relative to | {measure,measures} up | contrast | alongside`,
+  sortBy: `rank{,ed,ing,ings} | sort{,ed} | order{,ed} | in order | leaderboard | arrange{,d} | line up
+    power rankings`,
   total: `{,in,grand} total | altogether | all together | combined | in all | sum | {add,added,adding} {,it,them} {,all} up
-    all told | across | aggregate | summed | summing | totaled | cumulative | in aggregate`,
+    all told | across | aggregate | summed | summing | totaled | cumulative | in aggregate
+    {put,rolled,lumped,taken} together`,
   statewide: `statewide | {in,across} {,all of} texas | {whole,entire} state | in the state | anywhere in`,
   average: `average | typical`,
   each: `each | per game | by game | respective
@@ -69,15 +79,16 @@ export const GRAMMAR_CONCEPTS = {
 
   above: `over | above | {more,greater,higher,bigger,larger} than | exceed{,s,ing} | north of | in excess of | beyond`,
   below: `under | below | {less,fewer,lower,smaller,cheaper} than | south of | beneath | not as {much,high} as
-    not even`,
+    not even | sub | shy of | short of`,
   atLeast: `at least | {,a} {minimum,min} {,of} | {no,not} {less,fewer,lower} than | upwards of | starting at
-    at or {above,over} | {greater than,more than,over,above} or equal to | floor of`,
+    at or {above,over} | {greater than,more than,over,above} or equal to | floor of | upward of`,
   atMost: `at most | up to | {,a} {maximum,max} {,of} | {no,not} {more,higher} than | tops
     {my,a} {limit,max,budget,cap,ceiling} {,is,of} | limit | budget | within my budget | in my {,price} range
     at or {below,under} | {less than,under,below} or equal to | capped at | not exceeding | as {high,much} as`,
   orMore: `{or,and} {more,up,higher,above,over,bigger,greater,larger} | + | plus | on up | or more than that
-    {and,count,plus} {everything,anything} {bigger,higher,larger,above} {,than} {,that}`,
-  orLess: `{or,and} {less,under,lower,below,fewer,cheaper,smaller,down}`,
+    {and,count,plus} {everything,anything} {bigger,higher,larger,above} {,than} {,that}
+    or north | and {north,beyond,upward,upwards}`,
+  orLess: `{or,and} {less,under,lower,below,fewer,cheaper,smaller,down} | on down | or south`,
   betterThan: `better than`,
   worseThan: `worse than`,
   orBetter: `or better`,
@@ -94,11 +105,12 @@ export const GRAMMAR_CONCEPTS = {
     {stripping,taking} out | outside {,of}
     {leave,leaving} off | leave {the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
-    {leaving,setting} aside | {leave,leaving} {those,them} out`,
+    {leaving,setting} aside | {leave,leaving} {those,them} out | avoiding | subtracting`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
-  it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}`,
+  it: `it | its | that ${GAME_NOUN} | that {games,ones} | {the,that} same ${GAME_NOUN}
+    the {aforementioned,aforesaid} ${GAME_NOUN}`,
   those: `those {,ones,games,tickets} | these {,ones,games,tickets} | them | both | either {,1} | of the 2 | that list
     that bunch`,
   otherGame: `{the,that} other ${GAME_NOUN}`,
@@ -108,11 +120,13 @@ export const GRAMMAR_CONCEPTS = {
     {restrict,limit,narrow,filter,cut,trim} {,that,it,this,them,those,the list} {,down} to | keep only
     just {the ones,those,games,tickets} | restricted to | limited to | {keep,keeping} it {,to}`,
   samePrice: `{this,that,the} same {price,price point} {,as this,as this 1,as it}`,
-  likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true`,
+  likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true
+    {that,this} {position,predicament,condition}`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
-    of {all of them,them all}`,
-  thatTime: `{that,that very,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then`,
+    of {all of them,them all} | no matter {what,how much} {it,they} {cost,costs}`,
+  thatTime: `{that,that very,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then
+    that {stretch,span,window,time frame,timeframe,weekend,same day} | those {,2,3} {days,dates}`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 
   and: `and | also | as well as | along with`,

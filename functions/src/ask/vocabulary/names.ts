@@ -7,6 +7,10 @@ export const WORDS_AFTER_NAME = buildWordSet(
   'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds top jackpot{,s} or vs dollar',
 );
 
+export const WORDS_AFTER_CITY = buildWordSet(
+  'tx texas area store{,s} retailer{,s} shops locations or vs',
+);
+
 /** Concept words that are also frequent in the names of games. */
 export const NAME_LIKE_WORDS = buildWordSet(
   'cash money jackpot bucks dollars payout winnings win winner prize bonus',
@@ -29,6 +33,8 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/\bwon\b/gi, '1'],
   [/\btexas\b/gi, 'tx'],
   [/\bno\./gi, 'number'],
+  [/\bbreak the bank\b/gi, 'btb'],
+  [/.*\b(cowboys|texans)\b.*/i, 'football ticket'],
 ];
 
 /** Other ways to type the start of a store's name. */

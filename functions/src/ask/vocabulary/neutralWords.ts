@@ -15,6 +15,7 @@ export const ATTITUDE_WORDS = `
   blasted darned damned bloody crappy annoying pesky wretched sneaky shady supposed alleged
   precious fine handy mathematical statistical numerical numeric objective realistic accurate correct
   proper theoretical eventual ordinary individual brief
+  effective pure perfect composite comparative confirmed verified documented disclosed personal realized
 `;
 
 /** Verbs that only link a game to its condition or figure. */
@@ -25,6 +26,8 @@ const LINKING_VERBS = `
   manag{e,es,ed} tend{,s} appear{,s} continue{,s} prove{,s} turn{,s,ed} receiv{e,es,ed} earn{,s,ed}
   achiev{e,es,ed} enjoy{,s} rocking packing slated stated considered deemed regarded hand produce{,s}
   bring{,s} present{,ed} deliver{,ing} provid{ed,ing} grant{,s} report{,ing} shows stay{,s} linger{,s,ing}
+  retaining staying stayed standing afford{s,ing} dangle{,s} sport{,ing} flaunt{,s} command{,s} prints lands
+  compris{e,es} consist{,s} accounted attached assigned trade{,s} trading reached required leaves wears
 `;
 
 /** Words about the conversation itself. */
@@ -37,10 +40,22 @@ const CONVERSATION_WORDS = `
   spreadsheet notes article project regard respect speaking perspective standpoint measure{,d}
   criteria criterion requirement{,s} description result{,s} judging judged counts addition{,s}
   warn enlighten educate fill catch walk remind update share recap review outline enumerate read text
+  schedule statement chart table scoreboard lookup itemized grouped compared comparing together
+`;
+
+/** Nouns that only hold a figure or a set of games: "the $10 board", "the 50% mark". */
+const CONTAINER_NOUNS = `
+  board shelf slot ladder layer rows mark threshold roster volume population balance allotment
+  pile stack stash heap mountain crop trio pair entries issue{,s} item{,s} outlier{,s} event{,s} bill
 `;
 
 /** Neutral except before a noun: "team games" are a kind of game. */
-export const NEUTRAL_WORDS = [PERSON_NOUNS, LINKING_VERBS, CONVERSATION_WORDS].join(' ');
+export const NEUTRAL_WORDS = [
+  PERSON_NOUNS,
+  LINKING_VERBS,
+  CONVERSATION_WORDS,
+  CONTAINER_NOUNS,
+].join(' ');
 
 /** Words in "-ly" that state a time, a rate or a degree, or that are no adverbs. */
 export const RESTRICTIVE_LY_WORDS = `

@@ -42,6 +42,10 @@ export const SCALE_WORDS = new Map(
 /** Words that are a number only before a scale word: "a grand", "half million". */
 export const FRACTION_WORDS = new Map(Object.entries({ a: 1, half: 0.5, quarter: 0.25 }));
 
+export const TRAILING_FRACTIONS = new Map(
+  Object.entries({ 'and a half': 0.5, 'and a quarter': 0.25 }),
+);
+
 export const UNIT_WORDS = new Map<string, NumberUnit>([
   ['dollar', 'dollars'],
   ['dollars', 'dollars'],

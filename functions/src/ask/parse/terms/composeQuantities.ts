@@ -1,5 +1,6 @@
 import { PRICE_POINTS, SILVER_INCLUDED_PRICE } from '@prizetally/domain/access';
 import type { Concept } from '../../vocabulary/concepts';
+import { CORRECTION_FILLERS } from '../../vocabulary/fillerWords';
 import { GAME_NOUNS, PRIZE_NOUNS } from './tagGroups';
 import { areAdjacent, isTagged, type Term, type TermOf } from './term';
 
@@ -43,16 +44,30 @@ function isPriceSized({ values }: QuantityTerm): boolean {
   return Math.max(...values) <= MAX_TICKET_PRICE;
 }
 
-/** Joins "1 in 4", "$5 to $10" and "$5/$10". */
+function areOneWordApart(first: Term, second: Term): boolean {
+  return second.start - first.end <= 2 && second.article === '';
+}
+
+/** Joins "1 in 4", before its "1" can join a list: "between 1 in 3 and 1 in 4". */
+function joinOdds(terms: readonly Term[]): Term[] {
+  return terms.reduce<Term[]>((result, term) => {
+    const last = result.at(-1);
+    if (term.tag !== 'quantity' || last?.tag !== 'quantity') return [...result, term];
+    const isOdds =
+      last.text === '1' &&
+      term.unit !== 'dollars' &&
+      ['in', 'of'].includes(term.previousWord) &&
+      areOneWordApart(last, term);
+    return isOdds
+      ? result.with(-1, { ...mergeQuantities(last, term), values: term.values, unit: 'odds' })
+      : [...result, term];
+  }, []);
+}
+
+/** Joins "$5 to $10" and "$5/$10". */
 function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | null {
   const merged = mergeQuantities(first, second);
-  const isClose = second.start - first.end <= 2 && second.article === '';
-  if (isClose && first.text === '1' && second.unit !== 'dollars') {
-    if (['in', 'of'].includes(second.previousWord)) {
-      return { ...merged, values: second.values, unit: 'odds' };
-    }
-  }
-  if (isClose && ['to', 'through'].includes(second.previousWord)) {
+  if (areOneWordApart(first, second) && ['to', 'through'].includes(second.previousWord)) {
     return { ...merged, comparator: 'between' };
   }
   const arePrices = first.unit === 'dollars' && isPriceSized(merged);
@@ -62,9 +77,11 @@ function joinPair(first: QuantityTerm, second: QuantityTerm): QuantityTerm | nul
 /** Joins "$2 and $3" and "5 or 10 dollar". */
 function joinList(first: QuantityTerm, separator: Term, second: QuantityTerm): QuantityTerm | null {
   if (first.unit === 'dollars' && second.unit === 'percent') return null;
+  if (second.unit === 'odds' && first.unit !== 'odds') return null;
   const isList =
     isTagged(separator, 'and', 'or') ||
     (separator.tag === 'comma' &&
+      !CORRECTION_FILLERS.includes(second.previousWord) &&
       first.unit === second.unit &&
       isPriceSized(first) === isPriceSized(second));
   return isList && areAdjacent(first, separator) && second.start - separator.end <= 1
@@ -140,6 +157,6 @@ function tagPronouns(terms: readonly Term[]): Term[] {
 
 /** Gives each quantity its list of values and its comparator. */
 export function composeQuantities(terms: readonly Term[]): Term[] {
-  const quantities = attachTrailingComparators(attachLeadingComparators(joinValues(terms)));
-  return tagPronouns(quantities);
+  const quantities = joinValues(joinOdds(terms));
+  return tagPronouns(attachTrailingComparators(attachLeadingComparators(quantities)));
 }

@@ -2,17 +2,20 @@ import { addDays, toIsoDate, type IsoDate } from '@prizetally/domain/dates';
 import { getWeekRange } from '@prizetally/domain/ticketTotals';
 import * as chrono from 'chrono-node';
 import { addMonths } from 'date-fns/addMonths';
+import { addQuarters } from 'date-fns/addQuarters';
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { nextThursday } from 'date-fns/nextThursday';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { nextDay } from 'date-fns/nextDay';
 import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
 import type { DateRange } from '../../query';
-import type { CalendarUnit, PeriodBound } from '../../vocabulary/periods';
+import type { CalendarUnit, FloatingHoliday } from '../../vocabulary/periods';
 import type { Period } from './term';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const SATURDAY_OFFSET = 5;
 
 export interface Calendar {
@@ -24,12 +27,16 @@ export function createPeriod(range: DateRange): Period {
   return { reportRange: range, ticketRange: range, futureRange: range };
 }
 
-function getDayRange(date: IsoDate | null): DateRange {
+export function getDayRange(date: IsoDate | null): DateRange {
   return { startDate: date, endDate: date };
 }
 
 function getMonthRange(date: Date): DateRange {
   return { startDate: toIsoDate(startOfMonth(date)), endDate: toIsoDate(endOfMonth(date)) };
+}
+
+function getQuarterRange(date: Date): DateRange {
+  return { startDate: toIsoDate(startOfQuarter(date)), endDate: toIsoDate(endOfQuarter(date)) };
 }
 
 export function getYearRange(year: number): DateRange {
@@ -40,6 +47,7 @@ export function getCalendarRange(unit: CalendarUnit, offset: number, today: IsoD
   const date = parseISO(today);
   if (unit === 'day') return getDayRange(addDays(today, offset));
   if (unit === 'month') return getMonthRange(addMonths(date, offset));
+  if (unit === 'quarter') return getQuarterRange(addQuarters(date, offset));
   if (unit === 'year') return getYearRange(date.getFullYear() + offset);
   const week = getWeekRange(addDays(today, offset * DAYS_PER_WEEK));
   return unit === 'week' ? week : { ...week, startDate: addDays(week.startDate, SATURDAY_OFFSET) };
@@ -54,10 +62,15 @@ function selectNearestDays(dates: readonly Date[], today: IsoDate): Period {
   };
 }
 
-/** The fourth Thursday of November is the first one after November 21. */
-export function getThanksgiving({ today }: Calendar): Period {
+export function getFloatingHoliday(
+  { weekday, earliestDay }: FloatingHoliday,
+  today: IsoDate,
+): Period {
   const year = parseISO(today).getFullYear();
-  const dates = [-1, 0, 1].map((offset) => nextThursday(parseISO(`${year + offset}-11-21`)));
+  const dates = [-1, 0, 1].map((offset) => {
+    const date = parseISO(`${year + offset}-${earliestDay}`);
+    return date.getDay() === weekday ? date : nextDay(date, weekday);
+  });
   return selectNearestDays(dates, today);
 }
 
@@ -106,23 +119,11 @@ export function parseCalendarText(text: string, today: IsoDate): Period | null {
   };
 }
 
-const BOUNDED_RANGES: Record<PeriodBound, (range: DateRange) => DateRange> = {
-  during: (range) => range,
-  since: ({ startDate }) => ({ startDate, endDate: null }),
-  after: ({ endDate }) => ({ startDate: endDate && addDays(endDate, 1), endDate: null }),
-  before: ({ startDate }) => ({ startDate: null, endDate: startDate && addDays(startDate, -1) }),
-  until: ({ endDate }) => ({ startDate: null, endDate }),
-  firstDay: ({ startDate }) => getDayRange(startDate),
-  lastDay: ({ endDate }) => getDayRange(endDate),
-};
-
-export function applyBound(period: Period, bound: PeriodBound): Period {
-  const boundRange = BOUNDED_RANGES[bound];
-  return {
-    reportRange: boundRange(period.reportRange),
-    ticketRange: boundRange(period.ticketRange),
-    futureRange: boundRange(period.futureRange),
-  };
+export function areConsecutive(first: Period, last: Period): boolean {
+  return (['reportRange', 'futureRange'] as const).some((key) => {
+    const { endDate } = first[key];
+    return endDate !== null && addDays(endDate, 1) === last[key].startDate;
+  });
 }
 
 /** In "January 1 to June 30, 2026", the start is the last January 1 before the end. */

@@ -26,7 +26,7 @@ const MIN_WORD_SIMILARITY = 0.6;
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
 const GENERIC_ADJECTIVES = buildWordSet(
-  'big high easy fabulous spectacular super miss mrs lady lottery number times triple slot',
+  'big high easy fabulous spectacular super miss mrs lady lottery number times triple slot football',
 );
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
@@ -69,13 +69,23 @@ function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntr
   return name && index.entriesByKey.get(buildNameKey(name));
 }
 
+/** Finds the plural or possessive of a name's rare word: "Royales", "Gnome's". */
+function findInflectedName(words: string[], index: GameNameIndex): GameNameEntry | undefined {
+  const stem = buildNameKey(words).replace(/(?<=[a-z]{4})s$/, '');
+  return index.words.has(stem) && !getCommonWords().has(stem)
+    ? index.entriesByKey.get(stem)
+    : undefined;
+}
+
 /** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
 function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameEntry): boolean {
   const [token] = tokens;
   if (!token || token.text === 'is') return false;
   if (tokens.length > 1) return true;
   if (token.kind === 'number') {
-    return token.unit === 'none' || WORDS_BEFORE_AMOUNT_NAME.has(previousText);
+    // "the top prize is 250k or more"
+    const isPredicate = previousText === 'is' && ['', 'or', 'and', '+'].includes(nextText);
+    return token.unit === 'none' || (WORDS_BEFORE_AMOUNT_NAME.has(previousText) && !isPredicate);
   }
   if (token.text.length === 1)
     return entry.exactGames.size > 0 && WORDS_BEFORE_AMOUNT_NAME.has(previousText);
@@ -121,6 +131,7 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
     );
     const entry =
       index.entriesByKey.get(buildNameKey(words)) ??
+      findInflectedName(words, index) ??
       findMisspelledName(words, index) ??
       findMisspelledName(typedWords, index);
     if (!entry || !isUsedAsName(span, entry) || describesPrize(span)) return [];

@@ -7,6 +7,7 @@ import { buildWordSet } from '../../text/phraseIndex';
 import { isPunctuation, joinTokens, type Token } from '../../text/token';
 import { getVocabularyWords, isConceptWord } from '../../vocabulary/concepts';
 import { LOCATION_PREPOSITIONS } from '../../vocabulary/fillerWords';
+import { WORDS_AFTER_CITY } from '../../vocabulary/names';
 import { listSpans, type Span } from './spans';
 import type { Candidate } from './term';
 
@@ -16,7 +17,10 @@ const MAX_ABBREVIATION_LENGTH = 3;
 const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
 const NUMERIC_CHAIN_NAME = /^7 ?11s?$/;
 const WORDS_BEFORE_CITY = buildWordSet(LOCATION_PREPOSITIONS);
-const WORDS_AFTER_CITY = buildWordSet('tx texas area store{,s} retailer{,s} shops locations or vs');
+const WORDS_BEFORE_SUBJECT = buildWordSet('has did does now check');
+const WORDS_AFTER_SUBJECT = buildWordSet('sold sell had have ever actually produced as');
+const WORDS_BEFORE_CHAIN = buildWordSet('the any which');
+const WORDS_AFTER_CHAIN = buildWordSet('station{,s} store{,s} location{,s}');
 const WORDS_BEFORE_STORE = buildWordSet('at');
 
 function findStores(
@@ -39,6 +43,19 @@ function createLocation(kind: Location['kind'], label: string, stores: readonly 
   return { kind, label, storeIds: stores.map((store) => store.id) };
 }
 
+/** "has Mesquite sold", "now Temple", "Garland's top prizes" */
+function standsAsSubject({ tokens, previousText, nextText }: Span, city: string): boolean {
+  if (joinTokens(tokens) === `${city.toLowerCase()}s`) return nextText === 'top';
+  return WORDS_BEFORE_SUBJECT.has(previousText) && (!nextText || WORDS_AFTER_SUBJECT.has(nextText));
+}
+
+/** "the Stripes in Weslaco", "Shell stations" */
+function standsAsChain({ previousText, nextText }: Span): boolean {
+  return (
+    WORDS_AFTER_CHAIN.has(nextText) || (WORDS_BEFORE_CHAIN.has(previousText) && nextText === 'in')
+  );
+}
+
 /** "Spring" and "Humble" are cities only where a city would stand. */
 function findCity(span: Span, index: LocationIndex): Location | null {
   const stores = findStores(index.storesByCity, span);
@@ -48,6 +65,7 @@ function findCity(span: Span, index: LocationIndex): Location | null {
     WORDS_BEFORE_CITY.has(span.previousText) ||
     (span.previousText === 'for' && span.tokens.every((token) => token.isCapitalized)) ||
     WORDS_AFTER_CITY.has(span.nextText) ||
+    standsAsSubject(span, stores[0].city) ||
     (span.tokens.length > 1 && stores[0].city.includes(' ')) ||
     (span.previousText === '' && span.nextText === '');
   return isUsedAsCity ? createLocation('city', stores[0].city, stores) : null;
@@ -76,7 +94,9 @@ function findStoreName(span: Span, index: LocationIndex): Location | null {
     (tokens.some(isProperNoun) && !isAbbreviation) ||
     (tokens.length > 1 && isDistinctiveWord(tokens.at(-1)?.text ?? '')) ||
     NUMERIC_CHAIN_NAME.test(joinTokens(tokens)) ||
-    (hasOwnWord && tokens.length > 1 && stores.length >= MIN_CHAIN_STORE_COUNT) ||
+    (hasOwnWord &&
+      (tokens.length > 1 || standsAsChain(span)) &&
+      stores.length >= MIN_CHAIN_STORE_COUNT) ||
     (hasOwnWord && (tokens.length > 2 || WORDS_BEFORE_STORE.has(previousText)));
   const isRegion =
     tokens.length === 1 && previousText === 'in' && stores.length < MIN_CHAIN_STORE_COUNT;
@@ -92,7 +112,8 @@ function findZipCode({ tokens: [token, ...rest] }: Span, index: LocationIndex): 
 
 export function findLocations(tokens: readonly Token[], index: LocationIndex): Candidate[] {
   return listSpans(tokens, MAX_LOCATION_TOKEN_COUNT).flatMap((span): Candidate[] => {
-    if (span.tokens.some(isPunctuation) || span.tokens.at(-1)?.text === 'a') return [];
+    const lastText = span.tokens.at(-1)?.text ?? '';
+    if (span.tokens.some(isPunctuation) || ['a', 'number'].includes(lastText)) return [];
     const location =
       findZipCode(span, index) ?? findCity(span, index) ?? findStoreName(span, index);
     const { start, end } = span;

@@ -1,5 +1,6 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { format } from 'date-fns/format';
+import { selectLongestMatches } from '../../text/phraseIndex';
 import { tokenizeText } from '../../text/tokenize';
 import { findPeriods } from './findPeriods';
 
@@ -7,7 +8,8 @@ import { findPeriods } from './findPeriods';
 const CALENDAR = { today: '2027-01-02', asOfDate: '2027-01-01' };
 
 function readRange(text) {
-  const { startDate, endDate } = findPeriods(tokenizeText(text), CALENDAR)[0].meaning.reportRange;
+  const [period] = selectLongestMatches(findPeriods(tokenizeText(text), CALENDAR));
+  const { startDate, endDate } = period.meaning.reportRange;
   return `${startDate} ${endDate}`;
 }
 
@@ -50,6 +52,23 @@ test.each([
   ['this past November', '2026-11-01 2026-11-30'],
   ['the month of November', '2026-11-01 2026-11-30'],
   ['the year 2026', '2026-01-01 2026-12-31'],
+  ['12.22.26', '2026-12-22 2026-12-22'],
+  ['the 22nd to the 29th of December', '2026-12-22 2026-12-29'],
+  ['between the 24th and the 31st', '2026-12-24 2026-12-31'],
+  ['Labor Day', '2026-09-07 2026-09-07'],
+  ['Memorial Day', '2026-05-25 2026-05-25'],
+  ['last summer', '2026-06-01 2026-08-31'],
+  ['this winter', '2026-12-01 2027-02-28'],
+  ['last winter', '2025-12-01 2026-02-28'],
+  ['last quarter', '2026-10-01 2026-12-31'],
+  ['the day after Christmas', '2026-12-26 2026-12-26'],
+  ['Christmas week', '2026-12-21 2026-12-27'],
+  ['the week of December 13', '2026-12-13 2026-12-19'],
+  ['since the week of Christmas', '2026-12-21 null'],
+  ['the last week of November', '2026-11-24 2026-11-30'],
+  ['the first half of December', '2026-12-01 2026-12-15'],
+  ['the second half of 2026', '2026-07-01 2026-12-31'],
+  ['October or later', '2026-10-01 null'],
 ])('reads "%s" as %s', (text, expected) => {
   expect(readRange(text)).toBe(expected);
 });

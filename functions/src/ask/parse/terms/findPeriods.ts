@@ -10,9 +10,11 @@ import {
 import { isPunctuation, type Token } from '../../text/token';
 import { WORDS_AFTER_NAME } from '../../vocabulary/names';
 import * as vocabulary from '../../vocabulary/periods';
+import { acceptsBound, applyBound } from './applyBound';
 import * as ranges from './dateRanges';
 import type { Calendar } from './dateRanges';
 import { readDayCount } from './readDayCount';
+import { readSeason } from './readSeason';
 import { getWordAt, listSpans, type Span } from './spans';
 import type { Candidate, Period } from './term';
 
@@ -49,12 +51,18 @@ const getNamedPeriodIndex = createLazyGetter(() =>
       ({ today }) => ranges.parseCalendarText(text, today),
       phrases,
     ]),
-    [ranges.getThanksgiving, 'thanksgiving {,day}'],
+    ...vocabulary.FLOATING_HOLIDAYS.map(([holiday, phrases]): [ResolvePeriod, string] => [
+      ({ today }) => ranges.getFloatingHoliday(holiday, today),
+      phrases,
+    ]),
     [() => ranges.createPeriod({ startDate: null, endDate: null }), vocabulary.ALL_TIME_PHRASES],
   ]),
 );
 const getBoundIndex = createLazyGetter(() =>
   buildPhraseIndex(listEntries(vocabulary.PERIOD_BOUNDS)),
+);
+const getTrailingBoundIndex = createLazyGetter(() =>
+  buildPhraseIndex(vocabulary.TRAILING_PERIOD_BOUNDS),
 );
 
 function classifyDateToken(token: Token): string {
@@ -100,7 +108,7 @@ function findSimplePeriods(tokens: readonly Token[], calendar: Calendar): Period
     })),
     ...listSpans(tokens, MAX_DATE_TOKEN_COUNT).map((span) => ({
       ...span,
-      value: readDayCount(span, calendar) ?? readDate(span, calendar),
+      value: readDayCount(span, calendar) ?? readSeason(span, calendar) ?? readDate(span, calendar),
     })),
   ];
   return selectLongestMatches(
@@ -114,32 +122,52 @@ function findSimplePeriods(tokens: readonly Token[], calendar: Calendar): Period
 function findJoinedPeriods(periods: PeriodMatch[], tokens: readonly Token[]): PeriodMatch[] {
   return periods.flatMap((first, index) => {
     const last = periods[index + 1];
-    if (last?.start !== first.end + 1 || !RANGE_CONNECTORS.has(getWordAt(tokens, first.end))) {
+    const gap = getWordAt(tokens, first.end + 1) === 'the' ? 2 : 1;
+    if (
+      !last ||
+      last.start > first.end + gap ||
+      !RANGE_CONNECTORS.has(getWordAt(tokens, first.end))
+    ) {
       return [];
     }
+    // "Dec 14 or Dec 20" leaves out the days between.
+    if (getWordAt(tokens, first.end) === 'or' && !ranges.areConsecutive(first.value, last.value))
+      return [];
     const start = getWordAt(tokens, first.start - 1) === 'between' ? first.start - 1 : first.start;
     const cycle = vocabulary.WEEKDAY_WORDS.has(getWordAt(tokens, first.end - 1)) ? 'week' : 'year';
     return [{ value: ranges.joinPeriods(first.value, last.value, cycle), start, end: last.end }];
   });
 }
 
+/** Finds "since November", "the week of Christmas" and "October or later". */
 function findBoundedPeriods(periods: PeriodMatch[], tokens: readonly Token[]): PeriodMatch[] {
-  return findPhrases(getBoundIndex(), tokens).flatMap((bound) =>
-    periods
-      .filter(({ start }) => start === bound.end)
-      .map(({ value, end }) => ({
-        value: ranges.applyBound(value, bound.value),
-        start: bound.start,
-        end,
+  const leadingBounds = findPhrases(getBoundIndex(), tokens);
+  const trailingBounds = findPhrases(getTrailingBoundIndex(), tokens);
+  return periods.flatMap((period) =>
+    [
+      ...leadingBounds.filter(({ end }) => end === period.start),
+      ...trailingBounds.filter(({ start }) => start === period.end),
+    ]
+      .filter((bound) => acceptsBound(period.value, bound.value))
+      .map((bound) => ({
+        value: applyBound(period.value, bound.value),
+        start: Math.min(bound.start, period.start),
+        end: Math.max(bound.end, period.end),
       })),
   );
 }
 
+function isClosed({ value: { reportRange } }: PeriodMatch): boolean {
+  return reportRange.startDate !== null && reportRange.endDate !== null;
+}
+
 export function findPeriods(tokens: readonly Token[], calendar: Calendar): Candidate[] {
   const periods = findSimplePeriods(tokens, calendar);
-  return [
-    ...findJoinedPeriods(periods, tokens),
-    ...findBoundedPeriods(periods, tokens),
-    ...periods,
-  ].map(({ value, start, end }) => ({ meaning: { tag: 'period', ...value }, start, end }));
+  const joinedPeriods = findJoinedPeriods(periods, tokens);
+  const boundedPeriods = findBoundedPeriods(periods, tokens);
+  // "since the week of Christmas"
+  const nestedPeriods = findBoundedPeriods(boundedPeriods.filter(isClosed), tokens);
+  return [...joinedPeriods, ...boundedPeriods, ...nestedPeriods, ...periods].map(
+    ({ value, start, end }) => ({ meaning: { tag: 'period', ...value }, start, end }),
+  );
 }

@@ -1,13 +1,8 @@
 import { listEntries } from '../../collections';
 import { expandPhrases } from '../../text/phraseIndex';
 import { DAYS_PER_UNIT, DURATION_PHRASES } from '../../vocabulary/periods';
-import {
-  applyBound,
-  createPeriod,
-  getCalendarRange,
-  getRollingPeriod,
-  type Calendar,
-} from './dateRanges';
+import { applyBound } from './applyBound';
+import { createPeriod, getCalendarRange, getRollingPeriod, type Calendar } from './dateRanges';
 import type { Span } from './spans';
 import type { Period } from './term';
 

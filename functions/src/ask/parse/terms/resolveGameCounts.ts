@@ -15,6 +15,15 @@ function isQuestionedCount(count: QuantityTerm, terms: readonly Term[]): boolean
         !hasTag(terms, 'request', 'which', ...SUPERLATIVES);
 }
 
+/** "all three Monacos", "the two thirties" */
+function countsWholeGroup(count: QuantityTerm, next: Term | undefined): boolean {
+  const isGroup =
+    (next?.tag === 'gameName' && next.familyGames.length > 1 && !/^\d/.test(next.text)) ||
+    (next?.tag === 'quantity' && next.unit === 'plural');
+  const isDefinite = count.article === 'the' || count.previousWord === 'all';
+  return isGroup && isDefinite && /^[2-4]$/.test(count.text) && areAdjacent(count, next);
+}
+
 /** "those two", "the three Monaco games", "two different tickets" */
 function isRestatedCount(count: QuantityTerm, terms: readonly Term[]): boolean {
   const index = terms.indexOf(count);
@@ -31,8 +40,9 @@ function isRestatedCount(count: QuantityTerm, terms: readonly Term[]): boolean {
 
 /** Keeps a count of games from reading as a ticket price. */
 export function resolveGameCounts(terms: readonly Term[]): Term[] {
-  return terms.flatMap((term): Term[] => {
+  return terms.flatMap((term, index): Term[] => {
     if (term.tag !== 'quantity' || term.unit !== 'none') return [term];
+    if (countsWholeGroup(term, terms[index + 1])) return [];
     if (isQuestionedCount(term, terms)) return [{ ...term, tag: 'howMany' }];
     if (term.article === 'the' && ['compare', 'between'].includes(term.previousWord))
       return [term.text === '2' ? { ...term, tag: 'those' } : term];

@@ -36,9 +36,14 @@ function isRelativePronoun(
   previous: Term | undefined,
   next: Term | undefined,
 ): boolean {
+  const followsGames =
+    isTagged(previous, ...GAME_NOUNS, 'any', 'onSale', 'quantity', 'only') ||
+    (previous?.tag === 'gameName' &&
+      areAdjacent(previous, term) &&
+      (next?.article === 'the' || isTagged(next, 'all')));
   return (
     term.text === 'where' &&
-    isTagged(previous, ...GAME_NOUNS, 'any', 'onSale', 'quantity') &&
+    (followsGames || isTagged(next, 'price', 'size')) &&
     !(isTagged(next, 'auxiliary') && areAdjacent(term, next))
   );
 }
