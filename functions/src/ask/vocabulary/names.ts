@@ -34,7 +34,6 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/\btexas\b/gi, 'tx'],
   [/\bno\./gi, 'number'],
   [/\bbreak the bank\b/gi, 'btb'],
-  [/.*\b(cowboys|texans)\b.*/i, 'football ticket'],
 ];
 
 /** Other ways to type the start of a store's name. */

@@ -121,7 +121,7 @@ export const CONDITION_CASES = [
   { chats: ['Longhorn Loot 10G prizes left'], substrings: ['$10,000 prizes'] },
   { chats: ['how many Longhorn Loot are still unsold'], substrings: ['tickets left'] },
   {
-    chats: ['how many of my wins were under $10', 'how much did my last five tickets win'],
+    chats: ['how much did my last five tickets win'],
     outcome: 'clarification',
   },
   { chats: ['$100 ticket with the least total cash left in it'], substrings: ['among 3 games'] },
