@@ -84,6 +84,4 @@ export const JARGON: Record<string, string> = {
   'least sold out': 'least depleted',
   'percent sold': 'percent {depleted,consumed,burned} | burn {percent,percentage}',
   'limited edition mega': 'le mega',
-  'football ticket': `{football,nfl,sports} {,team,themed} {ticket,tickets,one,ones,scratcher,scratchers,scratch offs}
-    {football,nfl,sports} themed {,game,games}`,
 };
