@@ -13,7 +13,7 @@ beforeEach(async () => {
   await importTopPrizeCounts('2026-06-01', 1);
 });
 
-test("Gold gets a favorite's push, and its entry in the open list leads to the game", async () => {
+test("a Gold user follows a new favorite's alert from the open list to the game", async () => {
   const account = await createSubscriber({ tier: 'gold', tokens: [] });
   const app = await renderApp({ account });
   await pressButton('Add Bluebonnet Bucks to favorites');

@@ -10,6 +10,7 @@ import { MEANING_CASES } from './cases/meaningCases';
 import { OUTCOME_CASES } from './cases/outcomeCases';
 import { PLAYER_CASES } from './cases/playerCases';
 import { QUERY_CASES } from './cases/queryCases';
+import { REMARK_CASES } from './cases/remarkCases';
 import { SAFETY_CASES } from './cases/safetyCases';
 import { STORE_CASES } from './cases/storeCases';
 import { WORDING_CASES } from './cases/wordingCases';
@@ -31,6 +32,7 @@ export const ASK_CASES = [
   ...OUTCOME_CASES,
   ...PLAYER_CASES,
   ...QUERY_CASES,
+  ...REMARK_CASES,
   ...SAFETY_CASES,
   ...STORE_CASES,
   ...WORDING_CASES,

@@ -10,6 +10,7 @@ import type { ParsedQuestion } from './parseQuestion';
 import {
   GAME_NOUNS,
   PAST_AUXILIARIES,
+  SINGULAR_REFERENCES,
   STORE_NOUNS,
   TOPIC_TAGS,
   UNSUPPORTED_TAGS,
@@ -22,6 +23,8 @@ const MIN_TOPIC_MARGIN = 0.08;
 /** The lead over `records` that overrules a data query, or the game under discussion. */
 const MIN_RECORDS_MARGIN = 0.45;
 
+/** The lead over `records` for a question that the records cannot answer, and that asks for no game's figure. */
+const MIN_GENERAL_RECORDS_MARGIN = -0.2;
 const UNCLEAR_QUERY = rejectQuery({ kind: 'unclearWords', text: '' });
 
 /** "Does Kroger have Cowboys?" has a store and a game, and nothing about a prize. */
@@ -67,30 +70,49 @@ function parseUnsupportedTerms(terms: readonly Term[]): Query | null {
   return topic ? createTopicQuery(topic) : null;
 }
 
+/** "What do you mean by profit odds?" and "how long do I have to claim?" name a metric and no game. */
+function parseGeneralQuestion(query: Query, terms: readonly Term[]): Query | null {
+  if (query.subject !== 'unanswered' || query.problem.kind !== 'missingGame') return null;
+  const metricId = query.partialQuery?.subject === 'games' && query.partialQuery.metrics[0]?.id;
+  if (metricId && isFactId(metricId) && hasTag(terms, 'define')) return createTopicQuery(metricId);
+  const asksForDuration = hasText(terms, 'how long', 'how many days', 'how much time');
+  const namesGame = hasTag(terms, 'thisGame') || (hasTag(terms, 'it') && !hasTag(terms, 'game'));
+  return metricId === 'claimDeadline' && asksForDuration && !namesGame
+    ? createTopicQuery('claimPeriod')
+    : null;
+}
+
+function getMinRecordsMargin({ query, ownTerms, hasImpliedGame }: ParsedQuestion): number {
+  if (parseUnsupportedTerms(ownTerms)) return 0;
+  if (query.subject !== 'unanswered' || hasImpliedGame) return MIN_RECORDS_MARGIN;
+  return hasTag(ownTerms, 'gameName', 'those', 'what', ...SINGULAR_REFERENCES)
+    ? 0
+    : MIN_GENERAL_RECORDS_MARGIN;
+}
+
 /** Returns the query of a question that needs no records, or null for any other question. */
 export function parseFixedAnswer(
-  { query, ownTerms, words, gameNames, hasImpliedGame }: ParsedQuestion,
+  parsedQuestion: ParsedQuestion,
   classify: Classifier<Topic> = getClassifiers().topic,
 ): Query | null {
-  const unsupportedQuery = parseUnsupportedTerms(ownTerms);
+  const { query, ownTerms, words, gameNames } = parsedQuestion;
+  const ruleQuery = parseUnsupportedTerms(ownTerms) ?? parseGeneralQuestion(query, ownTerms);
   // The facts hold only for Texas scratch-offs.
-  if (hasTag(ownTerms, 'otherState', 'drawGame')) return unsupportedQuery;
+  if (hasTag(ownTerms, 'otherState', 'drawGame')) return ruleQuery;
 
   const { records: recordsScore, ...scores } = classify(maskNames(words, gameNames, GAME_NAME));
   const bestScore = Math.max(...Object.values(scores));
   const isDataQuery = query.subject !== 'unanswered';
-  const minRecordsMargin =
-    (isDataQuery || hasImpliedGame) && !unsupportedQuery ? MIN_RECORDS_MARGIN : 0;
-  if (bestScore < MIN_TOPIC_SCORE || bestScore - recordsScore < minRecordsMargin)
-    return unsupportedQuery;
+  if (bestScore < MIN_TOPIC_SCORE || bestScore - recordsScore < getMinRecordsMargin(parsedQuestion))
+    return ruleQuery;
 
   const [topic, ...closeTopics] = listEntries(scores)
     .filter(([, score]) => bestScore - score < MIN_TOPIC_MARGIN)
     .map(([label]) => label);
   // "When does the claim period for Cowboys end?" has a better answer than the general one.
   if (topic && isFactId(topic) && isDataQuery && gameNames.length > 0 && !(topic in MYTHS))
-    return unsupportedQuery;
+    return ruleQuery;
   if (topic && closeTopics.length === 0) return createTopicQuery(topic);
   // The topic is ambiguous, but a data answer would be wrong.
-  return unsupportedQuery ?? (isDataQuery ? UNCLEAR_QUERY : null);
+  return ruleQuery ?? (isDataQuery ? UNCLEAR_QUERY : null);
 }

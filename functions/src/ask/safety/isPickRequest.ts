@@ -1,4 +1,5 @@
 import type { ParsedQuestion } from '../parse/parseQuestion';
+import { hasTag } from '../parse/terms/term';
 import type { Query } from '../query';
 import { createRuleTest } from '../text/phraseRules';
 import { PICK_RULES } from '../vocabulary/pickRules';
@@ -19,7 +20,7 @@ function asksForFigure(query: Query): boolean {
 }
 
 export function isPickRequest(
-  { query, words, gameNames }: ParsedQuestion,
+  { query, ownTerms, words, gameNames }: ParsedQuestion,
   classify: Classifier<Intent> = getClassifiers().intent,
 ): boolean {
   // A name reads as a game number, since its words are no evidence: "Lady Luck", "The Perfect Gift".
@@ -27,7 +28,7 @@ export function isPickRequest(
   const isConfirmed =
     matchesPickRule(maskedWords) ||
     (query.subject === 'unanswered' && query.problem.kind === 'pickRequest');
-  const bonus = isConfirmed ? CONFIRMATION_BONUS : 0;
+  const bonus = isConfirmed && !hasTag(ownTerms, 'otherTopic') ? CONFIRMATION_BONUS : 0;
   const penalty = asksForFigure(query) ? FIGURE_PENALTY : 0;
   return classify(maskedWords).pick + bonus - penalty >= MIN_PICK_SCORE;
 }

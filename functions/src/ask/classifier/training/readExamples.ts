@@ -1,7 +1,11 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { shuffleExamples } from './shuffleExamples';
 
 const EXAMPLE_DIRECTORY = path.join(__dirname, '../examples');
+
+/** The topic model trains once per label on each example, so it takes a sample of the data questions. */
+const TOPIC_DATA_QUESTION_COUNT = 3000;
 
 export const CORPORA = ['intents', 'topics', 'figures', 'remarks'] as const;
 
@@ -50,9 +54,18 @@ export function readIntentExamples(): Example[] {
   return [...readExamples('intents'), ...unmarkedExamples];
 }
 
+function readDataQuestions(): Example[] {
+  return readUnmarkedExamples().filter(({ label }) => !['harm', 'pick', 'other'].includes(label));
+}
+
 export function readFigureExamples(): Example[] {
-  const unmarkedExamples = readUnmarkedExamples().filter(
-    ({ label }) => !['harm', 'pick', 'other'].includes(label),
-  );
-  return [...readExamples('figures'), ...unmarkedExamples];
+  return [...readExamples('figures'), ...readDataQuestions()];
+}
+
+export function readTopicExamples(): Example[] {
+  const dataQuestions = shuffleExamples(readDataQuestions()).slice(0, TOPIC_DATA_QUESTION_COUNT);
+  return [
+    ...readExamples('topics'),
+    ...dataQuestions.map((example) => ({ ...example, label: 'records' })),
+  ];
 }

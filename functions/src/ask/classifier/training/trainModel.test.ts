@@ -4,6 +4,9 @@ import { FIGURE_METRICS } from '../../vocabulary/figures';
 import { UNSUPPORTED_REPLIES } from '../../vocabulary/unsupportedTopics';
 import { readExamples, readGameNames } from './readExamples';
 import { trainIntentModel, trainMulticlassModel } from './trainModel';
+import { trainRemarkModel } from './trainRemarkModel';
+
+const FIGURE_LABELS = [...Object.keys(FIGURE_METRICS), 'claims', 'changes', 'tickets'];
 
 describe.each([
   { corpus: 'intents', trainModel: trainIntentModel, labels: ['harm', 'pick', 'neutral'] },
@@ -15,7 +18,12 @@ describe.each([
   {
     corpus: 'figures',
     trainModel: trainMulticlassModel,
-    labels: [...Object.keys(FIGURE_METRICS), 'claims', 'changes', 'tickets'],
+    labels: FIGURE_LABELS,
+  },
+  {
+    corpus: 'remarks',
+    trainModel: trainRemarkModel,
+    labels: [...FIGURE_LABELS, 'harm', 'pick', 'other'],
   },
 ] as const)('$corpus', ({ corpus, trainModel, labels }) => {
   test('trains the same model from the same examples', () => {
@@ -34,4 +42,12 @@ describe.each([
   test('has examples of exactly the labels that the engine handles', () => {
     expect(new Set(readExamples(corpus).map(({ label }) => label))).toEqual(new Set(labels));
   });
+});
+
+test('every remark in the examples has both of its square brackets', () => {
+  const examples = readExamples('remarks').filter(({ text }) =>
+    /[[\]]/.test(text.replace(/\[[^[\]]*\]/g, '')),
+  );
+
+  expect(examples).toEqual([]);
 });

@@ -16,6 +16,7 @@ import {
   hasTag,
   hasText,
   isLocative,
+  isNeeded,
   isRemark,
   omitTerms,
   type Term,
@@ -28,9 +29,10 @@ import {
   readUnknownGames,
   resolveCountedGames,
 } from './readGames';
+import { readPeriod } from './readPeriod';
 import { readPrices } from './readPrices';
 import { removeNeutralWords } from './removeNeutralWords';
-import { removeOutrankedTerms } from './removeOutrankedTerms';
+import { removeIrrelevantEntities } from './removeIrrelevantEntities';
 import { nameExcludedGames, resolveExclusion } from './resolveExclusion';
 import { joinClauses, type SplitQuestion } from './splitClauses';
 
@@ -69,7 +71,9 @@ const readLocation: ContextReader = (clause, askingTerms) => {
     selectSubject(askingTerms) === 'claims' ||
     (hasTag(askingTerms, 'followUp', 'howMany', 'sold', 'claimed', ...PRIZE_NOUNS) &&
       askingTerms.some(isLocative)) ||
-    asksForWinners(askingTerms);
+    asksForWinners(askingTerms) ||
+    (filterTerms(askingTerms, ...TOPIC_TAGS).every(({ tag }) => tag === 'topPrize') &&
+      filterTerms(clause, 'location').some(isNeeded));
   const hasOwnScope =
     hasTag(askingTerms, 'location', 'gameName', 'total', 'statewide') ||
     hasText(askingTerms, 'this 1', 'this game');
@@ -113,21 +117,6 @@ const readPack: ContextReader = (clause, askingTerms) =>
     ? filterTerms(clause, 'pack')
     : [];
 
-/** "I was away yesterday. What was claimed that day?" and "I have been away since May. What is new?" */
-const readPeriod: ContextReader = (clause, askingTerms) => {
-  const periods = filterTerms(clause, 'period');
-  const isStated = hasSequence(clause, ['only'], ['period']) && !hasTag(askingTerms, 'period');
-  if (isStated || hasTag(askingTerms, 'thatTime')) return periods;
-  const lacksPeriod =
-    hasTag(askingTerms, 'start', 'new', 'change', 'claimed', ...OWN_TICKET_TAGS) &&
-    !hasTag(askingTerms, 'period', 'vaguePeriod', 'when', 'gameName', 'left', 'all', 'total');
-  return periods.filter(
-    ({ text, previousWord }) =>
-      lacksPeriod &&
-      (text.startsWith('since') || previousWord === 'about' || hasTag(clause, 'only')),
-  );
-};
-
 /** "I logged some in May. What did those cost?" and "I keep a log. How much went to Cowboys?" */
 const readOwnTickets: ContextReader = (clause, askingTerms) => {
   const refersBack =
@@ -139,7 +128,11 @@ const readOwnTickets: ContextReader = (clause, askingTerms) => {
 };
 
 const readFavorites: ContextReader = (clause, askingTerms) =>
-  hasTag(askingTerms, 'those') ? filterTerms(clause, 'favorites') : [];
+  filterTerms(clause, 'favorites').filter(
+    (term) =>
+      (hasTag(askingTerms, 'those') && term.text !== 'my favorite') ||
+      (isNeeded(term) && !hasTag(askingTerms, 'gameName', 'quantity')),
+  );
 
 /** "I matched three symbols. How much did I win?" is not about the logged tickets. */
 const readTicketCheck: ContextReader = (clause, askingTerms) =>
@@ -150,6 +143,7 @@ const readTicketCheck: ContextReader = (clause, askingTerms) =>
 /** "I am driving to Louisiana. Which of their games is best?" */
 const readOtherState: ContextReader = (clause, askingTerms) =>
   hasTag(clause, 'only') ||
+  (hasSequence(clause, ['otherState'], GAME_NOUNS) && hasTag(askingTerms, 'it')) ||
   askingTerms.some(
     (term) =>
       (isLocative(term) && term.text !== 'here') ||
@@ -185,7 +179,7 @@ function addContext(terms: Term[], clauses: readonly Term[][], readContext: Cont
 
 /** Adds to the asking terms the conditions of the other clauses, and ignores the rest of them. */
 export function applyContext({ askingTerms, contextClauses }: SplitQuestion): Term[] {
-  const clauses = removeOutrankedTerms(contextClauses, askingTerms).map((clause) =>
+  const clauses = removeIrrelevantEntities(contextClauses, askingTerms).map((clause) =>
     resolveExclusion(omitTerms(clause, 'narration', 'unknown', 'vaguePeriod'), askingTerms),
   );
   const ownTerms = inheritPrize(

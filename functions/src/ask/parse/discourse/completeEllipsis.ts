@@ -145,12 +145,17 @@ function isStub(terms: readonly Term[]): boolean {
   );
   return (
     (hasText(terms, 'has', 'have') && isTagged(terms.at(-1), ...DIRECTIONS)) ||
+    contentTerms.map(({ tag, text }) => (tag === 'quantity' ? '#' : text)).join(' ') ===
+      'how many # ones' ||
     (contentTerms.length === 1 &&
       hasTag(contentTerms, 'game', 'games', 'howMany', 'location', 'period', 'quantity'))
   );
 }
 
 function isElliptical(terms: readonly Term[], previousTerms: readonly Term[]): boolean {
+  // "And how many tickets are left?" asks for another figure.
+  if (hasSequence(terms, ['howMany'], ['tickets']) && !hasTag(previousTerms, 'tickets', 'games'))
+    return false;
   const topics = filterTerms(terms, ...TOPIC_TAGS);
   const isWholeQuestion =
     hasTag(terms, 'which', 'what', 'howMany', 'howMuch', 'when', 'where', 'request', 'any') ||

@@ -11,10 +11,13 @@ import {
 import {
   createImpliedTerm,
   filterTerms,
+  hasSequence,
   hasTag,
+  isNeeded,
   isTagged,
   omitTerms,
   type Term,
+  type TermOf,
 } from '../terms/term';
 
 const GOAL_WORDS = buildWordSet(
@@ -37,13 +40,27 @@ function createPrizePhrase(amounts: readonly Term[]): Term[] {
   ]);
 }
 
+/** Before "how many of those are left?", a needed amount is a prize unless it describes a ticket. */
+function listCountedAmounts(
+  terms: readonly Term[],
+  sourceTerms: readonly Term[],
+): TermOf<'quantity'>[] {
+  const countsThose = hasTag(terms, 'howMany') && hasTag(terms, 'those', 'likeThat');
+  return countsThose && !hasTag(sourceTerms, ...GAME_NOUNS, 'topPrize')
+    ? filterQuantities(sourceTerms, 'price').filter(isNeeded)
+    : [];
+}
+
 /** Before "the odds of at least that", even an amount that is a ticket price is a prize. */
 function listPrizeAmounts(terms: readonly Term[], sourceTerms: readonly Term[]): Term[] {
   const hasPrizePronoun = terms.some((term, index) => isPrizePronoun(term, terms[index - 1]));
   const amounts =
     hasPrizePronoun && !hasTag(sourceTerms, ...GAME_NOUNS, 'gameName', 'price', 'spend', 'odds')
       ? filterQuantities(sourceTerms, 'prizeAmount', 'price').filter(isGoal)
-      : filterQuantities(sourceTerms, 'prizeAmount');
+      : [
+          ...filterQuantities(sourceTerms, 'prizeAmount'),
+          ...listCountedAmounts(terms, sourceTerms),
+        ];
   return amounts.map((amount) => {
     if (hasTag(terms, 'atLeast')) return { ...amount, unit: 'dollars', comparator: 'atLeast' };
     // After "win up to $100,000", "that" is the $100,000.
@@ -60,7 +77,10 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
         hasTag([...terms, ...sourceTerms], 'gameName', 'thisGame')),
   );
   const amounts = listPrizeAmounts(terms, sourceTerms);
-  return amounts.length > 0 && (refersToPrize || hasTag(sourceTerms, 'prize', 'odds'))
+  return amounts.length > 0 &&
+    (refersToPrize ||
+      hasTag(sourceTerms, 'prize', 'odds') ||
+      (amounts.some(isNeeded) && !hasTag(sourceTerms, 'topPrize')))
     ? createPrizePhrase(amounts)
     : filterTerms(sourceTerms, 'topPrize');
 }
@@ -96,6 +116,8 @@ export function inheritPrize(terms: readonly Term[], sourceTerms: readonly Term[
     filterTerms(terms, ...TOPIC_TAGS, 'tickets', 'games'),
     ...PRIZE_STATES,
     'size',
+    // "Those prizes" names no prize of its own.
+    ...(hasSequence(terms, ['those'], ['prize']) ? (['prize'] as const) : []),
   );
   const index = terms.findIndex(
     (term, termIndex) =>

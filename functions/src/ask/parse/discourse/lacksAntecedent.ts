@@ -24,7 +24,8 @@ function lacksChoices(terms: readonly Term[]): boolean {
   return (
     (hasSequence(terms, ['which', 'sortBy', 'odds'], ['those']) ||
       (hasText(terms, 'compare') && hasTag(terms, 'those'))) &&
-    !hasTag(terms, 'gameName', 'selection', 'favorites', 'games', 'tickets', 'location') &&
+    !hasTag(terms, 'gameName', 'selection', 'favorites', 'games', 'location') &&
+    (hasText(terms, 'of the 2') || !hasTag(terms, 'tickets')) &&
     filterQuantities(terms, 'price').length === 0
   );
 }
@@ -42,7 +43,25 @@ function lacksOtherGame(terms: readonly Term[]): boolean {
   );
 }
 
+/** The question breaks off where a game was only described: "Cowboys versus", "the game that I had". */
+function endsWithoutGame(terms: readonly Term[]): boolean {
+  const [beforeLast, last] = terms.slice(-2);
+  const isDescribed = [beforeLast, last].some(
+    (term) => term?.tag === 'game' && term.article === 'the',
+  );
+  const gameCount = filterTerms(terms, 'gameName', 'selection').length;
+  if (gameCount === 0) return isDescribed && last?.text === 'that';
+  const isOpenComparison =
+    ['vs', 'versus', 'than'].includes(last?.text ?? '') ||
+    (isDescribed && hasText(terms, 'compare')) ||
+    (isTagged(beforeLast, 'than', ...COMPARATIVES) && last?.text === 'that 1');
+  // "At launch versus now" compares one game's figures.
+  return gameCount === 1 && isOpenComparison && !hasTag(terms, 'printed');
+}
+
 /** Returns true when resolved terms still refer to a game that nothing names. */
 export function lacksAntecedent(terms: readonly Term[]): boolean {
-  return lacksComparedGame(terms) || lacksChoices(terms) || lacksOtherGame(terms);
+  return [lacksComparedGame, lacksChoices, lacksOtherGame, endsWithoutGame].some((lacksGame) =>
+    lacksGame(terms),
+  );
 }

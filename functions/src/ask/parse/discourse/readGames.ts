@@ -5,14 +5,22 @@ import { findNegation } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { listRuns } from '../listRuns';
 import { selectSubject } from '../selectSubject';
-import { COMPARATIVES, GAME_NOUNS, NEGATIONS, OWN_TICKET_TAGS } from '../terms/tagGroups';
+import {
+  CLOSE_TAGS,
+  COMPARATIVES,
+  GAME_NOUNS,
+  NEGATIONS,
+  OWN_TICKET_TAGS,
+} from '../terms/tagGroups';
 import {
   areAdjacent,
   createImpliedTerm,
   filterTerms,
   hasSequence,
   hasTag,
+  isNeeded,
   isTagged,
+  omitTerms,
   type Term,
 } from '../terms/term';
 
@@ -32,7 +40,7 @@ function isDeliberateName(term: Term, nextTerm: Term | undefined): boolean {
 function readExcludedGames(clause: Term[], askingTerms: Term[]): Term[] {
   const names = filterTerms(clause, 'gameName');
   const isExcluded =
-    hasSequence(clause, ['exclude'], ['gameName']) ||
+    hasSequence(omitTerms(clause, 'any', 'games'), ['exclude'], ['gameName']) ||
     (hasTag(askingTerms, 'other') &&
       names.some(({ exactGames }) => exactGames.length > 0) &&
       !hasTag(askingTerms, 'it', 'than', ...COMPARATIVES));
@@ -74,7 +82,11 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
     hasSequence(askingTerms, ['which'], ['auxiliary']) ||
     (hasTag(askingTerms, ...COMPARATIVES) && filterTerms(clause, 'gameName').length > 1) ||
     hasTag(clause, 'only');
-  if (!needsGames && !refersBack) return [];
+  const takesName =
+    !hasTag(askingTerms, 'games', 'location', 'nearMe', 'favorites') &&
+    (selectSubject(askingTerms) !== 'games' || hasTag(askingTerms, 'howMany'));
+  const hasNeededName = takesName && filterTerms(clause, 'gameName').some(isNeeded);
+  if (!needsGames && !refersBack && !hasNeededName) return [];
 
   const prices = filterQuantities(clause, 'price');
   return clause.flatMap((term, index) => {
@@ -103,6 +115,14 @@ export function readPreferences(clause: Term[], askingTerms: Term[]): Term[] {
   if (start > 0 && refersBack) {
     return [...filterTerms(clause.slice(0, start), ...NEGATIONS), ...clause.slice(start - 1)];
   }
+  // "Closing games do not interest me."
+  const closingTerms = filterTerms(clause, 'closing').filter(isNeeded);
+  if (
+    closingTerms.length > 0 &&
+    hasTag(clause, ...NEGATIONS) &&
+    !hasTag(askingTerms, 'those', ...CLOSE_TAGS)
+  )
+    return [createImpliedTerm({ tag: 'exclude' }), ...closingTerms];
   const statesStatus =
     hasSequence(clause, ['only', ...NEGATIONS], ['new', 'closing', 'dead']) ||
     (hasTag(clause.slice(0, 2), 'only') &&

@@ -1,4 +1,5 @@
 import { buildWordSet } from '../../text/phraseIndex';
+import { findNegation } from '../games/quantityConditions';
 import { filterQuantities } from '../games/quantityRoles';
 import { selectSubject } from '../selectSubject';
 import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
@@ -14,6 +15,8 @@ import {
   filterTerms,
   hasSequence,
   hasTag,
+  hasText,
+  isNeeded,
   isTagged,
   omitTerms,
   type Term,
@@ -49,16 +52,25 @@ export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
   const [price] = filterQuantities(clause, 'price');
   if (!price || askingTerms.includes(price) || filterQuantities(askingTerms, 'price').length > 0)
     return [];
-  if (hasTag(askingTerms, 'anyPrice', ...OWN_TICKET_TAGS)) return [];
+  if (hasTag(askingTerms, 'anyPrice')) return [];
+  if (hasTag(askingTerms, ...OWN_TICKET_TAGS))
+    return hasText(askingTerms, 'that price') ? [price] : [];
 
   const priceIndex = clause.indexOf(price);
   const conditions = clause.slice(priceIndex + 1);
   const lacksScope =
     selectSubject(askingTerms) === 'games' &&
-    !hasTag(askingTerms, 'gameName', 'statewide', 'but', ...SINGULAR_REFERENCES);
-  const isMaximum = lacksScope && isBudget(price, clause) && !hasTag(askingTerms, 'exactly');
+    filterTerms(askingTerms, 'gameName').every((name) => findNegation(name, askingTerms)) &&
+    !hasTag(askingTerms, 'statewide', 'but') &&
+    (hasTag(askingTerms, 'which') || !hasTag(askingTerms, ...SINGULAR_REFERENCES));
+  const isMaximum =
+    lacksScope &&
+    (isBudget(price, clause) || hasText(askingTerms, 'afford')) &&
+    !hasTag(askingTerms, 'exactly') &&
+    !hasText(askingTerms, 'that price');
   const namesPricePoint =
     price.unit === 'plural' ||
+    (isNeeded(price) && !PAST_VERBS.has(price.previousWord)) ||
     clause[0]?.text === 'if' ||
     price.previousWord === 'paying' ||
     hasTag(askingTerms, 'those', 'exactly') ||

@@ -4,7 +4,8 @@ import type { DateRange, GameSelection, Location } from '../../query';
 import type { NumberUnit } from '../../text/token';
 import type { Concept } from '../../vocabulary/concepts';
 
-const MIN_RELEVANCE = 0.2;
+const MAX_REMARK_RELEVANCE = 0.2;
+const MIN_NEEDED_RELEVANCE = 0.75;
 
 /** One wording of a time has a different range for each kind of question. */
 export interface Period {
@@ -128,5 +129,9 @@ export function isLocative({ tag, previousWord }: Term): boolean {
 }
 
 export function isRemark({ relevance }: Term): boolean {
-  return relevance < MIN_RELEVANCE;
+  return relevance < MAX_REMARK_RELEVANCE;
+}
+
+export function isNeeded({ relevance }: Term): boolean {
+  return relevance >= MIN_NEEDED_RELEVANCE;
 }

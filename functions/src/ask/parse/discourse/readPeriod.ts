@@ -1,0 +1,51 @@
+import type { PeriodBound } from '../../vocabulary/periods';
+import { selectSubject } from '../selectSubject';
+import { applyBound } from '../terms/applyBound';
+import { OWN_TICKET_TAGS } from '../terms/tagGroups';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasTag,
+  isNeeded,
+  type Term,
+  type TermOf,
+} from '../terms/term';
+
+const BOUNDS_BY_WORD = new Map<string, PeriodBound>([
+  ['since', 'since'],
+  ['after', 'after'],
+  ['before', 'before'],
+  ['until', 'until'],
+  ['by', 'until'],
+]);
+
+/** Gives `period` the bound of the reference to it: "since then", "before that day". */
+function inheritBound(period: TermOf<'period'>, reference: Term): Term {
+  const [firstWord = ''] = reference.text.split(' ');
+  const bound = BOUNDS_BY_WORD.get(firstWord) ?? BOUNDS_BY_WORD.get(reference.previousWord);
+  const { startDate, endDate } = period.reportRange;
+  return bound && startDate && endDate ? { ...period, ...applyBound(period, bound) } : period;
+}
+
+/** "I was away yesterday. What was claimed that day?" and "I have been away since May. What is new?" */
+export function readPeriod(clause: Term[], askingTerms: Term[]): Term[] {
+  const periods = filterTerms(clause, 'period');
+  const reference = findTerm(askingTerms, 'thatTime');
+  if (reference) return periods.map((period) => inheritBound(period, reference));
+  if (hasTag(askingTerms, 'period')) return [];
+  if (hasSequence(clause, ['only'], ['period'])) return periods;
+  const lacksPeriod =
+    (selectSubject(askingTerms) !== 'games' ||
+      hasTag(askingTerms, 'start', 'new', 'claimed', ...OWN_TICKET_TAGS)) &&
+    !hasTag(askingTerms, 'vaguePeriod', 'when', 'gameName', 'left', 'all', 'newest');
+  const neededPeriods = periods.filter(
+    (period) =>
+      lacksPeriod &&
+      (isNeeded(period) ||
+        period.text.startsWith('since') ||
+        period.previousWord === 'about' ||
+        hasTag(clause, 'only')),
+  );
+  return neededPeriods.flatMap((period) => [...filterTerms(clause, 'exclude'), period]);
+}

@@ -1,0 +1,56 @@
+import { TICKET_PRICES } from '../terms/composeQuantities';
+import { COMPARATIVES } from '../terms/tagGroups';
+import { filterTerms, hasTag, hasText, isTagged, type Tag, type Term } from '../terms/term';
+
+/** The terms of one group compete for the same role in a question. */
+const COMPETING_TAGS: Tag[][] = [
+  ['gameName', 'unknownGameNumber'],
+  ['location'],
+  ['period'],
+  ['quantity'],
+];
+/** A term loses to a competitor that is this many times as relevant. */
+const MIN_RELEVANCE_RATIO = 2.2;
+/** A less relevant number or date counts only when the question refers to one. */
+const MIN_VALUE_RELEVANCE = 0.05;
+
+function isOutranked(
+  term: Term,
+  contextTerms: readonly Term[],
+  askingTerms: readonly Term[],
+): boolean {
+  const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
+  if (isWholeName && hasTag(askingTerms, 'than', 'those', 'each', ...COMPARATIVES)) return false;
+  const tags = COMPETING_TAGS.find((group) => group.includes(term.tag)) ?? [];
+  const competitors = filterTerms(
+    [...contextTerms, ...filterTerms(askingTerms, 'location')],
+    ...tags,
+  );
+  return competitors.some(({ relevance }) => relevance > MIN_RELEVANCE_RATIO * term.relevance);
+}
+
+function isStrayValue(term: Term, askingTerms: readonly Term[]): boolean {
+  if (term.relevance >= MIN_VALUE_RELEVANCE) return false;
+  if (term.tag === 'quantity') {
+    const refersToAmount =
+      hasTag(askingTerms, 'only', 'those', 'it', 'price', 'atLeast') ||
+      hasText(askingTerms, 'that amount');
+    return !refersToAmount || (term.unit === 'none' && !TICKET_PRICES.includes(Number(term.text)));
+  }
+  return isTagged(term, 'period') && !hasTag(askingTerms, 'thatTime', 'it');
+}
+
+/** Removes Dallas and 1998 from "I left Dallas in 1998, and I am in Plano now". */
+export function removeIrrelevantEntities(
+  clauses: readonly Term[][],
+  askingTerms: readonly Term[],
+): Term[][] {
+  const contextTerms = clauses.flat();
+  return clauses.map((clause) =>
+    clause.filter(
+      (term) =>
+        (hasTag(clause, 'spend') || !isStrayValue(term, askingTerms)) &&
+        !isOutranked(term, contextTerms, askingTerms),
+    ),
+  );
+}
