@@ -17,6 +17,8 @@ import {
 } from './wording';
 
 const DEFAULT_METRIC: Metric = { id: 'topPrizesRemaining' };
+/** Any figure of a pack is shown with these. */
+const PACK_METRICS: Metric[] = [{ id: 'packCost' }, { id: 'packSize' }];
 /** Five rows of this length leave room for the lead and the notes. */
 const MAX_ROWS_LENGTH = 450;
 
@@ -62,6 +64,7 @@ function listShownMetrics({ sort, metrics, selection }: GameQuery): Metric[] {
     ...(sort ? [sort.metric] : []),
     ...metrics,
     ...selection.filters.map(({ metric }) => metric),
+    ...(metrics.some(({ id }) => id.startsWith('pack')) ? PACK_METRICS : []),
   ]).filter(({ id }) => id !== 'price');
   return shownMetrics.length > 0 ? shownMetrics : [DEFAULT_METRIC];
 }

@@ -87,4 +87,55 @@ export const QUERY_CASES = [
     ],
     outcome: 'clarification',
   },
+  {
+    chats: ['how many 100s on Longhorn Loot', 'any 100s left on Longhorn Loot'],
+    substrings: ['$100 prizes'],
+  },
+  { chats: ['how many prizes over 99 left on Longhorn Loot'], substrings: ['prizes over $99'] },
+  { chats: ['which closing game has the most $100s left'], substrings: ['Most $100 prizes left'] },
+  {
+    chats: ['newest ten on sale', 'least sold $10 by percent'],
+    substrings: ['among', '(ticket price $10)'],
+  },
+  { chats: ['$2 each at most, which have the best odds'], substrings: ['ticket price $2 or less'] },
+  { chats: ['million dollar games ranked by profit odds'], substrings: ['top prize $1,000,000'] },
+  {
+    chats: [
+      'games with more than $10 million in unclaimed prizes',
+      'games with more than $10 million left',
+    ],
+    substrings: ['prize money left over $10,000,000'],
+  },
+  { chats: ['games with packs under $300'], substrings: ['pack price under $300'] },
+  { chats: ['pack cost for the 5 dollar ones'], substrings: ['pack price'] },
+  {
+    chats: ['Rank the jackpot odds of the $5 games. Best chance first.'],
+    substrings: ['Best current top prize odds'],
+  },
+  {
+    chats: ['tickets remaining per top prize on Longhorn Loot'],
+    substrings: ['current odds of about'],
+  },
+  { chats: ['$5 games by return, top to bottom'], substrings: ['Highest return'] },
+  { chats: ['closing games by total money left'], substrings: ['prize money left among'] },
+  {
+    chats: ['is any game scheduled to close, and on what date'],
+    substrings: ['close date announced'],
+  },
+  { chats: ['which games have lost no top prizes'], substrings: ['no top prizes claimed'] },
+  {
+    chats: ['which games with half or more of their top prizes left are over 60% sold'],
+    substrings: ['share of top prizes left 50% or more', 'sold over 60%'],
+  },
+  { chats: ['how many packs of Longhorn Loot are left'], outcome: 'unsupported' },
+  {
+    chats: [
+      'best odds at each price point',
+      'games with overall odds better than 1 in 1.2 million',
+      'games where top prizes claimed outnumber top prizes left',
+      'Longhorn Loot vs',
+      'compare odds with Longhorn Loot',
+    ],
+    outcome: 'clarification',
+  },
 ];

@@ -18,6 +18,7 @@ export const FALLBACK_METRIC_RULES: MetricRule[] = [
       ['howMuch', 'most', 'fewest', 'more', 'less'],
     ],
   },
+  { metricId: 'ticketsRemaining', needs: ['left', 'sold', 'howMany', 'lookup'] },
   { metricId: 'ticketsSold', needs: ['sold', 'howMany', 'lookup'] },
   { metricId: 'remainingValue', needs: [['howMuch', 'total'], 'not', 'claimed', 'lookup'] },
   { metricId: 'claimedValue', needs: ['howMuch', 'claimed'] },

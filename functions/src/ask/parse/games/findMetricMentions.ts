@@ -1,5 +1,6 @@
+import { isLowerBetter } from '../../metrics/metricTable';
 import type { Metric } from '../../query';
-import { CLOSE_TAGS, PRIZE_NOUNS } from '../terms/tagGroups';
+import { CLOSE_TAGS, PRIZE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
 import {
   areAdjacent,
   createImpliedTerm,
@@ -47,6 +48,14 @@ function listAmountMeanings(phrase: readonly Term[]): Meaning[] {
   return hasText(phrase, 'how high') && hasTag(phrase, 'prize') ? [{ tag: 'highest' }] : [];
 }
 
+/** "Packs under $300" bounds a price, and "over $10 million left" prize money. */
+function listDollarMeanings(phrase: readonly Term[]): Meaning[] {
+  const amount = filterTerms(phrase, 'quantity').find(({ unit }) => unit === 'dollars');
+  if (!amount || hasTag(phrase, 'price', 'money', 'guarantee')) return [];
+  if (hasTag(phrase, 'pack')) return [{ tag: 'price' }];
+  return isTagged(phrase[phrase.indexOf(amount) + 1], 'left') ? [{ tag: 'money' }] : [];
+}
+
 /** "Jackpot odds" is one metric, whatever else the phrase says about the jackpot. */
 function namesTopPrizeOdds(phrase: readonly Term[]): boolean {
   return phrase.some(
@@ -61,6 +70,12 @@ function namesTopPrizeOdds(phrase: readonly Term[]): boolean {
 /** "How many are unsold?" */
 function impliesTickets(phrase: readonly Term[]): boolean {
   return hasText(phrase, 'unsold', 'in circulation') && !hasTag(phrase, 'games', ...PRIZE_NOUNS);
+}
+
+/** "tickets left per top prize", "tickets for each remaining jackpot" */
+function dividesTickets(phrase: readonly Term[]): boolean {
+  const divisor = phrase.find(({ previousWord }) => /^(per|each|every)$/.test(previousWord));
+  return hasTag(phrase, 'tickets') && isTagged(divisor, 'topPrize', 'prizeAmount', 'left');
 }
 
 function matchRule({ needs, unless = [], absorbs = [] }: MetricRule, terms: Term[]): Term[] | null {
@@ -82,7 +97,9 @@ function applyRules(
     ...(statesAge(phrase) && !hasTag(phrase, ...CLOSE_TAGS) ? [{ tag: 'start' } as const] : []),
     ...(namesTopPrizeOdds(phrase) ? [{ tag: 'win' } as const] : []),
     ...(impliesTickets(phrase) ? [{ tag: 'tickets' } as const] : []),
+    ...(isLookup && dividesTickets(phrase) ? [{ tag: 'odds' } as const] : []),
     ...listAmountMeanings(phrase),
+    ...listDollarMeanings(phrase),
     ...(phrase.some(({ previousWord }) => previousWord === 'by')
       ? [{ tag: 'sortBy' } as const]
       : []),
@@ -107,18 +124,31 @@ function applyRules(
   return mentions;
 }
 
+/** In "rank the jackpot odds, best chance first", the plain odds repeat the specific ones. */
+function resolvePlainOdds(mention: MetricMention, mentions: MetricMention[]): MetricMention {
+  if (mention.metric.id !== 'overallOdds' || hasTag(mention.terms, 'overall', 'win'))
+    return mention;
+  const antecedent = mentions.find(
+    ({ metric, phrase }) =>
+      metric.id !== 'overallOdds' &&
+      isLowerBetter(metric.id) &&
+      !hasTag(phrase, 'quantity', 'and', ...SUPERLATIVES),
+  );
+  return antecedent ? { ...mention, metric: antecedent.metric } : mention;
+}
+
 export function findMetricMentions(phrases: readonly Term[][], isLookup: boolean): MetricMention[] {
   const mentions = phrases.flatMap((phrase) => applyRules(METRIC_RULES, phrase, isLookup));
   const fallbackPhrases = phrases.filter(
     (phrase) =>
       mentions.length === 0 ||
       ((isLookup
-        ? hasTag(phrase, 'howMuch', 'onSale')
-        : hasSequence(phrase, ['most', 'fewest'], ['sold'])) &&
+        ? hasTag(phrase, 'howMuch', 'onSale') || hasSequence(phrase, ['howMany'], ['tickets'])
+        : hasSequence(phrase, ['most', 'fewest'], ['sold', 'tickets'])) &&
         !mentions.some((m) => m.phrase === phrase)),
   );
   return [
-    ...mentions,
+    ...(isLookup ? mentions : mentions.map((mention) => resolvePlainOdds(mention, mentions))),
     ...fallbackPhrases.flatMap((phrase) =>
       applyRules(FALLBACK_METRIC_RULES, phrase, isLookup)
         .slice(0, 1)

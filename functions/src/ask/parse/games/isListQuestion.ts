@@ -35,7 +35,13 @@ function asksByStatus(terms: readonly Term[]): boolean {
     'quantity',
     'period',
   );
-  const isNoun = terms.some(({ article, tag }) => article === 'the' && STATUS_TAGS.includes(tag));
+  const isNoun = terms.some(
+    ({ article, previousWord, tag }) =>
+      article === 'the' && previousWord !== 'on' && STATUS_TAGS.includes(tag),
+  );
+  // "ending before February with a jackpot left"
+  const opensWithDate = isTagged(terms[0], ...STATUS_TAGS) && isTagged(terms[1], 'period');
+  if (opensWithDate && hasTag(terms, 'and', 'connector')) return true;
   return !isNoun && hasSequence(contentTerms, ['what', 'any', 'howMany'], STATUS_TAGS);
 }
 

@@ -71,7 +71,7 @@ const PAIR_RULES: PairRule[] = [
       (first.text === 'not' && phrase[phrase.indexOf(first) - 1]?.tag === 'overall')) &&
     isTagged(
       second,
-      'topPrize',
+      ...PRIZE_NOUNS,
       'odds',
       'printed',
       'overall',

@@ -92,9 +92,11 @@ export const METRIC_RULES: MetricRule[] = [
     absorbs: ['start', 'new'],
   },
   { metricId: 'printedPrizeOdds', needs: ['odds', 'prizeAmount', 'printed'], absorbs: ODDS_WORDS },
+  { metricId: 'prizeOdds', needs: ['odds', 'prizeAmount', 'topPrize', 'best'], unless: LEFT },
   { metricId: 'prizeOdds', needs: ['odds', 'prizeAmount'], absorbs: ODDS_WORDS },
   { metricId: 'printedTopPrizeOdds', needs: ['odds', 'topPrize', 'printed'], absorbs: ODDS_WORDS },
   { metricId: 'topPrizeOdds', needs: ['odds', 'topPrize', 'win'], absorbs: ODDS_WORDS },
+  { metricId: 'topPrizeOdds', needs: ['odds', 'topPrize', 'tickets', 'lookup'] },
   {
     metricId: 'topPrizeOdds',
     needs: ['odds', 'topPrize'],

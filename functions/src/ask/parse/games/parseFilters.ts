@@ -91,16 +91,19 @@ function readDateFilter(period: TermOf<'period'>, context: FilterContext): Filte
 
 /** Reads the condition that a bare mention states: "with top prizes left", "closing". */
 function readImpliedFilter({ metric, phrase }: MetricMention, today: IsoDate): Filter | null {
+  const predicate = phrase.slice(phrase.findIndex(({ tag }) => tag === 'topPrize'));
   const coversAll =
     hasTag(phrase, 'untouched') ||
     hasSequence(
       omitTerms(phrase, 'it', 'printed'),
       ['all', 'newest'],
-      ['topPrize', 'claimed', 'left', 'gone', 'still'],
-    );
+      ['topPrize', 'claimed', 'left', 'gone'],
+    ) ||
+    // "the jackpots are all still there", but not "they all still have jackpots"
+    hasSequence(predicate, ['all'], ['still']);
   const hasLostOne = phrase.some(
-    ({ tag, article, previousWord }) =>
-      tag === 'topPrize' && article === 'a' && previousWord === 'lost',
+    ({ article, previousWord, text }) =>
+      previousWord === 'lost' && (article === 'a' || ['no', 'any'].includes(text)),
   );
   const createFilter = (condition: Condition, id = metric.id): Filter => ({
     metric: { ...metric, id },
@@ -155,6 +158,8 @@ export function applyNegations(filters: FilterMention[], terms: readonly Term[])
   return filterTerms(terms, ...NEGATIONS).reduce((currentFilters, negation) => {
     if (currentFilters.some(({ usedTerms }) => usedTerms.includes(negation))) return currentFilters;
     const candidates = currentFilters
+      // "Nor" opens another condition, and never cancels a negation.
+      .filter(({ usedTerms }) => negation.text !== 'nor' || !hasTag(usedTerms, ...NEGATIONS))
       .map(({ mention }) => mention)
       .filter(({ phrase }) => phrase.includes(negation));
     const target = findNearestMention(negation, candidates, terms);

@@ -3,11 +3,13 @@ import { removeDuplicates } from '../../collections';
 import { satisfiesCondition, type Condition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
 import { hasWhereCondition, selectSubject } from '../selectSubject';
-import { SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
+import { NEGATIONS, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import {
   areAdjacent,
   filterTerms,
+  hasSequence,
   hasTag,
+  hasText,
   isTagged,
   omitTerms,
   type Term,
@@ -49,6 +51,12 @@ function resolveName(name: NameTerm, priceFilters: readonly Filter[]): readonly 
   return preferences.reduce(preferGames, name.familyGames);
 }
 
+/** "the Lucky 7s", where one game is named Lucky 7 */
+function isPluralName({ article, exactGames, text }: NameTerm): boolean {
+  const [game, ...editions] = exactGames.filter(isOpenGame);
+  return article === 'the' && editions.length === 0 && text === `${game?.name.toLowerCase()}s`;
+}
+
 /** Returns true when `name` stands for every game that has it: "loteria games". */
 function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   const nearbyTerms = omitTerms(terms, 'quantity', 'auxiliary', 'new', 'onSale', 'closed');
@@ -60,6 +68,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   if (NAME_SUFFIX.test(name.text)) return true;
   if (name.familyGames.filter(isGameOnSale).length < 2) return false;
   if (isTagged(previous, 'which', 'all', 'each') || hasTag(terms, 'anyPrice')) return true;
+  if (isPluralName(name)) return true;
   // Beside a whole name, a partial one is one game too: "Lucky 7 Doubler and Multiplier".
   const isListed =
     isTagged(previous, 'and', 'or') &&
@@ -103,7 +112,16 @@ function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
   });
 }
 
+/** "Is the new Mega Loteria better than the old one?" */
+function comparesEditions(terms: readonly Term[]): boolean {
+  const namesOtherEdition =
+    terms.some(({ text }) => text.endsWith('than 1')) ||
+    hasSequence(omitTerms(terms, 'only'), ['than', 'or'], ['pronoun', 'new', 'newest', 'oldest']);
+  return namesOtherEdition && filterTerms(terms, 'gameName', 'selection').length === 1;
+}
+
 function readEdition(terms: readonly Term[]): GameSelection['edition'] {
+  if (comparesEditions(terms)) return undefined;
   const adjective = terms.find(
     (term, index) =>
       /^(new|newer|newest|latest|older|oldest)$/.test(term.text) &&
@@ -113,9 +131,19 @@ function readEdition(terms: readonly Term[]): GameSelection['edition'] {
   return adjective && (adjective.tag === 'oldest' ? 'oldest' : 'newest');
 }
 
+/** A later word can make the only number a maximum: "$2 each at most", "$7, what can I afford?" */
+function readPrice(price: TermOf<'quantity'>, terms: readonly Term[]): Condition {
+  const laterTerms = terms.slice(terms.indexOf(price));
+  const hasBound = hasTag(laterTerms, 'atMost', 'orLess') || hasText(laterTerms, 'afford');
+  const isOnlyOperand =
+    !price.comparator && filterTerms(terms, 'quantity', ...NEGATIONS).length === 1;
+  if (hasBound && isOnlyOperand) return { operator: 'atMost', values: price.values };
+  return readCondition(price, terms);
+}
+
 /** A game has one price, so "$5 games and $10 games" are alternatives. */
 function readPriceFilters(prices: readonly TermOf<'quantity'>[], terms: readonly Term[]): Filter[] {
-  const conditions = prices.map((price) => readCondition(price, terms));
+  const conditions = prices.map((price) => readPrice(price, terms));
   const areAlternatives =
     conditions.length > 1 &&
     hasTag(terms, 'and', 'or') &&
@@ -158,7 +186,9 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
   });
   const priceNouns = terms.filter(
     (term, index) =>
-      term.tag === 'price' && prices.some((price) => Math.abs(terms.indexOf(price) - index) === 1),
+      term.tag === 'price' &&
+      !isTagged(terms[index - 1], 'pack') &&
+      prices.some((price) => Math.abs(terms.indexOf(price) - index) === 1),
   );
   const usedTerms = [...prices, ...allNames].flatMap((term) => [term, findNegation(term, terms)]);
   return {

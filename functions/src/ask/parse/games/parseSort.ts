@@ -42,7 +42,7 @@ function getDirection(term: Term, { metric, terms, phrase }: MetricMention): Sor
   const isUnfavorable = isTagged(term, ...UNFAVORABLE_TAGS) !== isInverted;
   if (!isLowerBetter(metric.id)) return isUnfavorable ? 'ascending' : 'descending';
   const meansSmallestNumber =
-    term.tag === 'lowest' && terms.some(({ text }) => /^(odds|1 in)/.test(text));
+    isTagged(term, 'lowest', 'smaller') && terms.some(({ text }) => /^(odds|1 in)/.test(text));
   return isUnfavorable && !meansSmallestNumber ? 'descending' : 'ascending';
 }
 
@@ -71,16 +71,29 @@ function readSort(term: Term, mentions: MetricMention[], terms: readonly Term[])
   return [{ metric: mention.metric, direction, term, mention }];
 }
 
+/** Returns false for the end of "top to bottom", and for "their last top prize". */
+function statesOrder(term: Term, terms: readonly Term[]): boolean {
+  const index = terms.indexOf(term);
+  const endsRange =
+    term.previousWord === 'to' &&
+    term.article === '' &&
+    hasTag(terms.slice(0, index), ...SUPERLATIVES);
+  return !endsRange && !(term.text === 'last' && isTagged(terms[index + 1], 'topPrize'));
+}
+
 /** Returns each ordering that the terms ask for, the most explicit first. */
 export function parseSorts(terms: readonly Term[], mentions: MetricMention[]): SortMention[] {
-  const superlatives = filterTerms(terms, ...SUPERLATIVES, 'maxWin');
+  const orderTerms = terms.filter((term) => statesOrder(term, terms));
+  const superlatives = filterTerms(orderTerms, ...SUPERLATIVES, 'maxWin');
   // "Top" yields to any other superlative: "the top 3 with the worst odds".
   const rankingTermsByStrength = [
     superlatives.filter((term) => term.text !== 'top'),
     superlatives,
     filterTerms(terms, ...COMPARATIVES),
     terms.filter(
-      (term) => term.previousWord === 'by' && mentions.some((m) => m.terms.includes(term)),
+      (term) =>
+        term.previousWord === 'by' &&
+        (term.tag === 'total' || mentions.some((m) => m.terms.includes(term))),
     ),
     filterTerms(terms, 'sortBy'),
     filterTerms(hasTag(terms, 'quantity', 'not') ? [] : terms, 'soldOut'),

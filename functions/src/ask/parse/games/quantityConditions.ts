@@ -60,6 +60,9 @@ function findTopPrizeExclusion(
 export function findNegation(term: Term, terms: readonly Term[]): Term | undefined {
   const earlierTerms = omitTerms(terms.slice(0, terms.indexOf(term)), ...TRANSPARENT_TAGS);
   const previous = earlierTerms.at(-1);
+  // "except Cowboys and Cashword"
+  if (term.tag === 'gameName' && previous?.tag === 'gameName' && term.previousWord === 'and')
+    return findNegation(previous, terms);
   return isTagged(previous, ...NEGATIONS)
     ? previous
     : findTopPrizeExclusion(term, earlierTerms, terms);

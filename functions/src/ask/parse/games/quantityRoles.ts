@@ -6,6 +6,7 @@ import {
   isImpliedPrice,
   isPriceOfGames,
   isPriceOfName,
+  isRankedPrice,
   isStatedPrice,
   isTicketNickname,
 } from './roles/priceRules';
@@ -15,19 +16,25 @@ import {
   isBeforePrize,
   isBesideTopPrize,
   isCountedInGame,
+  isCountedPrize,
   isNotGamePrice,
 } from './roles/prizeRules';
 
 /** A `threshold` belongs to the nearest metric of its unit. */
 type QuantityRole = 'price' | 'prizeAmount' | 'topPrizeAmount' | 'limit' | 'rateUnit' | 'threshold';
 
+/** No prize is larger, so a bound of this size is on prize money. */
+const MIN_UNAMBIGUOUS_TOTAL = 10_000_000;
+
 /** "1 in 4", "80%", "0.75" */
 function hasMetricUnit({ quantity: { unit, values } }: Surroundings): boolean {
   return ['odds', 'percent', 'cents', 'ordinal'].includes(unit) || Math.max(...values) < 1;
 }
 
-/** "over $50M in prize money", "a score above 80" */
+/** "over $50M in prize money", "a score above 80", "a return above $1" */
 function isBesideMetric({ quantity, isMoney, isPriceSized, noun, head }: Surroundings): boolean {
+  const exceedsOneDollar = quantity.comparator === 'above' && Math.max(...quantity.values) === 1;
+  if (exceedsOneDollar && head?.tag === 'return' && head.end === quantity.start) return true;
   const isPriceWording =
     isMoney ||
     (quantity.unit === 'plural' && (quantity.previousWord !== 'in' || head?.tag !== 'score'));
@@ -45,12 +52,17 @@ function isRateUnit({ quantity, previous, noun }: Surroundings): boolean {
   return previous?.tag === 'return' && quantity.text === 'dollar' && quantity.article === '';
 }
 
-/** "over $75 million unclaimed in total", "under 4 million unsold" */
-function isGameTotal({ quantity, isPriceSized, next, terms }: Surroundings): boolean {
+/** "over $75M unclaimed in total", "over $30M in unclaimed prizes", "under 4 million unsold" */
+function isGameTotal({ quantity, isPriceSized, next, head, terms }: Surroundings): boolean {
   if (isPriceSized || !quantity.comparator) return false;
   const isSum =
     isTagged(next, 'total', 'left') && hasTag(terms, 'total') && !hasTag(terms, 'howMany', 'prize');
-  return isSum || (next?.text === 'unsold' && quantity.unit !== 'dollars');
+  const isValue =
+    quantity.unit === 'dollars' &&
+    next?.tag === 'left' &&
+    (next.previousWord === 'in' ||
+      (!head && Math.min(...quantity.values) >= MIN_UNAMBIGUOUS_TOTAL));
+  return isSum || isValue || (next?.text === 'unsold' && quantity.unit !== 'dollars');
 }
 
 /** "the biggest prize left is under $10,000", "a bigger prize than $5 million" */
@@ -70,9 +82,11 @@ const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
   [isRateUnit, 'rateUnit'],
   [isGameCount, 'limit'],
   [isTicketNickname, 'price'],
+  [isRankedPrice, 'price'],
   [isResultCount, 'limit'],
   [isBesideTopPrize, 'topPrizeAmount'],
   [isBeforePrize, 'prizeAmount'],
+  [isCountedPrize, 'prizeAmount'],
   [isPriceOfName, 'price'],
   [isCountedInGame, 'prizeAmount'],
   [isNotGamePrice, 'prizeAmount'],

@@ -53,7 +53,7 @@ function findNoun(quantity: Term, laterTerms: readonly Term[]): Term | undefined
   const [next] = laterTerms;
   // "$100 on a ticket" and "$500 on Cowboys" qualify no noun.
   const isDetached =
-    !areAdjacent(quantity, next) && ['on', 'for', 'from'].includes(next?.previousWord ?? '');
+    !areAdjacent(quantity, next) && ['on', 'for', 'from', 'off'].includes(next?.previousWord ?? '');
   return isDetached
     ? undefined
     : laterTerms.find((term) => !isTagged(term, 'gameName', 'new', 'total', 'overall'));

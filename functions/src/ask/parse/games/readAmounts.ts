@@ -1,6 +1,6 @@
 import type { Filter } from '../../query';
 import { PRIZE_STATES } from '../terms/tagGroups';
-import { hasSequence, hasTag, omitTerms, type Term, type TermOf } from '../terms/term';
+import { filterTerms, hasSequence, hasTag, omitTerms, type Term, type TermOf } from '../terms/term';
 import { completeThresholds } from './completeThresholds';
 import { findNegation, readCondition } from './quantityConditions';
 import { filterQuantities } from './quantityRoles';
@@ -23,6 +23,10 @@ function removeTopPrizeAmounts(phrase: Term[], amounts: readonly Term[]): Term[]
 
   const usedTerms = phraseAmounts.flatMap((amount) => [amount, findNegation(amount, phrase)]);
   const rest = phrase.filter((term) => !usedTerms.includes(term));
+  // In "a $1M top prize, best jackpot odds", the second noun names another figure.
+  const [amountNoun, otherNoun] = filterTerms(rest, 'topPrize');
+  if (otherNoun && !hasTag(rest, ...PRIZE_STATES))
+    return rest.filter((term) => term !== amountNoun);
   const statesMore =
     hasTag(rest, ...PRIZE_STATES, 'quantity') ||
     hasSequence(rest, ['howMany', 'most', 'fewest', 'odds', 'win'], ['topPrize']) ||

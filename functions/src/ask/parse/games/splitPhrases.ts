@@ -42,6 +42,7 @@ const CONTINUATION_TAGS: Tag[] = [
 function qualifiesOdds(phrase: readonly Term[], oddsPhrase: readonly Term[]): boolean {
   const isQualifier =
     hasTag(phrase, 'breakEven', 'profit') ||
+    (hasTag(phrase, 'request') && hasSequence(phrase, ['win'], ['prizeAmount', 'topPrize'])) ||
     (hasTag(phrase, 'prizeAmount') && hasSequence(oddsPhrase, ['odds'], ['it'])) ||
     (hasTag(phrase, 'topPrize', 'prizeAmount') &&
       omitTerms(phrase, ...PRIZE_NOUNS, 'prizeAmount', 'comma', 'win', 'only').length === 0);
@@ -68,7 +69,7 @@ function continuesPhrase(phrase: readonly Term[], previousPhrase: readonly Term[
   // "odds that I hit the jackpot"; "leave out games that are closing"
   const isComplement =
     opener?.tag === 'connector' &&
-    (isTagged(omitTerms(previousPhrase, ...GAME_NOUNS, 'any').at(-1), ...NEGATIONS) ||
+    (isTagged(omitTerms(previousPhrase, ...GAME_NOUNS, 'any', 'those').at(-1), ...NEGATIONS) ||
       (opener.text === 'that' && hasTag(phrase, 'win', 'profit')));
   const hasOwnNoun = hasTag(phrase, 'money') && !hasTag(previousPhrase, 'prize');
   return (
@@ -92,6 +93,17 @@ function endsRelativeClause(term: Term, piece: readonly Term[], terms: readonly 
   );
 }
 
+/** "games with half of their jackpots left | are over 60% sold" */
+function opensPredicate(term: Term, piece: readonly Term[], terms: readonly Term[]): boolean {
+  return (
+    ['is', 'are'].includes(term.text) &&
+    ['with', 'that'].includes(piece[0]?.text ?? '') &&
+    hasTag(piece, 'left', 'still') &&
+    hasTag(piece, ...PRIZE_NOUNS) &&
+    isTagged(terms[terms.indexOf(term) + 1], 'quantity', 'exactly')
+  );
+}
+
 /** Splits the terms into phrases, so that the words of two conditions do not combine. */
 export function splitPhrases(terms: readonly Term[]): Term[][] {
   const pieces: Term[][] = [];
@@ -99,7 +111,8 @@ export function splitPhrases(terms: readonly Term[]): Term[][] {
     if (
       pieces.length === 0 ||
       isTagged(term, ...PHRASE_OPENERS) ||
-      endsRelativeClause(term, pieces.at(-1) ?? [], terms)
+      endsRelativeClause(term, pieces.at(-1) ?? [], terms) ||
+      opensPredicate(term, pieces.at(-1) ?? [], terms)
     )
       pieces.push([]);
     pieces.at(-1)?.push(term);

@@ -2,10 +2,11 @@ import { countDaysBetween } from '@prizetally/domain/dates';
 import { groupBy } from '../../collections';
 import { METRICS } from '../../metrics/metricTable';
 import type { Problem } from '../../query';
+import type { MetricMention } from '../games/findMetricMentions';
 import type { FilterContext, FilterMention } from '../games/parseFilters';
 import type { SortMention } from '../games/parseSort';
 import { CLOSE_TAGS, COMPARATIVES, NEGATIONS } from '../terms/tagGroups';
-import { filterTerms, hasTag, isTagged, type Term } from '../terms/term';
+import { filterTerms, hasTag, hasText, isTagged, type Term } from '../terms/term';
 import { hasPastPeriod } from './parseLookup';
 
 /** "The best odds this week" asks for the current figures. */
@@ -20,6 +21,17 @@ function findMixedUnits(filters: readonly FilterMention[]): Term[] {
     );
     return others.filter(({ unit }) => unit !== first?.unit);
   });
+}
+
+/** No filter compares two figures of one game: "jackpots claimed outnumber jackpots left". */
+function findComparedFigures({ phrase }: MetricMention): Term[] {
+  if (hasTag(phrase, 'quantity')) return [];
+  const hasTwoStates = hasTag(phrase, 'claimed') && hasTag(phrase, 'left', 'printed');
+  return filterTerms(phrase, hasTwoStates ? 'topPrize' : 'odds').slice(1);
+}
+
+function isSameOrder(sort: SortMention, other: SortMention | undefined): boolean {
+  return sort.metric.id === other?.metric.id && sort.direction === other.direction;
 }
 
 /** Returns the terms that could change the list and that no filter or sort accounts for. */
@@ -38,7 +50,7 @@ function findUnclearTerms(
     .flat();
   const idleMentions = mentions.filter(
     (mention) =>
-      mention.phrase[0]?.text === 'that' &&
+      hasText(filterTerms(mention.phrase.slice(0, 1), 'connector'), 'that', 'where') &&
       !hasTag(mention.terms, 'new') &&
       ![...filters, ...sorts].some((use) => use.mention?.phrase === mention.phrase),
   );
@@ -57,8 +69,9 @@ function findUnclearTerms(
         ),
     ),
     ...findMixedUnits(filters),
+    ...(sorts.length === 0 ? mentions.flatMap(findComparedFigures) : []),
     // A list has one order, and its filters combine with "and" only.
-    ...sorts.filter(({ metric }) => metric.id !== sorts[0]?.metric.id).map(({ term }) => term),
+    ...sorts.filter((sort) => !isSameOrder(sort, sorts[0])).map(({ term }) => term),
     ...filterTerms(filters.length > 1 ? terms : [], 'or'),
     // An unknown word may reverse an implied condition: "with the top prizes snaffled".
     ...filterTerms(impliedPhrases, 'unknown'),

@@ -1,10 +1,11 @@
-import type { Problem } from '../../query';
+import type { GameQuery, Problem } from '../../query';
 import type { MetricMention } from '../games/findMetricMentions';
 import { TRAILING_COMPARATORS } from '../terms/composeQuantities';
-import { STORE_NOUNS } from '../terms/tagGroups';
+import { GAME_NOUNS, STORE_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
 import { areAdjacent, filterTerms, hasSequence, hasTag, isTagged, type Term } from '../terms/term';
 
-const OMISSION = /counting|including|exclud|without|minus|besides|other than|a(part|side) from/;
+const OMISSION =
+  /not count|counting|includ|exclud|skip|leave out|without|minus|besides|other than|a(part|side) from/;
 
 /** Returns the terms that could change the figure of `mention`, and that it does not account for. */
 function findUnclearTerms({ terms, phrase, isFallback }: MetricMention): Term[] {
@@ -38,17 +39,43 @@ function findOmittedTier(terms: readonly Term[], mentions: readonly MetricMentio
   );
 }
 
+/** "Which $10 game has the best odds?" ranks several games, so a single name has another role in it. */
+function findStrayName({ selection }: GameQuery, terms: readonly Term[]): Term[] {
+  const ranksGames =
+    hasTag(terms, ...SUPERLATIVES) &&
+    hasSequence(terms, ['which'], [...GAME_NOUNS, 'quantity', 'other', 'return']);
+  return ranksGames && selection.namedGameIds.length === 1 ? filterTerms(terms, 'gameName') : [];
+}
+
+/** "Those prizes" needs an amount. */
+function findUnresolvedPrize(terms: readonly Term[]): Term[] {
+  const nouns = hasTag(terms, 'quantity', 'prizeAmount', 'topPrize') ? [] : terms;
+  return filterTerms(nouns, 'prize').filter((noun) => /^(those|exact)$/.test(noun.previousWord));
+}
+
+/** "which stores have it", "how many packs", "is H-E-B sold out" */
+function asksForStock(terms: readonly Term[]): boolean {
+  return (
+    hasSequence(terms, ['which', 'what'], STORE_NOUNS) ||
+    hasSequence(terms, ['location'], ['soldOut']) ||
+    filterTerms(terms, 'pack').some(
+      ({ previousWord, text }) => ['many', 'which'].includes(previousWord) && text.endsWith('s'),
+    )
+  );
+}
+
 /** Returns the problem of a lookup whose figures may not be the ones asked for. */
 export function findLookupProblem(
+  query: GameQuery,
   terms: readonly Term[],
   mentions: readonly MetricMention[],
 ): Problem | null {
-  if (hasSequence(terms, ['which', 'what'], STORE_NOUNS)) {
-    return { kind: 'unsupportedTopic', topic: 'stock' };
-  }
+  if (asksForStock(terms)) return { kind: 'unsupportedTopic', topic: 'stock' };
   const [unclearTerm] = [
     ...mentions.flatMap(findUnclearTerms),
     ...findOmittedTier(terms, mentions),
+    ...findStrayName(query, terms),
+    ...findUnresolvedPrize(terms),
   ];
   return unclearTerm ? { kind: 'unclearWords', text: unclearTerm.text } : null;
 }

@@ -1,5 +1,5 @@
 import { areContradictory } from '../../metrics/condition';
-import { METRICS, type MetricUnit } from '../../metrics/metricTable';
+import { METRICS, type MetricId, type MetricUnit } from '../../metrics/metricTable';
 import type { Filter, GameQuery, Problem } from '../../query';
 import { filterQuantities } from '../games/quantityRoles';
 import { CLOSE_TAGS, TOPIC_TAGS } from '../terms/tagGroups';
@@ -19,6 +19,13 @@ type Guard = (query: GameQuery, terms: readonly Term[]) => Term | undefined;
 
 const CONTINUOUS_UNITS: MetricUnit[] = ['cents', 'ratio', 'percent'];
 const PERCENT_BOUNDS = [0, 100];
+
+/** A threshold outside its metric's range belongs to another figure, or to none. */
+const PLAUSIBLE_RANGES: Partial<Record<MetricId, [number, number]>> = {
+  overallOdds: [1, 10],
+  returnPerDollar: [0.2, 2],
+  score: [5, 100],
+};
 
 function measureSameFigure(first: Filter, second: Filter): boolean {
   return first.metric.id === second.metric.id && !first.metric.prizes && !second.metric.prizes;
@@ -46,6 +53,7 @@ const findLostComparison: Guard = ({ selection, sort }, terms) => {
       condition.values.length === 1 &&
       !condition.isNegated &&
       (metric.id === sort?.metric.id ||
+        (METRICS[metric.id].unit === 'odds' && metric.id !== 'overallOdds') ||
         (CONTINUOUS_UNITS.includes(METRICS[metric.id].unit) &&
           !condition.values.some((value) => PERCENT_BOUNDS.includes(value)))),
   );
@@ -102,6 +110,21 @@ const findUnknownSuperlative: Guard = ({ sort }, terms) =>
       isTagged(terms[index + 1], ...TOPIC_TAGS),
   );
 
+const findImplausibleThreshold: Guard = ({ selection }, terms) => {
+  const isImplausible = selection.filters.some(({ metric, condition }) => {
+    const [minimum, maximum] = PLAUSIBLE_RANGES[metric.id] ?? [-Infinity, Infinity];
+    return condition.values.some((value) => value < minimum || value > maximum);
+  });
+  return isImplausible ? filterQuantities(terms, 'threshold').at(-1) : undefined;
+};
+
+/** A ranking or an aggregate has no groups: "the best odds at each price". */
+const findPriceGrouping: Guard = ({ sort, aggregate }, terms) =>
+  filterTerms(sort || aggregate ? terms : [], 'price').find(
+    ({ previousWord, text }) =>
+      ['each', 'every', 'per'].includes(previousWord) && !text.startsWith('cost'),
+  );
+
 const GUARDS: Guard[] = [
   findContradiction,
   findLostComparison,
@@ -109,6 +132,8 @@ const GUARDS: Guard[] = [
   findLostCondition,
   findComparedPrice,
   findLostBound,
+  findImplausibleThreshold,
+  findPriceGrouping,
   findUnknownSuperlative,
   (_, terms) => findUnknownTime(terms),
 ];

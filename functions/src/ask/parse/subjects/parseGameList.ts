@@ -40,7 +40,8 @@ function isAskedFor({ terms, phrase }: MetricMention): boolean {
     const next = wording[index + 1];
     const isCounted = isTagged(next, ...PRIZE_NOUNS, 'prizeAmount', 'money', 'tickets', 'left');
     return (
-      term.tag === 'when' ||
+      // In "which are closing, and when?", the condition precedes the question.
+      (term.tag === 'when' && wording.slice(index).some((later) => terms.includes(later))) ||
       (isTagged(term, 'howMany', 'howMuch') && isCounted && terms.some((own) => own === next))
     );
   });
@@ -85,18 +86,18 @@ function isCondition(mention: MetricMention, terms: readonly Term[]): boolean {
   );
 }
 
+function isSummed(mention: MetricMention, terms: readonly Term[]): boolean {
+  const { metric, phrase } = mention;
+  const namesTotal =
+    hasTag(phrase, 'total') && !hasTag(phrase, 'quantity') && !hasTag(terms, 'howMany', 'which');
+  return METRICS[metric.id].isAdditive === true && (isAskedFor(mention) || namesTotal);
+}
+
 function readAggregate(terms: readonly Term[], mentions: MetricMention[]): GameQuery['aggregate'] {
   const [first] = mentions;
   if (hasTag(terms, 'average') && first && first.metric.id !== 'returnPerDollar') return 'average';
-  const isSummed = mentions.some(
-    (mention) =>
-      METRICS[mention.metric.id].isAdditive &&
-      (isAskedFor(mention) ||
-        (hasTag(mention.phrase, 'total') &&
-          !hasTag(mention.phrase, 'quantity') &&
-          !hasTag(terms, 'howMany', 'which'))),
-  );
-  if (isSummed) return hasTag(terms, 'each') ? null : 'sum';
+  if (mentions.some((mention) => isSummed(mention, terms)))
+    return hasTag(terms, 'each') ? null : 'sum';
   return hasTag(terms, 'howMany') && !mentions.some(({ metric }) => metric.id === 'packSize')
     ? 'count'
     : null;
@@ -172,6 +173,10 @@ export function parseGameList(
     ...(sort ? selection.namedGameIds.map((id) => compareWithGame(sort, id)) : []),
   ];
   const status = readStatus(terms, filters, isPastTense);
+  const aggregate = sort ? null : readAggregate(terms, mentions);
+  const askedMentions = mentions.filter(
+    aggregate === 'sum' ? (mention) => isSummed(mention, terms) : isAskedFor,
+  );
   const query: GameQuery = {
     subject: 'games',
     selection: {
@@ -180,10 +185,10 @@ export function parseGameList(
       filters: [...selection.filters, ...filters],
       status: status ?? selection.status,
     },
-    metrics: [...mentions.filter(isAskedFor), ...mentions].map(({ metric }) => metric),
+    metrics: [...askedMentions, ...mentions].map(({ metric }) => metric),
     sort,
     limit: readLimit(question),
-    aggregate: sort ? null : readAggregate(terms, mentions),
+    aggregate,
     hasLocation: hasTag(terms, 'location', 'nearMe'),
   };
 

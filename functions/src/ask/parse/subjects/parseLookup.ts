@@ -12,15 +12,7 @@ import { parseEditionFilters } from '../games/parseEditionFilters';
 import { parseSorts } from '../games/parseSort';
 import type { Amounts } from '../games/readAmounts';
 import { PAST_AUXILIARIES } from '../terms/tagGroups';
-import {
-  filterTerms,
-  hasSequence,
-  hasTag,
-  hasText,
-  isTagged,
-  omitTerms,
-  type Term,
-} from '../terms/term';
+import { filterTerms, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
 import { findLookupProblem } from './findLookupProblem';
 
 /** "$500 and $1,000 prizes" asks for two figures, not for their sum. */
@@ -42,10 +34,17 @@ function listReadings({ metric, phrase, isFallback }: MetricMention): Metric[] {
 
 /** "Cowboys versus the one next to it" compares one game with nothing that is known. */
 function lacksSecondGame({ selection }: GameQuery, terms: readonly Term[]): boolean {
-  return (
-    selection.namedGameIds.length === 1 &&
-    hasSequence(omitTerms(terms, 'those'), ['than', 'betterThan', 'worseThan'], ['pronoun', 'game'])
-  );
+  if (selection.namedGameIds.length !== 1) return false;
+  const wording = omitTerms(terms, 'those');
+  const hasPeers = hasTag(terms, 'quantity', 'games');
+  return wording.some((term, index) => {
+    const [subject, object] = [wording[index - 1], wording[index + 1]];
+    const isUnnamedGame = isTagged(object, 'pronoun', 'game') || object?.text === 'that 1';
+    if (term.text === 'with' && hasText(terms, 'compare'))
+      return isUnnamedGame || (isTagged(object, 'gameName') && !hasPeers);
+    const isCutOff = !object && !hasPeers && term.text === 'vs' && isTagged(subject, 'gameName');
+    return isTagged(term, 'than', 'betterThan', 'worseThan') && (isUnnamedGame || isCutOff);
+  });
 }
 
 export function hasPastPeriod(
@@ -73,7 +72,9 @@ export function parseLookup(
   // A comma can part the words of one metric: "for the top prize, what are the odds?"
   const joinedMentions = findMetricMentions([phrases.flat()], true).filter(
     ({ metric }) =>
-      METRICS[metric.id].unit === 'odds' || mentions.every(({ isFallback }) => isFallback),
+      METRICS[metric.id].unit === 'odds' ||
+      metric.id === 'packCost' ||
+      mentions.every(({ isFallback }) => isFallback),
   );
   const metrics = [...joinedMentions, ...mentions]
     .flatMap(listReadings)
@@ -117,7 +118,7 @@ export function parseLookup(
     if (hasTag(terms, 'unknown', 'vaguePeriod') || hasTag(phrases.flat(), 'quantity'))
       return rejectQuery({ kind: 'missingMetric' }, query);
   }
-  const problem = findLookupProblem(terms, mentions);
+  const problem = findLookupProblem(query, terms, mentions);
   if (problem) return rejectQuery(problem, query);
   const hasDateMetric = metrics.some(({ id }) => METRICS[id].unit === 'date');
   const unansweredWord = terms.find(

@@ -49,7 +49,8 @@ export function isGameCount({ quantity, isBare, next, terms }: Surroundings): bo
   const { article, previousWord, text, unit, values } = quantity;
   if (unit !== 'none' || Math.max(...values) > MAX_LIMIT) return false;
   if (text.startsWith('limit ')) return terms.some((term) => term.text.startsWith('$'));
-  if (!isBare || values.length > 1 || !areAdjacent(quantity, next)) return false;
+  const qualifiesNext = areAdjacent(quantity, next) || next?.previousWord === 'of';
+  if (!isBare || values.length > 1 || !qualifiesNext) return false;
   const precedesPrice =
     next?.tag === 'quantity' && !next.comparator && ['plural', 'dollars'].includes(next.unit);
   if (previousWord === 'which')

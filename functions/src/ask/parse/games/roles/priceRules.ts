@@ -1,7 +1,34 @@
 import { TICKET_PRICES } from '../../terms/composeQuantities';
 import { GAME_NOUNS, PRIZE_NOUNS, SUPERLATIVES } from '../../terms/tagGroups';
-import { areAdjacent, hasTag, isTagged } from '../../terms/term';
+import { areAdjacent, filterTerms, hasTag, isTagged } from '../../terms/term';
 import type { Surroundings } from '../quantitySurroundings';
+
+/** The prices that exceed the row count of a list, and so are unlikely as its limit. */
+const UNAMBIGUOUS_PRICES = TICKET_PRICES.filter((price) => price >= 10);
+const LIMIT_WORDS = ['top', 'bottom', 'last', 'latest', '1th'];
+
+function hasOtherPrice({ quantity, terms }: Surroundings): boolean {
+  return filterTerms(terms, 'quantity').some(
+    (other) =>
+      other !== quantity &&
+      !other.comparator &&
+      ['dollars', 'plural'].includes(other.unit) &&
+      other.values.every((value) => TICKET_PRICES.includes(value)),
+  );
+}
+
+/** "the newest twenty", but not "the top twenty" or "the newest twenty games" */
+export function isRankedPrice(surroundings: Surroundings): boolean {
+  const { quantity, isBare, previous, noun } = surroundings;
+  return (
+    isBare &&
+    quantity.values.every((value) => UNAMBIGUOUS_PRICES.includes(value)) &&
+    isTagged(previous, ...SUPERLATIVES) &&
+    !LIMIT_WORDS.includes(quantity.previousWord) &&
+    !isTagged(noun, 'games', 'tickets', 'stores', 'city', 'quantity', ...PRIZE_NOUNS) &&
+    !hasOtherPrice(surroundings)
+  );
+}
 
 /** A price can stand for its ticket: "which fifty", "on a 20", "the highest scoring twenty". */
 export function isTicketNickname({
@@ -58,20 +85,15 @@ export function isStatedPrice({ isPriceSized, isMoney, noun, head, terms }: Surr
 }
 
 /** "under $10", "the 20s", "best odds 5", but not "5 minutes" */
-export function isImpliedPrice({
-  quantity,
-  isMoney,
-  isBare,
-  isPriceSized,
-  head,
-  noun,
-}: Surroundings): boolean {
+export function isImpliedPrice(surroundings: Surroundings): boolean {
+  const { quantity, isMoney, isBare, isPriceSized, head, noun } = surroundings;
   const { unit, values } = quantity;
   if (isMoney || unit === 'plural') return isPriceSized;
   if (noun?.tag === 'unknown' && noun.text.endsWith('s') && areAdjacent(quantity, noun))
     return false;
   const standsAlone =
-    (isBare && quantity.previousWord !== 'than') || (!head && Math.max(...values) > 1);
+    (isBare && quantity.previousWord !== 'than') ||
+    (!head && Math.max(...values) > 1 && !hasOtherPrice(surroundings));
   return standsAlone && values.every((value) => TICKET_PRICES.includes(value));
 }
 
