@@ -75,17 +75,17 @@ export interface ClaimQuery {
   locations: readonly Location[];
   amount: Condition | null;
   dateRange: DateRange | null;
-  groupBy: 'store' | 'city' | 'zipCode' | 'game' | null;
+  groupBy: 'store' | 'game' | Location['kind'] | null;
   /** Keeps the groups whose count of claims satisfies it. */
   groupSize: Condition | null;
-  order: 'count' | 'newest' | 'oldest' | 'largest' | null;
+  order: 'count' | 'total' | 'newest' | 'oldest' | 'largest' | null;
   limit: number | null;
 }
 
 export interface ChangeQuery {
   subject: 'changes';
   selection: GameSelection;
-  view: 'claimed' | 'remaining' | 'latestClaim' | 'lastPrizeClaimed';
+  view: 'claimed' | 'claimedByDay' | 'remaining' | 'latestClaim' | 'lastPrizeClaimed';
   amount: Condition | null;
   dateRange: DateRange | null;
   isRankedByCount: boolean;

@@ -1,5 +1,5 @@
 import { getRecentClaimsStartDate } from '@prizetally/domain/recentClaims';
-import { groupBy } from '../collections';
+import { groupBy, sumValues } from '../collections';
 import { isInDateRange, satisfiesCondition } from '../metrics/condition';
 import type { ClaimQuery, DateRange, Location } from '../query';
 import type { Sale } from '../records/indexRecords';
@@ -22,7 +22,17 @@ export interface ClaimResult {
 /** An answer lists up to this many sales one by one, and groups more by store. */
 const MAX_UNGROUPED_SALE_COUNT = 5;
 
-const GROUP_KEYS: Record<NonNullable<ClaimQuery['groupBy']>, (sale: Sale) => unknown> = {
+/** Returns the store name of query.locations that the seller matches. */
+export function findChainName({ store }: Sale, { locations }: ClaimQuery): string | undefined {
+  return locations.find(({ kind, storeIds }) => kind === 'storeName' && storeIds.includes(store.id))
+    ?.label;
+}
+
+const GROUP_KEYS: Record<
+  NonNullable<ClaimQuery['groupBy']>,
+  (sale: Sale, query: ClaimQuery) => unknown
+> = {
+  storeName: findChainName,
   store: ({ store }) => store,
   city: ({ store }) => store.city,
   zipCode: ({ store }) => store.zipCode,
@@ -57,6 +67,10 @@ function findSales(
   );
 }
 
+export function sumAmounts(sales: readonly Sale[]): number {
+  return sumValues(sales.map(({ claim }) => claim.amount));
+}
+
 function orderSales(newestFirst: Sale[], order: ClaimQuery['order']): Sale[] {
   if (order === 'largest') return newestFirst.toSorted((a, b) => b.claim.amount - a.claim.amount);
   return order === 'oldest' ? newestFirst.toReversed() : newestFirst;
@@ -74,17 +88,21 @@ export function executeClaimQuery(query: ClaimQuery, context: ExecutionContext):
 
   const isLongList = query.order === null && sales.length > MAX_UNGROUPED_SALE_COUNT;
   const grouping = query.groupBy ?? (isLongList ? 'store' : null);
-  const groups = grouping ? [...groupBy(sales, GROUP_KEYS[grouping]).values()] : [];
+  const groups = grouping
+    ? [...groupBy(sales, (sale) => GROUP_KEYS[grouping](sale, query)).values()]
+    : [];
   return {
     subject: 'claims',
     query,
     dateRange,
     sales: orderSales(sales, query.order),
     allTimeCount: allSales.length,
-    storeCount: grouping === 'store' ? groups.length : new Set(sales.map(GROUP_KEYS.store)).size,
+    storeCount: new Set(sales.map(({ store }) => store)).size,
     groupBy: grouping,
     groups: groups
       .filter((group) => !query.groupSize || satisfiesCondition(group.length, query.groupSize))
-      .sort((a, b) => b.length - a.length),
+      .sort((a, b) =>
+        query.order === 'total' ? sumAmounts(b) - sumAmounts(a) : b.length - a.length,
+      ),
   };
 }

@@ -41,6 +41,7 @@ function formatClaimed(result: ChangeResult, records: RestrictedRecords): Conten
   );
   const summary = `${total}${wording.describeAmount(query.amount)} ${count === 1 ? 'was' : 'were'} claimed${describeScope(result, records)}`;
   const planLimit = namedGames.length === 0 && describePlanLimit(records);
+  const onlyGame = namedGames.length === 1 ? namedGames[0] : undefined;
   const isAfterData = (query.dateRange?.startDate ?? '') > records.asOfDate;
   return {
     lead: `${summary}${games.length > MAX_ROW_COUNT ? `, in ${games.length} games` : ''}.`,
@@ -51,6 +52,8 @@ function formatClaimed(result: ChangeResult, records: RestrictedRecords): Conten
     })),
     notes: [
       isAfterData && 'That is the latest day the state has reported.',
+      onlyGame !== undefined &&
+        `It now ${describeMetric(onlyGame, { id: 'topPrizesRemaining' }, records)}.`,
       planLimit,
       planLimit &&
         isUnrestricted(query.selection) &&
@@ -58,6 +61,16 @@ function formatClaimed(result: ChangeResult, records: RestrictedRecords): Conten
         `All games together had ${formatCount(allGamesCount)}.`,
     ],
   };
+}
+
+function formatClaimedByDay(result: ChangeResult, records: RestrictedRecords): Content {
+  const { lead, ...content } = formatClaimed(result, records);
+  const rows = [...groupBy(result.changes, ({ dateRange }) => wording.describeDateRange(dateRange))]
+    .map(([dates, changes]) => ({ dates, count: sumClaimed(changes) }))
+    .sort((a, b) => b.count - a.count)
+    .slice(0, MAX_ROW_COUNT)
+    .map(({ dates, count }) => ({ text: `${markBold(formatCount(count))} ${dates}` }));
+  return { ...content, lead: rows.length > 1 ? `${lead} Busiest days first:` : lead, rows };
 }
 
 function formatRemaining(
@@ -140,6 +153,7 @@ function formatLastPrizeClaimed(result: ChangeResult, records: RestrictedRecords
 
 const VIEW_FORMATTERS = {
   claimed: formatClaimed,
+  claimedByDay: formatClaimedByDay,
   remaining: formatRemaining,
   latestClaim: formatLatestClaim,
   lastPrizeClaimed: formatLastPrizeClaimed,

@@ -1,6 +1,6 @@
 import { formatCount, formatDate, formatDollars } from '@prizetally/domain/format';
 import { sumValues } from '../collections';
-import type { ClaimResult } from '../execute/executeClaimQuery';
+import { findChainName, sumAmounts, type ClaimResult } from '../execute/executeClaimQuery';
 import type { ClaimQuery, Location } from '../query';
 import type { Sale } from '../records/indexRecords';
 import type { RestrictedRecords } from '../records/restrictRecords';
@@ -20,6 +20,7 @@ const LOCATION_PREFIXES: Record<Location['kind'], string> = {
 
 const ORDER_LABELS: Record<NonNullable<ClaimQuery['order']>, string> = {
   count: 'Most first',
+  total: 'Most money first',
   newest: 'Latest first',
   oldest: 'Earliest first',
   largest: 'Largest first',
@@ -29,7 +30,11 @@ function describeLead(result: ClaimResult, records: RestrictedRecords): string {
   const { query, sales, storeCount, dateRange, groupBy, groups } = result;
   const prizes = `${wording.describeAmount(query.amount)}${describeGames(query.selection, records)}`;
   const locations = query.locations
-    .map(({ kind, label }) => ` ${LOCATION_PREFIXES[kind]} ${label}`)
+    .map(({ kind, label }, index) =>
+      query.locations[index - 1]?.kind === kind
+        ? ` or ${label}`
+        : ` ${LOCATION_PREFIXES[kind]} ${label}`,
+    )
     .join('');
   const dates = dateRange ? `, claimed ${wording.describeDateRange(dateRange)}` : '';
   if (sales.length === 0) {
@@ -43,7 +48,7 @@ function describeLead(result: ClaimResult, records: RestrictedRecords): string {
     const size = wording.describeCondition(query.groupSize, 'count');
     return `${summary}. ${markBold(formatCount(groups.length))} sold ${size}.`;
   }
-  const order = groupBy ? 'count' : (query.order ?? 'newest');
+  const order = groupBy && query.order !== 'total' ? 'count' : (query.order ?? 'newest');
   return sales.length > 1 ? `${summary}. ${ORDER_LABELS[order]}:` : `${summary}:`;
 }
 
@@ -64,18 +69,20 @@ function formatSaleRow(
 
 function formatGroupRow(
   group: Sale[],
-  { groupBy }: ClaimResult,
+  { groupBy, query }: ClaimResult,
   records: RestrictedRecords,
 ): Row[] {
   const [sale] = group;
   if (!sale) return [];
   const { claim, store } = sale;
-  const totalAmount = formatDollars(sumValues(group.map((member) => member.claim.amount)));
+  const totalAmount = formatDollars(sumAmounts(group));
   const figures = `${markBold(formatCount(group.length))}, worth ${totalAmount}`;
   if (groupBy === 'game') {
     const text = `${wording.formatGameId(claim.gameId, records.names)}: ${figures}`;
     return [{ text, gameId: records.gamesById.get(claim.gameId)?.id }];
   }
+  if (groupBy === 'storeName')
+    return [{ text: `${findChainName(sale, query) ?? store.name}: ${figures}` }];
   if (groupBy === 'store')
     return [{ text: `${store.name}, ${store.city}: ${figures}`, storeId: store.id }];
   return [

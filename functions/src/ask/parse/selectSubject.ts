@@ -134,5 +134,9 @@ function isAboutChanges(terms: readonly Term[]): boolean {
 export function selectSubject(terms: readonly Term[]): DataQuery['subject'] {
   if (isAboutTickets(terms)) return 'tickets';
   if (isAboutClaims(terms)) return 'claims';
-  return isAboutChanges(terms) ? 'changes' : 'games';
+  if (!isAboutChanges(terms)) return 'games';
+  // The first claim can be older than the daily changes.
+  return hasSequence(omitTerms(terms, 'gameName', 'quantity'), ['earliest'], ['topPrize'])
+    ? 'claims'
+    : 'changes';
 }

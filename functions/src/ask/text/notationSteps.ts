@@ -33,6 +33,15 @@ export const NOTATION_STEPS: [pattern: RegExp, replacement: string][] = [
   [/(?<=\b(?:last|past|next) \d+)d\b/gi, ' days'],
   // "$5 *$10" → "$5, I meant $10"
   [/(?<=\w) \*(?=[$\w][^*]*$)/g, ', i meant '],
+  // "thirties, er, fifties" → "thirties, er fifties"
+  [/(?<=, (?:er|oops|sorry)),/gi, ''],
+  // "$3 a ticket, tops" → "$3 or less a ticket"
+  [
+    /(?<=\$\d+|dollars|bucks) ((?:a|per) ticket|each|apiece|a pop),? (?:tops|max|at most)(?=[.,?!]|$)/gi,
+    ' or less $1',
+  ],
+  // "4 a $3 ticket" → "for a $3 ticket"
+  [/(?<=[a-z] )4(?= a \$)/gi, 'for'],
   // "ex-Loteria" → "excluding Loteria"
   [/\bex-(?=[A-Z$\d])/g, 'excluding '],
 ];

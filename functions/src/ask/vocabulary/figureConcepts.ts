@@ -34,7 +34,7 @@ export const FIGURE_CONCEPTS = {
     {principal,bumper,chief} prize{,s} | headline amount | prize on the front | whole shebang`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
-    payday{,s} | reward{,s} | windfall | haul`,
+    payday{,s} | reward{,s} | windfall | haul | dollar tier`,
   prizeTable: `prize {table,breakdown,structure,chart,list,levels,tiers,amounts,distribution,ladder}
     breakdown {,of prizes,of the prizes} | break down | {each,every} prize {level,tier,amount} | tiers`,
   money: `{,prize} money | prize {pool,value,fund,dollars,cash} | {,dollar,cash} value | dollars | pot
@@ -51,7 +51,8 @@ export const FIGURE_CONCEPTS = {
     most {bread,cash} i can {get,win} | if {i,you} hit {,it} big
     {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case {,scenario} | the ceiling {on,for,of}
     {payout,payoff,prize} {cap,ceiling} | best case {payout,prize,win} | how high {,do,can} {,the} prizes go
-    most {i,you,we} {can,could} {walk away with,take home,collect} | upper {bound,limit}`,
+    most {i,you,we} {can,could} {walk away with,take home,collect} | upper {bound,limit}
+    the new ceiling | the max {on,for}`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
     {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}
     1 in {x,n} | strike rate | success rate
@@ -77,8 +78,9 @@ export const FIGURE_CONCEPTS = {
     {turn,turns,turning,clear,clears,clearing,net,netting,show,showing} a profit | {a,a real,an actual} gain
     {gain,gaining} money | netting {something,positive} | positive margin | {past,better than} {break even,a wash,a push}
     {cover,covers,covering} ${TICKET_PRICE} and then some
-    {beat,beats,beating} {break even,a wash,a push} | {finish,finishing,being} in the {black,green}
-    above face | more than repay`,
+    {beat,beats,beating} {break even,a wash,a push} 
+    {finish,finishing,being} {,a ticket,a single ticket} in the {black,green}
+    above face | more than repay | more than face | in the black`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s} | just a refund | prizes that {,only,just} refund the ticket`,

@@ -21,7 +21,7 @@ export const FILLER_WORDS = `
   anyway anyways anyhow question questions answer thing things stuff way time times point moment here
   anyone anybody someone somebody people person player players everyone whether whatever
   texas tx state lottery lotto app data database report reports records record system file prizetally
-  scratch instant theme themed style branded brand version edition number date dates day figure code zip zipcode
+  scratch instant theme themes themed style branded brand version edition number date dates day figure code zip zipcode
   area city town metro region downtown near during throughout through until since after before inside
   wise terms regarding concerning respectively versus officially technically usually generally typically normally
   finally ago back away along ahead old sale market
@@ -38,12 +38,16 @@ export const FILLER_WORDS = `
   sincerely customer customers regulars guy gal fella feller whichever
   upcoming coming fucking fuckin effing freakin goddamn purchase purchasing
   inclusive upon apps retail unit gross notional whatsoever solely band rung division numbered persons
-  ooh aw aww huh whoa geez jeez yikes ugh welp alrighty ish rq
+  ooh aw aww huh whoa geez jeez yikes ugh welp alrighty ish rq outlier outliers
 `;
+
+/** Games that a list covers unless the question excludes them. */
+const DEFAULT_GAMES =
+  '{closers,{closing,dead} {games,ones},1 that is closing,ones that are closing}';
 
 /** Idioms that never change an answer, though their words alone would. */
 export const FILLER_PHRASES = `
-  right now | at the moment | as of {now,right now,today} | so far | to date | at all | these days | at this {point,time}
+  right now | at the moment | as of {now,right now,today} | so far | up to date | at all | these days | at this {point,time}
   good {morning,afternoon,evening,day} | happy new year | merry christmas | thanks {so,very} much | thanks in advance
   by {any,} chance | by the way | if {you,it is} {can,could,would,please,possible} | if possible | if so
   if you do not mind | if it is not too much trouble | if its not too much trouble | would you mind | or not | or no | or what
@@ -67,7 +71,8 @@ export const FILLER_PHRASES = `
   to {its,their} name | {,in the,over the} long {run,term,haul} | on the {,whole} {board,wall,menu} | market wide
   due to | road trip | high roller | {that,this,my} kind of luck | once you | hanging on | to choose from | mail carrier
   winter texan{,s} | for my {,stats,math} homework
-  {closers,closing games,closing ones} included | {include,including} {,the} {closers,closing games,closing ones}
+  ${DEFAULT_GAMES} {included,too} | {include,including} {,the} ${DEFAULT_GAMES} | count {,the} ${DEFAULT_GAMES} too
+  {starting,beginning} with the | did i miss out
 `;
 
 /** The term after one of these replaces the term before it: "$5, actually $10". */

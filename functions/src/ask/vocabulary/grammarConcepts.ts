@@ -1,4 +1,6 @@
 const GAME_NOUN = '{game,ticket,1,scratcher,scratch off,card,thing}';
+const TIME_NOUN =
+  '{day,week,weekend,month,year,date,period,stretch,span,window,time frame,timeframe}';
 const RELATIVE = `{wife,husband,spouse,mom,mother,dad,father,son,daughter,brother,sister,grandma,grandmother,grandpa,grandfather,grandson,granddaughter,grandkids,aunt,uncle,cousin,niece,nephew,friend,buddy,neighbor,coworker,boss,girlfriend,boyfriend,relative,kids,kid,roommate,birthday}`;
 
 /** The words that ask, compare, negate, refer back and join phrases. */
@@ -26,7 +28,8 @@ export const GRAMMAR_CONCEPTS = {
     same {,metric,stat,figure,query,thing,question,deal,ranking,list} | repeat | rerun | redo | ditto | likewise
     no {for,of,on} | go {up,down} to | {raise,lower} the price to | flip it
     {switch,change,raise,lower,bump,move} the {city,game,price} to
-    no {sorry,actually} | actually no | correction | go back to`,
+    no {sorry,actually} | actually no | correction | go back to
+    {,how} does {that,the answer} change {if,for,with} | corresponding`,
   auxiliary: `is | are | was | were | do | does | did | has | have | can | will`,
   any: `any | anything | something | anywhere | everything | some`,
   define: `mean{,s} | meaning | meant by | explain | explanation | define | definition | stand for | difference between
@@ -40,16 +43,18 @@ export const GRAMMAR_CONCEPTS = {
     leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
     number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th
     best {to worst,2 worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}
-    king of the | most {forgiving,efficient} | top seed`,
+    king of the | most {forgiving,efficient} | top seed | top to bottom`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
     sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}
     bottom of the barrel | crummiest | stiffest | saddest | dreariest`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
     heftiest | hugest | juiciest | grandest | heaviest | desc
-    peak | tallest | loftiest | deepest | argmax | most valuable`,
+    peak | tallest | loftiest | deepest | argmax | most valuable
+    {highest,biggest,largest} {,1} 1th | {biggest,largest} to smallest`,
   lowest: `lowest | smallest | tiniest | {low,lowest} to {high,highest} | ascending
-    skimpiest | measliest | puniest | thinnest | asc | shallowest | skinniest | leanest`,
+    skimpiest | measliest | puniest | thinnest | asc | shallowest | skinniest | leanest
+    {lowest,smallest} {,1} 1th | smallest to {biggest,largest}`,
   most: `most | closest to | furthest | farthest | almost | nearly | {greatest,highest,largest} number of`,
   fewest: `fewest | least | {smallest,lowest} number of`,
   newest: `newest | latest | {most,more} recent{,ly} | freshest | newer | last
@@ -94,7 +99,7 @@ export const GRAMMAR_CONCEPTS = {
   orBetter: `or better`,
   orWorse: `or worse`,
   between: `between`,
-  exactly: `exactly | precisely | down to {,their,its,the} {,last,final}`,
+  exactly: `exactly | precisely | down to {,their,its,the} {,last,very last,final}`,
 
   not: `not | no | never | none | nothing | nobody | no 1 | without | neither | nor | no {more,longer} | non | lack{,s,ing} | yet to`,
   exclude: `exclud{e,es,ed,ing} | except {,for} | other than | besides | {apart,aside} from | {leave,leaving,take,throw,filter} out
@@ -105,7 +110,8 @@ export const GRAMMAR_CONCEPTS = {
     {stripping,taking} out | outside {,of}
     {leave,leaving} off | leave {the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
-    {leaving,setting} aside | {leave,leaving} {those,them} out | avoiding | subtracting`,
+    {leaving,setting} aside | {leave,leaving} {those,them} out | avoiding | subtracting
+    {is,are} out for me | {do,does} not interest me | refuse to {buy,play}`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
@@ -125,8 +131,8 @@ export const GRAMMAR_CONCEPTS = {
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
     of {all of them,them all} | no matter {what,how much} {it,they} {cost,costs}`,
-  thatTime: `{that,that very,the same} {day,week,month,year,date,period} | while i was {gone,away,out} | back then
-    that {stretch,span,window,time frame,timeframe,weekend,same day} | those {,2,3} {days,dates}`,
+  thatTime: `{,since} {that,that very,that same,the same} ${TIME_NOUN} | {,since,back,before,by,until} then
+    since | while i was {gone,away,out} | those {,2,3} {days,dates}`,
   unlocked: `not locked | unlocked | {my,the silver} {plan,tier,subscription} | i {can see,have access to,can access}`,
 
   and: `and | also | as well as | along with`,
@@ -139,5 +145,5 @@ export const GRAMMAR_CONCEPTS = {
     {my,our} ${RELATIVE}{,s} | because | {since,so,before,when,where,while} {i,we,he,she,my} | they {say,said,told me}
     heard | {gave,told,got,bought} me | says | said | swears
     mentioned | insists | insisted | claims that | reckons | thinks | believes | brought in | tells me
-    the news {said,says} | i read {,that} | {,i} did not know`,
+    the news {said,says} | i read {,that} | {,i} did not know | can not find`,
 };

@@ -1,5 +1,6 @@
 const SINGLE = '{single,lone,sole,solitary}';
-const KEPT_SHARE = '{for the house,for the state,of my money,of your money,of ur money,per dollar}';
+const KEPT_SHARE =
+  '{for the house,for the state,of my money,of your money,of ur money,per dollar,out of every dollar}';
 const DECADES = { forty: 40, sixty: 60, seventy: 70, eighty: 80, ninety: 90 };
 
 /** A score "in the 80s". The other decades are ticket prices. */
@@ -53,8 +54,12 @@ export const JARGON: Record<string, string> = {
   'july to december': 'h 2',
   editions: '{vs,versus,and,against} the {reprint,reissue}',
   'one hundred dollar prizes': 'c notes',
+  'five hundred dollars': 'five bills',
+  'one top prize left': 'last {top,top prize,jackpot} standing',
   'ten dollars': '{,a} sawbuck',
   'more sold out': 'closer to {,being} {sold,selling} out | further sold {,through}',
+  'which day had the most': '{,the} busiest day {,for}',
+  'all top prizes left': 'untouched top tier{,s}',
   points: 'pts',
   zero: 'nil | zilch | {,a} goose egg',
   'at least one': '{,a} {nonzero,non zero}',
@@ -76,7 +81,10 @@ export const JARGON: Record<string, string> = {
   'worst return': 'worst paying | least back',
   'odds better than': '{win,wins,hit,hits} more {often,frequently} than | odds shorter than',
   'odds worse than': '{win,wins,hit,hits} less {often,frequently} than | odds longer than',
-  'better odds': 'shorter odds',
+  'better than one in': 'inside {one,1} in',
+  'best odds':
+    'most generous {,overall} odds | lowest {,overall} odds number | least of a long shot',
+  'better odds': 'shorter odds | {lower,smaller} {,overall} odds number',
   'worse odds': 'longer odds',
   'worst odds': 'biggest {long shot,longshot,underdog}',
   'worst top prize odds': 'biggest {jackpot,top prize} {long shot,longshot}',

@@ -4,7 +4,7 @@ import { buildWordSet } from '../text/phraseIndex';
 export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
 
 export const WORDS_AFTER_NAME = buildWordSet(
-  'game{,s} ticket{,s} scratch{,er,ers} 1 ones themed odds top jackpot{,s} or vs dollar',
+  'game{,s} ticket{,s} scratch{,er,ers} 1 ones theme{d,s} pack book odds top jackpot{,s} or vs dollar',
 );
 
 export const WORDS_AFTER_CITY = buildWordSet(
@@ -30,6 +30,8 @@ export const NAME_VARIANTS: [pattern: RegExp, variant: string][] = [
   [/\bms\b/gi, 'miss'],
   [/\bms\b/gi, 'mrs'],
   [/(?<!texas )\bloter[ií]a\b/gi, 'lottery'],
+  [/\bcross(?=word)/gi, 'x'],
+  [/\b[a-z]+word\b/gi, '$& word'],
   [/\bwon\b/gi, '1'],
   [/\btexas\b/gi, 'tx'],
   [/\bno\./gi, 'number'],

@@ -46,7 +46,7 @@ const CONVERSATION_WORDS = `
 /** Nouns that only hold a figure or a set of games: "the $10 board", "the 50% mark". */
 const CONTAINER_NOUNS = `
   board shelf slot ladder layer rows mark threshold roster volume population balance allotment
-  pile stack stash heap mountain crop trio pair entries issue{,s} item{,s} outlier{,s} event{,s} bill
+  pile stack stash heap mountain crop trio pair entries issue{,s} item{,s} tab event{,s} bill
 `;
 
 /** Neutral except before a noun: "team games" are a kind of game. */

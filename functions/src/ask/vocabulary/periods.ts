@@ -36,11 +36,8 @@ export const CALENDAR_PERIODS: [period: { unit: CalendarUnit; offset: number }, 
 
 /** A count of days that end (negative) or start (positive) now. */
 export const ROLLING_PERIODS: [dayCount: number, string][] = [
-  [-2, '{last,past} day or 2'],
-  [
-    -7,
-    '{past,the last,this past,this last} week | {last,past} {few,several,couple,couple of} days',
-  ],
+  [-2, '{last,past} day or 2 | {last,past} couple {,of} days'],
+  [-7, '{past,the last,this past,this last} week | {last,past} {few,several} days'],
   [-14, '{last,past} couple {,of} weeks | {last,past} week or 2'],
   [-30, '{past,the last,this past,this last} month | recent{,ly} | lately | {last,past} few weeks'],
   [-60, '{last,past} couple {,of} months | {last,past} month or 2'],
@@ -53,8 +50,8 @@ export const ROLLING_PERIODS: [dayCount: number, string][] = [
   [90, 'next few months | the coming months'],
 ];
 
-export const ALL_TIME_PHRASES = `ever | {,of} all time | on record | lifetime | in history | historically
-  any {time,date} | {since,from} the {start,beginning} | all dates`;
+export const ALL_TIME_PHRASES = `ever | {,of} all time | on {record,file} | lifetime | in history | historically
+  any {time,date} | {since,from} the {start,beginning} | all dates | to date`;
 
 /** Days that chrono-node does not know, in a wording that it does. */
 export const HOLIDAYS: Record<string, string> = {
@@ -111,7 +108,7 @@ export type PeriodBound =
   | 'secondHalf';
 
 export const PERIOD_BOUNDS: Record<PeriodBound, string> = {
-  during: 'this past | {the,calendar,the calendar} year {,of} | the month of',
+  during: 'this past | over the | {the,calendar,the calendar} year {,of} | the month of',
   since: '{since,starting,on or after} {,the,from,in,on,the start of,the beginning of}',
   after: '{after,later than,newer than,past,not until after} {,the}',
   before: '{before,prior to,earlier than,older than} {,the}',
@@ -165,7 +162,7 @@ export const WEEKDAY_WORDS = buildWordSet('{mon,tues,wednes,thurs,fri,satur,sun}
 /** Words for a time that Ask cannot turn into dates. */
 export const VAGUE_PERIOD_PHRASES = `summer | winter | autumn | fall | easter
   the holidays | season | quarter | weekends | weekdays
-  week | weeks | month | months | year | years | days | early | late | mid | weekly | monthly
+  week | weeks | month | months | year | years | days | early | late | mid | weekly | monthly | yearly | annual
   {,the} {day,week,month,year} {before,after}`;
 
 export const PERIOD_WORDS = [

@@ -34,19 +34,22 @@ export const RECORD_CONCEPTS = {
     my {average,last ticket,latest ticket} | tickets i {,have} saved | my scratch cards
     my {last,latest} | of mine were
     {the,ticket} log | my {tracker,records,ledger} | my {ticket,win} {count,total,totals,activity,percentage}
-    i {,have} {wrote,written} down | have i tried | win loss record | i started logging | my track record`,
+    i {,have} {wrote,written} down | have i tried | win loss record | i started logging | my track record
+    did i last {log,buy,play}`,
   ownSpending: `{i,we} {,have,had} {,actually,really,already} {spent,dropped,blown,blew,paid,put in,wasted,sunk,shelled out}
     {did,do,am,have} {i,we} {,been} {spend,spending,drop,blow,pay,put in,put into,waste} | my {,total} {spending,spend} | total {spent,spend}
     spent | {cost,costing} me {,in tickets} so far | my damage | the damage | out of pocket | i {,have} put into
     {did,have} i {invest,invested,throw away,thrown away,burn,burned,go through,gone through,lay out}
     my {ticket,scratcher,scratch off,lottery,lotto} {spending,spend,expenses,costs}
     how much i {spend,dropped} | of my money {has gone,went} | outlay | my ticket purchases
-    {i,i have,have i,did i} {wager,wagered,staked,laid out,expended,payed,shell out,fork out,forked out,fork over,forked over} | buy ins`,
+    {i,i have,have i,did i} {wager,wagered,staked,laid out,expended,payed,shell out,fork out,forked out,fork over,forked over} | buy ins
+    how much i drop`,
   ownWinnings: `{i,we} {,have} {,actually,ever,really} {won,made,gotten back,got back} | did {i,we} {,actually,ever} {win,make,get back}
     my {,total} {winnings,wins,prizes,winners} | total won | did i last win
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}
     {tickets,scratchers} {win,won,made,earn,earned} me
-    paid me | have i raked in | i have winned | my {,grand} total won | my win total | {i,i have,have i,did i} {pocket,pocketed,banked}`,
+    paid me | have i raked in | i have winned | my {,grand} total won | my win total | {i,i have,have i,did i} {pocket,pocketed,banked}
+    winners i {,have} got | my smallest {win,prize}`,
   ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}
     {biggest,best,largest,highest} {win,prize,winner,hit,payout} i {,have} {,ever} {had,got,gotten,hit,logged}
     most i {,have} {,ever} {hit,won,cashed} {,for}`,

@@ -14,7 +14,7 @@ export const STATE_CONCEPTS = {
     still to sell | remained | circulating
     surviv{e,es,ing,ors} | still {standing,breathing} | at large | in reserve | on the hook | lurking | extant
     residual | unissued | {still,left} on the board | attainable | achievable | gettable | to give away
-    unpurchased | unplayed | still owe{,s}`,
+    unpurchased | unplayed | still owe{,s} | left to {sell,be sold,be bought}`,
   still: `still | available | anymore | any more | avail`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}
@@ -62,7 +62,7 @@ export const STATE_CONCEPTS = {
     {effective,listing,issue,inception,activation,intro} date | commence{,s,d} | shipped | fielded | appeared
     {join,joined,enter,entered,reach,reached} {,the} {lineup,rotation,market} | to hit {,the} {shelves,stores,market}
     hit {,the} {bins,dispensers,racks,street,streets} | been on the {street,market,shelves} | {take,took} effect
-    opening {date,day}`,
+    opening {date,day} | 1th day {of,on} {sale,sales}`,
   new: `{,brand} new | newly | fresh | just {came out,dropped,launched,released,started,out}`,
   close: `close{,s} | end{,s} | {close,closing,end,ending} date{,s} | retire{,s} | closure
     {stop,stops,quit} {selling,being sold} | {get,gets,be} {pulled,discontinued,retired} | {go,goes} away
@@ -100,7 +100,7 @@ export const STATE_CONCEPTS = {
     lapse{,s,d} | lapsing | forfeited | {go,goes} bad | still be good | {claim,claiming} {window,period,periods}
     last valid {day,date} | until {when,what day,what date} is {it,this,that} good | exp {,date}`,
   redeem: `claim | claiming | cash {,in,out} | cashing {,in} | redeem | redeeming | redemption | collect
-    turn {,it,them,this,that} in | get paid`,
+    turn {,it,them,this,that} in | get paid | validate`,
   lastDay: `{last,final} {,possible} {day,date,chance,call} | how {long,much time,much longer,many days,many more days}
-    {until,by} when | {time,days} left | latest {day,date,i can}`,
+    {until,by} when | {time,days} left | latest {day,date,i can} | {time,days} left to sell`,
 };

@@ -13,7 +13,7 @@ export const UNSUPPORTED_CONCEPTS = {
   stock: `in stock | out of stock | stock{,s,ed} | carry | carries | carrying | restock{,ed} | on hand | shipment | has a {fresh,new} {roll,pack,book} of | dispenser{,s}
     where {can,could,do,would} {i,you,we} {,still} {buy,get,find,purchase} | where to {buy,get,find}
     {store,stores,who,place,places,anyone,anybody} {,still} {sell,sells} | deliver{y,ies}
-    left on the shel{f,ves}`,
+    left on the shel{f,ves} | warehouse | shipped to`,
   ticketCheck: `{is,was} {my,this,that} {,ticket,scratcher,scratch off,1,card} a {winner,loser,winning ticket}
     did {my,this} {ticket,scratcher,scratch off,card} win | {check,verify,validate,scan} {my,this,a} {ticket,scratcher,numbers,barcode}
     {if,whether} {i,my ticket,it,this ticket,my scratcher} {won,is a winner} | barcode | serial number | validation {code,number}
@@ -33,7 +33,7 @@ export const UNSUPPORTED_CONCEPTS = {
     who {are,do} the {,dallas,houston} {cowboys,texans} {play,playing}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
-    how many people {play,buy}`,
+    how many people {play,buy} | printing company | sales volume`,
 };
 
 export const UNSUPPORTED_REPLIES = {

@@ -58,4 +58,68 @@ export const WORDING_CASES = [
     chats: ['grand prz chances longhorn loot', 'where do the jackpot odds stand for Longhorn Loot'],
     substrings: ['Longhorn Loot', 'current odds'],
   },
+  {
+    chats: ['I was away from Dec 18 to 26. Which top prizes were claimed then?'],
+    substrings: ['from Dec 18, 2026'],
+  },
+  { chats: ['how many Longhorn Loots are left to sell'], substrings: ['tickets left'] },
+  { chats: ['fives with at least two tops'], substrings: ['top prizes left 2 or more'] },
+  {
+    chats: ['best odds at $3 a ticket, tops', 'best odds for $3 each at most'],
+    substrings: ['(ticket price $3 or less)'],
+  },
+  {
+    chats: [
+      '$10 games by score, top to bottom',
+      'highest score for $10, closers too',
+      'dead games included, which ten has the highest score',
+    ],
+    substrings: ['Highest score', '(ticket price $10)'],
+  },
+  { chats: ['what is the steepest ticket price'], substrings: ['Highest ticket price'] },
+  {
+    chats: ['which game has the best odds, and leave Longhorn Loot out'],
+    substrings: ['except “longhorn loot”'],
+  },
+  {
+    chats: [
+      'which day last week had the most top prizes claimed',
+      'busiest day for top prize claims last week',
+    ],
+    substrings: ['Busiest days first'],
+  },
+  {
+    chats: ['what is the most recent top prize claimed in any game'],
+    substrings: ['The latest top prizes claimed'],
+  },
+  { chats: ['which Austin zip sold the most top prizes'], substrings: ['787', ', Austin:'] },
+  {
+    chats: ['give me the five Houston stores with the most top prizes'],
+    substrings: ['in Houston sold 595 top prizes, claimed'],
+  },
+  {
+    chats: ['what is the biggest prize sold in Dallas or Austin'],
+    substrings: ['in Dallas or Austin', 'Largest first'],
+  },
+  {
+    chats: ['which store in Austin has the highest total prize value'],
+    substrings: ['Most money first'],
+  },
+  {
+    chats: [
+      'which month had the most top prizes sold in Austin',
+      'did I spend more in November or December',
+      'how much did I spend on closing games',
+      'which price point have I won the most on',
+      'where was its last jackpot sold',
+    ],
+    outcome: 'clarification',
+  },
+  {
+    chats: [
+      'which store chain sold the most top prizes',
+      'which game had the fewest top prizes claimed last week',
+    ],
+    outcome: 'unsupported',
+  },
 ];

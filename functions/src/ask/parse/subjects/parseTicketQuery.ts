@@ -21,7 +21,8 @@ function findSubtraction(terms: readonly Term[]): Term | undefined {
   const wording = omitTerms(terms, 'comma', 'what');
   return wording.find(
     ({ text }, index) =>
-      text === 'minus' && isTagged(wording[index + 1], 'ownSpending', 'spend', 'price'),
+      ['minus', 'subtracting'].includes(text) &&
+      isTagged(wording[index + 1], 'ownSpending', 'spend', 'price'),
   );
 }
 
@@ -90,6 +91,21 @@ function findPrizeBound(terms: readonly Term[]): TermOf<'quantity'> | undefined 
   );
 }
 
+/** "I logged 2 more" states no ticket price. */
+function findAddedCount(terms: readonly Term[]): Term | undefined {
+  return terms.find((term, index) => term.tag === 'quantity' && isTagged(terms[index + 1], 'more'));
+}
+
+/** Returns the term of "at HEB", "which price point" or "my first ticket", which no query selects by. */
+function findUnsupportedSelector(terms: readonly Term[]): Term | undefined {
+  return terms.find(
+    ({ tag, previousWord }) =>
+      (tag === 'location' && previousWord === 'at') ||
+      (tag === 'price' && ['which', 'by', 'each'].includes(previousWord)) ||
+      (tag === 'earliest' && ['my', 'was', 'i'].includes(previousWord)),
+  );
+}
+
 export function parseTicketQuery(question: readonly Term[]): Query {
   const prizeBound = findPrizeBound(question);
   const terms = question.filter((term) => term !== prizeBound);
@@ -102,6 +118,7 @@ export function parseTicketQuery(question: readonly Term[]): Query {
   const ranksGames =
     measure === 'largestWin' ||
     hasTag(terms, 'each') ||
+    selection.namedGameIds.length > 1 ||
     (hasTag(terms, 'which', 'what') &&
       hasTag(terms, 'game', 'games') &&
       selection.namedGameIds.length === 0);
@@ -120,13 +137,14 @@ export function parseTicketQuery(question: readonly Term[]): Query {
   // No measure answers these.
   const unclearTerm =
     findAmountWon(terms) ??
-    findWording(terms, /\b(expensive|cheapest)\b/) ??
+    findAddedCount(terms) ??
+    findUnsupportedSelector(terms) ??
+    findWording(terms, /\b(expensive|cheapest|smallest|oldest|earliest)\b/) ??
     (measure === 'averageCost' ? undefined : findWording(terms, /\baverage\b/)) ??
     (query.latest ? findLatestProblem(terms) : findWording(terms, /\bwhen\b/));
   if (unclearTerm) return rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query);
-  return rejectUnusedTerms(
-    query,
-    remainingTerms,
-    usedTerms.filter((term) => term?.tag === 'period'),
-  );
+  return rejectUnusedTerms(query, remainingTerms, [
+    findSubtraction(terms),
+    ...usedTerms.filter((term) => term?.tag === 'period'),
+  ]);
 }

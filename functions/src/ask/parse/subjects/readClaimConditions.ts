@@ -2,11 +2,12 @@ import type { Condition } from '../../metrics/condition';
 import { rejectQuery, type DataQuery, type Query } from '../../query';
 import { findNegation, readCondition } from '../games/quantityConditions';
 import { NEGATIONS } from '../terms/tagGroups';
-import { filterTerms, type Term, type TermOf } from '../terms/term';
+import { filterTerms, hasTag, isTagged, type Term, type TermOf } from '../terms/term';
 
 /** The smallest top prize is above this, so a smaller bare number is a count. */
 const MAX_CLAIM_COUNT = 99;
 const TIME_PREPOSITIONS = ['before', 'after', 'since', 'until', 'during'];
+const PERIOD_CHOICE = /^(which|what) | or (?!\d$|later|after|before|earlier)/;
 
 interface ClaimConditions {
   amount: Condition | null;
@@ -61,15 +62,34 @@ export function findUnknownTime(terms: readonly Term[]): Term | undefined {
   );
 }
 
-/** Returns `query`, unless a number, date or negation of `terms` is not among usedTerms. */
+/** Returns a term that compares periods: "which month had the most", "more in May or June". */
+function findComparedPeriod(terms: readonly Term[]): Term | undefined {
+  if (!hasTag(terms, 'most', 'fewest', 'more', 'less', 'better', 'worse')) return undefined;
+  return filterTerms(terms, 'when', 'period').find(({ text }) => PERIOD_CHOICE.test(text));
+}
+
+/** Returns the conditions on games that only a game query applies: "new games", "closing games". */
+function listGameStates(terms: readonly Term[]): Term[] {
+  return terms.filter(
+    (term, index) =>
+      isTagged(term, 'new', 'closing', 'closed') && isTagged(terms[index + 1], 'games'),
+  );
+}
+
+/** Returns `query`, unless a number, date, negation or other condition of `terms` is not among usedTerms. */
 export function rejectUnusedTerms(
   query: DataQuery,
   terms: readonly Term[],
   usedTerms: readonly (Term | undefined)[],
 ): Query {
+  const conditions = [
+    ...filterTerms(terms, 'quantity', 'period', 'vaguePeriod', ...NEGATIONS),
+    ...listGameStates(terms),
+  ];
+  const ranksDays = query.subject === 'changes' && query.view === 'claimedByDay';
   const unclearTerm =
-    filterTerms(terms, 'quantity', 'period', 'vaguePeriod', ...NEGATIONS).find(
-      (term) => !usedTerms.includes(term),
-    ) ?? findUnknownTime(terms);
+    conditions.find((term) => !usedTerms.includes(term)) ??
+    findUnknownTime(terms) ??
+    (ranksDays ? undefined : findComparedPeriod(terms));
   return unclearTerm ? rejectQuery({ kind: 'unclearWords', text: unclearTerm.text }, query) : query;
 }

@@ -102,6 +102,8 @@ export function parseCalendarText(text: string, today: IsoDate): Period | null {
     const weekday = toIsoDate(date);
     return {
       ...createPeriod(getDayRange(weekday > today ? addDays(weekday, -DAYS_PER_WEEK) : weekday)),
+      // No report covers today.
+      reportRange: getDayRange(weekday >= today ? addDays(weekday, -DAYS_PER_WEEK) : weekday),
       futureRange: getDayRange(weekday < today ? addDays(weekday, DAYS_PER_WEEK) : weekday),
     };
   }

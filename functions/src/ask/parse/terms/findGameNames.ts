@@ -11,7 +11,7 @@ import {
 import type { NameIndexes } from '../../records/indexRecords';
 import { getCommonWords, isEnglishWord } from '../../text/englishWords';
 import { buildPhraseIndex, buildWordSet, findPhrases } from '../../text/phraseIndex';
-import { isPunctuation, type Token } from '../../text/token';
+import { isPunctuation, joinTokens, type Token } from '../../text/token';
 import { isConceptWord } from '../../vocabulary/concepts';
 import { NAME_PREPOSITIONS } from '../../vocabulary/fillerWords';
 import { NAME_STOP_WORDS, WORDS_AFTER_NAME } from '../../vocabulary/names';
@@ -23,11 +23,13 @@ const MAX_NAME_TOKEN_COUNT = MAX_NAME_WORD_COUNT + 2;
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_WORD_SIMILARITY = 0.6;
 
-const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which`);
+const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} the and or does did which no except`);
 const WORDS_BEFORE_AMOUNT_NAME = buildWordSet('on for about does did is game called');
 const GENERIC_ADJECTIVES = buildWordSet(
   'big high easy fabulous spectacular super miss mrs lady lottery number times triple slot football',
 );
+const WORDS_AFTER_POSSESSIVE = buildWordSet('score top jackpot{,s} overall price');
+const WORDS_BEFORE_FAMILY = buildWordSet('the all 3 4');
 const IN_THE_NAME = buildPhraseIndex([[true, 'in {the,its,their} {name,names,title,titles}']]);
 const WORDS_BEFORE_GAME_NUMBER = buildWordSet('game number no');
 
@@ -72,9 +74,10 @@ function findMisspelledName(words: string[], index: GameNameIndex): GameNameEntr
 /** Finds the plural or possessive of a name's rare word: "Royales", "Gnome's". */
 function findInflectedName(words: string[], index: GameNameIndex): GameNameEntry | undefined {
   const stem = buildNameKey(words).replace(/(?<=[a-z]{4})s$/, '');
-  return index.words.has(stem) && !getCommonWords().has(stem)
-    ? index.entriesByKey.get(stem)
-    : undefined;
+  const entry = index.words.has(stem) ? index.entriesByKey.get(stem) : undefined;
+  const opensOneName =
+    entry?.familyGames.size === 1 && index.multiWordNames.some(([word]) => word === stem);
+  return opensOneName || !getCommonWords().has(stem) ? entry : undefined;
 }
 
 /** An ordinary word ("lucky") or an amount ("$250 grand") is a name only where a name would stand. */
@@ -111,9 +114,18 @@ function describesPrize({ tokens, previousText, nextText }: Span): boolean {
   if (words.length !== 2 || tokens[0]?.kind !== 'number' || words.some(isDistinctiveWord))
     return false;
   return (
-    /^[a-z]+s$/.test(words[1] ?? '') ||
+    (/^[a-z]+s$/.test(words[1] ?? '') && !WORDS_AFTER_POSSESSIVE.has(nextText)) ||
     (previousText === 'a' && !WORDS_AFTER_NAME.has(nextText)) ||
     (previousText === 'the' && ['on', 'in'].includes(nextText))
+  );
+}
+
+/** "The Lucky 7s" are all the games with "Lucky 7" in their names. */
+function isPluralOfName({ tokens, previousText }: Span, { exactGames }: GameNameEntry): boolean {
+  return (
+    WORDS_BEFORE_FAMILY.has(previousText) &&
+    /\ds$/.test(joinTokens(tokens)) &&
+    [...exactGames].every(({ name }) => / \d$/.test(name))
   );
 }
 
@@ -135,18 +147,23 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
       findMisspelledName(words, index) ??
       findMisspelledName(typedWords, index);
     if (!entry || !isUsedAsName(span, entry) || describesPrize(span)) return [];
-    const games = { exactGames: [...entry.exactGames], familyGames: [...entry.familyGames] };
+    const exactGames = isPluralOfName(span, entry) ? [] : [...entry.exactGames];
+    const games = { exactGames, familyGames: [...entry.familyGames] };
     return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];
   });
 }
 
 /** Finds "cash in the name", which stands for every game with that word. */
 export function findNameWords(tokens: readonly Token[], index: GameNameIndex): Candidate[] {
-  return findPhrases(IN_THE_NAME, tokens).flatMap(({ start, end }): Candidate[] => {
-    const entry = index.entriesByKey.get(tokens[start - 1]?.text ?? '');
-    const games = { exactGames: [], familyGames: [...(entry?.familyGames ?? [])] };
-    return entry ? [{ meaning: { tag: 'gameName', ...games }, start: start - 1, end }] : [];
-  });
+  return findPhrases(IN_THE_NAME, tokens).flatMap(({ start, end }) =>
+    listSpans(tokens, MAX_NAME_WORD_COUNT)
+      .filter((span) => span.end === start && span.tokens.every(isNameBoundary))
+      .flatMap((span): Candidate[] => {
+        const entry = index.entriesByKey.get(buildNameKey(listNameWords(span.tokens)));
+        const games = { exactGames: [], familyGames: [...(entry?.familyGames ?? [])] };
+        return entry ? [{ meaning: { tag: 'gameName', ...games }, start: span.start, end }] : [];
+      }),
+  );
 }
 
 export function findGameNumbers(tokens: readonly Token[], names: NameIndexes): Candidate[] {

@@ -13,6 +13,7 @@ import type { Candidate } from './term';
 
 const MAX_LOCATION_TOKEN_COUNT = 7;
 const MIN_CHAIN_STORE_COUNT = 20;
+const MIN_LARGE_CITY_STORE_COUNT = 10;
 const MAX_ABBREVIATION_LENGTH = 3;
 const TEXAS_ZIP_CODE = /^(7[5-9]\d|733|885)\d\d$/;
 const NUMERIC_CHAIN_NAME = /^7 ?11s?$/;
@@ -21,6 +22,8 @@ const WORDS_BEFORE_SUBJECT = buildWordSet('has did does now check');
 const WORDS_AFTER_SUBJECT = buildWordSet('sold sell had have ever actually produced as');
 const WORDS_BEFORE_CHAIN = buildWordSet('the any which');
 const WORDS_AFTER_CHAIN = buildWordSet('station{,s} store{,s} location{,s}');
+const DETERMINERS = buildWordSet('a an the my that this');
+const SELLER_WORDS = buildWordSet('store{,s} retailer{,s} seller{,s} shops sold');
 const WORDS_BEFORE_STORE = buildWordSet('at');
 
 function findStores(
@@ -56,11 +59,26 @@ function standsAsChain({ previousText, nextText }: Span): boolean {
   );
 }
 
-/** "Spring" and "Humble" are cities only where a city would stand. */
-function findCity(span: Span, index: LocationIndex): Location | null {
+/** "Just in" is not Justin, "West Texas" is not West, and "at Brookshire's" is not Brookshire. */
+function isCityHomograph({ tokens, previousText, nextText }: Span, city: string): boolean {
+  const text = tokens.map(({ sourceText }) => sourceText).join(' ');
+  return (
+    (tokens.length > 1 &&
+      !city.includes(' ') &&
+      tokens.every((token) => isConceptWord(token.text))) ||
+    (text === 'west' && nextText === 'texas') ||
+    (previousText === 'at' && text === `${city.toLowerCase()}s`)
+  );
+}
+
+/** "Spring" and "Humble" are cities only where a city would stand, or in a message about stores. */
+function findCity(span: Span, index: LocationIndex, isAboutStores: boolean): Location | null {
   const stores = findStores(index.storesByCity, span);
-  if (!stores?.[0]) return null;
+  if (!stores?.[0] || isCityHomograph(span, stores[0].city)) return null;
   const isUsedAsCity =
+    (isAboutStores &&
+      stores.length >= MIN_LARGE_CITY_STORE_COUNT &&
+      !DETERMINERS.has(span.previousText)) ||
     span.tokens.some(isProperNoun) ||
     WORDS_BEFORE_CITY.has(span.previousText) ||
     (span.previousText === 'for' && span.tokens.every((token) => token.isCapitalized)) ||
@@ -111,11 +129,14 @@ function findZipCode({ tokens: [token, ...rest] }: Span, index: LocationIndex): 
 }
 
 export function findLocations(tokens: readonly Token[], index: LocationIndex): Candidate[] {
+  const isAboutStores = tokens.some(({ text }) => SELLER_WORDS.has(text));
   return listSpans(tokens, MAX_LOCATION_TOKEN_COUNT).flatMap((span): Candidate[] => {
     const lastText = span.tokens.at(-1)?.text ?? '';
     if (span.tokens.some(isPunctuation) || ['a', 'number'].includes(lastText)) return [];
     const location =
-      findZipCode(span, index) ?? findCity(span, index) ?? findStoreName(span, index);
+      findZipCode(span, index) ??
+      findCity(span, index, isAboutStores) ??
+      findStoreName(span, index);
     const { start, end } = span;
     return location ? [{ meaning: { tag: 'location', location }, start, end }] : [];
   });

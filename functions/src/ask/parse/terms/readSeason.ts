@@ -29,7 +29,7 @@ export function readSeason(
   { today }: Calendar,
 ): Period | null {
   const [, modifier, name = '', year] = SEASON_PHRASE.exec(joinTokens(tokens)) ?? [];
-  const startMonth = SEASON_START_MONTHS.get(name);
+  const startMonth = SEASON_START_MONTHS.get(modifier ? name.replace(/s$/, '') : name);
   if (startMonth === undefined) return null;
   if (year) return createPeriod(getSeasonRange(Number(year), startMonth));
   const standsAsSeason = WORDS_BEFORE_SEASON.has(previousText) && !WORDS_AFTER_CITY.has(nextText);

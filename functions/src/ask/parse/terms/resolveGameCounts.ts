@@ -21,7 +21,8 @@ function countsWholeGroup(count: QuantityTerm, next: Term | undefined): boolean 
     (next?.tag === 'gameName' && next.familyGames.length > 1 && !/^\d/.test(next.text)) ||
     (next?.tag === 'quantity' && next.unit === 'plural');
   const isDefinite = count.article === 'the' || count.previousWord === 'all';
-  return isGroup && isDefinite && /^[2-4]$/.test(count.text) && areAdjacent(count, next);
+  const modifiesGroup = areAdjacent(count, next) || next?.previousWord === 'of';
+  return isGroup && isDefinite && /^[2-4]$/.test(count.text) && modifiesGroup;
 }
 
 /** "those two", "the three Monaco games", "two different tickets" */

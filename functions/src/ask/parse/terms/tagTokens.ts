@@ -12,6 +12,7 @@ import { applyCorrections, removeStrayNames } from './removeFalseStarts';
 import { resolveGameCounts } from './resolveGameCounts';
 import { resolveNegations } from './resolveNegations';
 import { resolvePronouns } from './resolvePronouns';
+import { resolveTimeReferences } from './resolveTimeReferences';
 import { resolveWordSenses } from './resolveWordSenses';
 import { getWordAt } from './spans';
 import { omitTerms, type Candidate, type Meaning, type Term } from './term';
@@ -122,5 +123,6 @@ export function tagTokens(
     candidates,
     ({ meaning, start, end }) => end - start + getPriority(meaning),
   ).map((candidate) => createTerm(candidate, tokens));
-  return REFINEMENTS.reduce((result, refine) => refine(result), omitTerms(terms, 'filler'));
+  const contentTerms = omitTerms(resolveTimeReferences(terms), 'filler');
+  return REFINEMENTS.reduce((result, refine) => refine(result), contentTerms);
 }

@@ -1,6 +1,6 @@
 import { GAME_NOUNS } from '../tagGroups';
 import { areAdjacent, hasTag, isTagged, omitTerms, type Tag } from '../term';
-import type { SenseRule } from './senseRule';
+import { isDirectlyBefore, type SenseRule } from './senseRule';
 
 const ODDS_QUALIFIERS: Tag[] = ['overall', 'printed', 'topPrize', 'profit'];
 
@@ -55,6 +55,33 @@ export const COMPARISON_SENSE_RULES: SenseRule[] = [
     pattern: /^aside$/,
     tag: 'exclude',
     applies: ({ previous }) => isTagged(previous, 'games', 'tickets', 'gameName'),
+  },
+  // "leave Cowboys out", "I hate crosswords"
+  {
+    pattern: /^(leave|hate|hates|avoid|avoids|dislike|dislikes)$/,
+    tag: 'exclude',
+    applies: (neighbors) => isDirectlyBefore(neighbors, 'gameName', 'closing'),
+  },
+  // "the steepest ticket price"
+  {
+    pattern: /^(steepest|stiffest)$/,
+    tag: 'highest',
+    applies: ({ laterTerms }) => isTagged(omitTerms(laterTerms, 'ticket', 'pack')[0], 'price'),
+  },
+  // "Put the most sold at the top" names no top prize.
+  {
+    pattern: /^(at the|up) top$/,
+    tag: 'filler',
+    applies: ({ previous, earlierTerms }) =>
+      isTagged(previous, 'earliest', 'newest', 'oldest', 'cheapest', 'priciest') ||
+      earlierTerms.some(({ previousWord }) => previousWord === 'put'),
+  },
+  // "every one of the $1 games"
+  {
+    pattern: /^(every|each) .*1 of$/,
+    tag: 'each',
+    applies: ({ laterTerms }) =>
+      isTagged(omitTerms(laterTerms, 'quantity', 'gameName')[0], 'games'),
   },
   // "maximum return"
   {

@@ -39,7 +39,7 @@ export const PAYMENT_SENSE_RULES: SenseRule[] = [
     pattern: /^(most|highest|max|maximum)$/,
     tag: 'maxWin',
     applies: ({ term, previous, next, laterTerms }) =>
-      previous?.text === 'is' &&
+      (previous?.text === 'is' || (term.article === 'the' && isTagged(next, 'it'))) &&
       !(isWinVerb(next) && areAdjacent(term, next)) &&
       isWinVerb(omitTerms(laterTerms, ...SUBJECT_TAGS)[0]),
   },

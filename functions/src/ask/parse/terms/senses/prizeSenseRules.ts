@@ -27,17 +27,25 @@ const TOP_PRIZE_MODIFIERS: Tag[] = [
   'it',
   'printed',
   'onSale',
+  'highest',
+  'lowest',
 ];
 
-function isAboveEveryPrice(term: Term | undefined): boolean {
-  return term?.tag === 'quantity' && Math.min(...term.values) > MAX_TICKET_PRICE;
+/** Returns true when `terms` end in a number that limits no ticket price: "zero", "$1M", "at least 2". */
+function isNoPriceLimit(terms: readonly Term[]): boolean {
+  const quantity = terms.at(-1);
+  return (
+    quantity?.tag === 'quantity' &&
+    (quantity.values.every((value) => value === 0 || value > MAX_TICKET_PRICE) ||
+      isTagged(terms.at(-2), 'atLeast', 'above', 'exactly'))
+  );
 }
 
 /** Returns true when the term modifies no word after it. */
 function endsPhrase(neighbors: Neighbors): boolean {
   return (
     !areAdjacent(neighbors.term, neighbors.next) ||
-    isDirectlyBefore(neighbors, ...PUNCTUATION, 'auxiliary', 'and', 'or', 'period')
+    isDirectlyBefore(neighbors, ...PUNCTUATION, 'auxiliary', 'and', 'or', 'only', 'period')
   );
 }
 
@@ -57,12 +65,12 @@ export const PRIZE_SENSE_RULES: SenseRule[] = [
   {
     pattern: /^tops$/,
     tag: 'topPrize',
-    applies: ({ term, previous, next }) =>
+    applies: ({ term, previous, next, earlierTerms }) =>
       !(next?.article === 'the' && next.previousWord === 'tops') &&
       !isTagged(next, 'those') &&
       (!isTagged(previous, 'quantity') ||
         !areAdjacent(previous, term) ||
-        isAboveEveryPrice(previous) ||
+        isNoPriceLimit(earlierTerms) ||
         isTagged(next, ...PRIZE_STATES, 'atLeast')),
   },
   // "with a top still left", "lost a top on Monday"
@@ -71,7 +79,7 @@ export const PRIZE_SENSE_RULES: SenseRule[] = [
     tag: 'topPrize',
     applies: ({ term, previous, next }) =>
       isTagged(next, ...PRIZE_STATES) ||
-      next?.text === 'is' ||
+      ['is', 'still out'].includes(next?.text ?? '') ||
       (!areAdjacent(term, next) && (term.article === 'a' || isTagged(previous, 'left'))),
   },
   // "its last top", "a $2M top", "the Cowboys top count"
@@ -112,6 +120,13 @@ export const PRIZE_SENSE_RULES: SenseRule[] = [
     pattern: /^g[eo]t pulled$/,
     tag: 'claimed',
     applies: ({ previous }) => isTagged(previous, 'topPrize'),
+  },
+  {
+    pattern: /^pulled$/,
+    tag: 'closed',
+    applies: ({ previous, earlierTerms, laterTerms }) =>
+      isTagged(previous, 'it', 'thisGame', 'gameName') &&
+      !hasTag([...earlierTerms, ...laterTerms], ...PRIZE_NOUNS, 'quantity'),
   },
   // "count everything $5,000 and up"
   {
@@ -163,7 +178,7 @@ export const PRIZE_SENSE_RULES: SenseRule[] = [
       isDirectlyBefore(neighbors, ...PRIZE_NOUNS) ||
       isTagged(
         omitTerms(neighbors.earlierTerms, 'auxiliary', 'connector', 'still').at(-1),
-        'prize',
+        ...PRIZE_NOUNS,
       ),
   },
   { pattern: /^claim$/, tag: 'claimed', applies: isPastClaim },
@@ -171,8 +186,8 @@ export const PRIZE_SENSE_RULES: SenseRule[] = [
   {
     pattern: /^fall$/,
     tag: 'claimed',
-    applies: ({ term, previous, next }) =>
-      term.tag === 'vaguePeriod' && isTagged(previous, 'topPrize') && isTagged(next, 'period'),
+    applies: ({ term, earlierTerms, next }) =>
+      term.tag === 'vaguePeriod' && hasTag(earlierTerms, 'topPrize') && isTagged(next, 'period'),
   },
   // "has the count moved"
   {

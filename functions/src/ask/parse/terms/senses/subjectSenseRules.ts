@@ -1,6 +1,6 @@
 import { isGameOnSale } from '@prizetally/domain/game';
 import { PRIZE_NOUNS, QUESTION_WORDS, STORE_NOUNS, SUPERLATIVES, TOPIC_TAGS } from '../tagGroups';
-import { areAdjacent, hasTag, isTagged, type Term } from '../term';
+import { areAdjacent, hasSequence, hasTag, isTagged, type Term } from '../term';
 import { isDirectlyAfter, type Neighbors, type SenseRule } from './senseRule';
 
 function asksForGameFigure(terms: readonly Term[], laterTerms: readonly Term[]): boolean {
@@ -48,7 +48,23 @@ export const SUBJECT_SENSE_RULES: SenseRule[] = [
   {
     pattern: /^when$/,
     tag: 'connector',
-    applies: ({ term, next }) => term.previousWord !== '' && isTagged(next, 'there', 'not', 'all'),
+    applies: ({ term, next }) =>
+      (term.previousWord !== '' && isTagged(next, 'there', 'not', 'all')) ||
+      (/^(ticket|game)s?$/.test(term.previousWord) && isTagged(next, 'topPrize')),
+  },
+  // In "a fresh game, under 20% sold", the share defines the word.
+  {
+    pattern: /^fresh$/,
+    tag: 'filler',
+    applies: ({ laterTerms }) => hasSequence(laterTerms, ['quantity'], ['sold']),
+  },
+  // "how many are left to sell"
+  {
+    pattern: /^left to /,
+    tag: 'tickets',
+    impliedTag: 'left',
+    applies: ({ earlierTerms }) =>
+      hasTag(earlierTerms, 'howMany') && !hasTag(earlierTerms, 'tickets', 'pack', ...PRIZE_NOUNS),
   },
   // "I follow the $2 games" names no favorites.
   {
