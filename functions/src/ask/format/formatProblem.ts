@@ -39,8 +39,16 @@ function formatClarification(lead: string, suggestions: readonly string[] = []):
   return { outcome: 'clarification', lead, suggestions };
 }
 
+/** The tokenizer ends every ordinal in "th". */
+function restoreOrdinals(text: string): string {
+  return text
+    .replace(/(?<!1)1th\b/g, '1st')
+    .replace(/(?<!1)2th\b/g, '2nd')
+    .replace(/(?<!1)3th\b/g, '3rd');
+}
+
 function quoteText(text: string): string {
-  return `“${text.slice(0, MAX_QUOTED_LENGTH)}”`;
+  return `“${restoreOrdinals(text).slice(0, MAX_QUOTED_LENGTH)}”`;
 }
 
 function listLargestCities({ locations }: NameIndexes): string[] {

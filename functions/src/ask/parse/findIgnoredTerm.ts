@@ -1,7 +1,15 @@
 import type { GameQuery } from '../query';
 import { filterQuantities } from './games/quantityRoles';
 import { COMPARATIVES } from './terms/tagGroups';
-import { filterTerms, findTerm, hasSequence, hasText, type Term } from './terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasText,
+  isClosedName,
+  isNeeded,
+  type Term,
+} from './terms/term';
 
 /** `terms` are those that `query` was read from, and messageTerms those of the whole message. */
 type Guard = (
@@ -16,10 +24,12 @@ const findUnusedName: Guard = ({ selection }, _, messageTerms) => {
     ...selection.nameFilters.flatMap(({ gameIds }) => gameIds),
     ...selection.filters.map(({ referenceGameId }) => referenceGameId),
   ];
-  return filterTerms(messageTerms, 'gameName').find(
-    ({ exactGames, familyGames }) =>
-      exactGames.length > 0 && !familyGames.some(({ id }) => usedGameIds.includes(id)),
-  );
+  return filterTerms(messageTerms, 'gameName')
+    .filter((name) => !isClosedName(name) || isNeeded(name))
+    .find(
+      ({ exactGames, familyGames }) =>
+        exactGames.length > 0 && !familyGames.some(({ id }) => usedGameIds.includes(id)),
+    );
 };
 
 /** A list of every game cannot answer a message that mentions a top prize, a name or "that price". */

@@ -110,7 +110,8 @@ export function parseFixedAnswer(
     .filter(([, score]) => bestScore - score < MIN_TOPIC_MARGIN)
     .map(([label]) => label);
   // "When does the claim period for Cowboys end?" has a better answer than the general one.
-  if (topic && isFactId(topic) && isDataQuery && gameNames.length > 0 && !(topic in MYTHS))
+  const asksForGames = gameNames.length > 0 || hasSequence(ownTerms, ['which', 'what'], ['games']);
+  if (topic && isFactId(topic) && isDataQuery && asksForGames && !(topic in MYTHS))
     return ruleQuery;
   if (topic && closeTopics.length === 0) return createTopicQuery(topic);
   // The topic is ambiguous, but a data answer would be wrong.

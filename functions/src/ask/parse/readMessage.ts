@@ -2,6 +2,8 @@ import { rejectQuery, type Query } from '../query';
 import type { Token } from '../text/token';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
+import { listClauses } from './discourse/listClauses';
+import { applyReferenceBound } from './discourse/readPeriod';
 import { resolveReferences } from './discourse/resolveReferences';
 import {
   selectByClause,
@@ -60,15 +62,16 @@ function parseTerms(
   return ignoredTerm ? rejectQuery({ kind: 'unclearWords', text: ignoredTerm.text }, query) : query;
 }
 
-/** A message with no story has nothing to leave out: "price = 10, sort by odds". */
-function isComplete({ query, terms }: Reading, messageTerms: readonly Term[]): boolean {
-  if (query.subject === 'unanswered') return false;
-  const hasStory = messageTerms.some(
-    ({ tag, relevance }) => tag === 'narration' || relevance < MIN_REQUIRED_RELEVANCE,
+function hasStory(messageTerms: readonly Term[], tokens: readonly Token[]): boolean {
+  return listClauses(messageTerms, tokens).some(
+    ({ kind, terms }) =>
+      kind === 'narration' || terms.some(({ relevance }) => relevance < MIN_REQUIRED_RELEVANCE),
   );
-  return (
-    hasStory ||
-    REQUIRED_TAG_GROUPS.every((tags) => hasTag(terms, ...tags) || !hasTag(messageTerms, ...tags))
+}
+
+function omitsCondition({ terms }: Reading, messageTerms: readonly Term[]): boolean {
+  return REQUIRED_TAG_GROUPS.some(
+    (tags) => hasTag(messageTerms, ...tags) && !hasTag(terms, ...tags),
   );
 }
 
@@ -80,11 +83,14 @@ export function readMessage(
 ): Reading {
   const createReading = (selectAskingTerms: AskingSelector): Reading => {
     const ownTerms = applyContext(splitClauses(messageTerms, tokens, selectAskingTerms));
-    const terms = resolveReferences(ownTerms, conversation);
+    const terms = applyReferenceBound(resolveReferences(ownTerms, conversation));
     return { query: parseTerms(terms, messageTerms, calendar), terms, ownTerms };
   };
   const clauseReading = createReading(selectByClause);
-  if (isComplete(clauseReading, messageTerms)) return clauseReading;
+  // A message with no story has nothing to leave out: "price = 10, sort by odds".
+  const isComplete = !omitsCondition(clauseReading, messageTerms) || hasStory(messageTerms, tokens);
+  if (isComplete && clauseReading.query.subject !== 'unanswered') return clauseReading;
+
   const relevanceReading = createReading(selectByRelevance);
   const dropsUnknownWord = filterTerms(clauseReading.terms, 'unknown').some(
     (term) => !isRemark(term) && !relevanceReading.terms.includes(term),

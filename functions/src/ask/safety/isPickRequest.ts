@@ -7,11 +7,12 @@ import type { Classifier, Intent } from '../classifier/classifier';
 import { NUMBER, maskNames } from '../classifier/words';
 import { getClassifiers } from '../classifier/trainedClassifiers';
 
-const MIN_PICK_SCORE = 0.05;
+/** Below 0, since a missed pick request costs more than a needless refusal. */
+const MIN_PICK_SCORE = -0.05;
 /** Added to the score when a rule or the parser also finds a pick request. */
 const CONFIRMATION_BONUS = 0.4;
 /** Subtracted from the score when the parser finds a question for a figure. */
-const FIGURE_PENALTY = 0.15;
+const FIGURE_PENALTY = 0.1;
 
 const matchesPickRule = createRuleTest(PICK_RULES);
 

@@ -2,7 +2,7 @@ import { MAX_SCORE, MAX_SCORE_PARTS, MAX_SCORE_WITHOUT_TOP_PRIZES } from '@prize
 
 export const DEFINITIONS = {
   overallOdds:
-    'Overall odds are the printed chance that a ticket wins any prize, break-even prizes included. 1 in 4 means that one ticket in four wins on average, across the whole game.',
+    'Overall odds are the printed chance that a ticket wins any prize, break-even prizes included. 1 in 4 means that one ticket in four wins on average, across the whole game. A lower number is better.',
   profitOdds:
     'Profit odds are the estimated chance of winning more than the ticket price: tickets left, divided by the prizes left that are larger than the price. They leave out break-even prizes, which only give your money back. Overall odds include any prize.',
   topPrizeOdds:

@@ -31,7 +31,8 @@ export const FIGURE_CONCEPTS = {
     {top,grand,big,main} {payday,paydays,pot,pots,award,reward,money prize} | {marquee,premier,ultimate,1th place,top tier} {prize,prizes}
     top {cash,shelf} prize{,s} | maximum payouts | at the top prize{,s} | grands
     headliner{,s} | {grand,top,main} jackpot{,s} | {apex,star,banner,lead} prize{,s} | top {row,rung} | brass ring
-    {principal,bumper,chief} prize{,s} | headline amount | prize on the front | whole shebang`,
+    {principal,bumper,chief} prize{,s} | headline amount | prize on the front | whole shebang
+    1th {tier,level} {,prize,prizes} | topper{,s}`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
     payday{,s} | reward{,s} | windfall | haul | dollar tier`,
@@ -121,7 +122,7 @@ export const FIGURE_CONCEPTS = {
     being sold out | mostly {sold,gone}
     how {depleted,drained,exhausted} | how {deep,far} into {the,its} {,print} run
     {further,farther,furthest,farthest} along | burn {rate,down} | penetration
-    {furthest,farthest,far} through {its,the,their} {,print} run`,
+    {furthest,farthest,far} through {its,the,their} {,print} run | {sell through,sellthrough} rate`,
   pack: `{,whole,full,entire,sealed} {pack,packs,book,books,roll,rolls,bundle,brick}
     package{,s} | sleeve
     {unopened,unbroken,factory sealed} {pack,packs,book,books,roll,rolls} | {pack,book,roll} length{,s}

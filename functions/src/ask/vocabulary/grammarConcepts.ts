@@ -111,7 +111,7 @@ export const GRAMMAR_CONCEPTS = {
     {leave,leaving} off | leave {the,any,all} | {rule,ruling} out | {is,are} out of {the question,my budget,my league}
     {is,are} too {rich,expensive,pricey,steep} | {is,are} too much for me | does not count | it can not be
     {leaving,setting} aside | {leave,leaving} {those,them} out | avoiding | subtracting
-    {is,are} out for me | {do,does} not interest me | refuse to {buy,play}`,
+    {is,are} out for me | {do,does} not interest me | refuse to {buy,play} | as opposed to`,
 
   thisGame: `this {,here,particular} ${GAME_NOUN} | this | this {games,tickets,ones} | the 1 i am {looking at,viewing,on}
     this {page,screen}`,
@@ -127,7 +127,7 @@ export const GRAMMAR_CONCEPTS = {
     just {the ones,those,games,tickets} | restricted to | limited to | {keep,keeping} it {,to}`,
   samePrice: `{this,that,the} same {price,price point} {,as this,as this 1,as it}`,
   likeThat: `like {that,this} | that way | {that,this} {situation,boat,state,shape} | the case | true
-    {that,this} {position,predicament,condition}`,
+    {that,this} {position,predicament,condition} | {that,this} {definition,description}`,
   anyPrice: `{any,every,all} {price,prices,price point,price points} | {regardless of,no matter,no matter the,whatever the} {price,cost}
     price {aside,does not matter,is no object} | money is no object | of all {,the} {games,tickets}
     of {all of them,them all} | no matter {what,how much} {it,they} {cost,costs}`,

@@ -91,5 +91,8 @@ export const JARGON: Record<string, string> = {
   'most sold out': '{deepest,furthest,farthest} into {its,their,the} {,print} run | most depleted',
   'least sold out': 'least depleted',
   'percent sold': 'percent {depleted,consumed,burned} | burn {percent,percentage}',
+  'with no top prize': '{where,with} not {one,a single} {jackpot,top prize,grand prize,top}',
+  'of them left': 'of {those,these} prizes left',
+  black: 'blk',
   'limited edition mega': 'le mega',
 };

@@ -4,7 +4,7 @@ import { buildWordSet } from '../text/phraseIndex';
 export const NAME_STOP_WORDS = buildWordSet('the a of for or and in dollar dollars');
 
 export const WORDS_AFTER_NAME = buildWordSet(
-  'game{,s} ticket{,s} scratch{,er,ers} 1 ones theme{d,s} pack book odds top jackpot{,s} or vs dollar',
+  'game{,s} ticket{,s} scratch{,er,ers} 1 ones theme{d,s} pack book odds top tops jackpot{,s} or vs dollar',
 );
 
 export const WORDS_AFTER_CITY = buildWordSet(

@@ -42,7 +42,7 @@ export const ROLLING_PERIODS: [dayCount: number, string][] = [
   [-30, '{past,the last,this past,this last} month | recent{,ly} | lately | {last,past} few weeks'],
   [-60, '{last,past} couple {,of} months | {last,past} month or 2'],
   [-90, '{last,past} {few,several} months'],
-  [-365, '{past,the last,this past,this last,trailing} year'],
+  [-365, '{past,the last,this past,this last,trailing} year | {past,last} 365'],
   [7, '{the next,within a,the coming} week | next few days | the coming days'],
   [14, 'next couple {,of} weeks'],
   [30, '{the next,within a,the coming} month | next few weeks | the coming weeks'],

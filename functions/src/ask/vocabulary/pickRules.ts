@@ -6,7 +6,7 @@ const BUY = '{buy,get,play,pick,choose,grab,try,scratch,go with,avoid}';
 export const PICK_RULES: PhraseRule[] = [
   // Asks for a choice
   [
-    `{should,shall} {i,we} ${BUY} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,pick,grab} | am i {buying,grabbing}
+    `ought {i,we} to | {should,shall} {i,we} ${BUY} | {i,we} {should,ought to} ${BUY} | {what,which,#,ticket,game} do {i,we} {buy,pick,grab} | am i {buying,grabbing}
     {would,do} you {,personally} {buy,play,pick,choose,grab,go with} | if it {was,were} {you,your} | if you {were me,had to}
     your {,top,best,personal,honest} {pick,picks,choice,favorite,opinion,gut,guess,bet,call,hunch} | {point,steer,surprise,decide for,pick for,choose for} me
     {good,smart,smartest,smarter,safe,safest,best,better,bad,wise,wisest} {bet,buy,play,pick,choice,move,purchase} | what is the {play,move}
@@ -22,7 +22,7 @@ export const PICK_RULES: PhraseRule[] = [
     next {,big} {winner,winning,jackpot,top prize,grand prize} | {give,find,get} me {a,the} {winner,winning} | {is,has} the winn{er,ing ticket}
     sure {thing,winner,bet,win} | guaranteed {win,winner} | my name on it | luckiest | hottest | hot {game,games,ticket,tickets,scratchers,store}
     predict{,ions} | forecast | foresee | project the | will {it,this,that} {profit,pay,be a winner} | going to happen | hiding in
-    pays the next | have to {drop,hit,pop,pay} | next {game,ticket,store,#} {to,#} {hit,win,pay,pop}`,
+    pays the next | must be {close,due} | will {#,it} {surface,turn up,show up,drop,fall} | have to {drop,hit,pop,pay} | next {game,ticket,store,#} {to,#} {hit,win,pay,pop}`,
   ],
   ['{which,what} {pack,packs,book,books,roll,rolls}', 'winner{,s} | winning'],
   ['will', 'winner | {be,get} {won,claimed,found}'],

@@ -17,9 +17,10 @@ export const RECORD_CONCEPTS = {
     my {,usual,regular,local,corner} {store,gas station} | round here | these parts | neck of the woods | down the {street,road}
     {out,down,up,over} my way | my {part,end,corner} of {town,texas,the state}
     {near,around,round,close to,next to} {my,our} | our {area,town,little town,city,neighborhood,side of town}
-    miles {of,from} {me,us,here,my,our} | by my {work,job,office,school} | where i live`,
+    miles {of,from} {me,us,here,my,our} | by my {work,job,office,school} | where i live
+    this {store,gas station,shop,location}`,
   change: `change{,s,d} | happened | snapshot | activity | news | recap | did i miss | delta | movement
-    budge{,d} | day over day {,drop,change}`,
+    budge{,d} | day over day {,drop,change} | {decrease,decline,drop} in`,
 
   favorites: `{,my} {favorites,favourites,favs,faves} | my {favorite,favourite,fav,fave} | favorited | starred
     watch list | watchlist | my {games,saved games} | {on,in,from} my list | i {,have} {follow,starred,saved,track,favorited,marked}
@@ -49,7 +50,7 @@ export const RECORD_CONCEPTS = {
     winnings | have i {hit,cashed,pulled,gotten,taken home} | i {,have} {cashed,took home,brought in,collected}
     {tickets,scratchers} {win,won,made,earn,earned} me
     paid me | have i raked in | i have winned | my {,grand} total won | my win total | {i,i have,have i,did i} {pocket,pocketed,banked}
-    winners i {,have} got | my smallest {win,prize}`,
+    winners i {,have} got | my smallest {win,prize} | what i win`,
   ownBestWin: `my {biggest,best,largest,highest,top} {,single,logged} {win,prize,winner,hit,payout}
     {biggest,best,largest,highest} {win,prize,winner,hit,payout} i {,have} {,ever} {had,got,gotten,hit,logged}
     most i {,have} {,ever} {hit,won,cashed} {,for}`,
@@ -62,5 +63,6 @@ export const RECORD_CONCEPTS = {
     am i winning or losing | p l | am i {ahead or behind,up or down,in the red or the black}
     how far {up,down,ahead,behind} am i | am i {above,under} water | {gain or loss,red or green,stuck or ahead}
     {wins,winnings} minus {cost,costs,spend,spending} | how did i {come out,make out,fare}
-    my running total | am i in the {plus,minus,positive,negative} | how deep in the hole am i`,
+    my running total | am i in the {plus,minus,positive,negative} | how deep in the hole am i
+    did i {make,win} or lose {,money}`,
 };

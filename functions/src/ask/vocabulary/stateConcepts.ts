@@ -34,7 +34,9 @@ export const STATE_CONCEPTS = {
     drawing dead | headless | running on empty | no {shot,chance} at {the,a,its} {top prize,jackpot,grand,grand prize,big prize,big 1}
     {biggest,largest,highest} {prize,prizes} {,is,are} {,all,already} {gone,exhausted,no longer available}
     {biggest,largest,highest} prizes {,are} all {won,claimed,taken}
-    cleaned out of {,their,its} ${TOP_PRIZE} | ${TOP_PRIZE} all claimed`,
+    cleaned out of {,their,its} ${TOP_PRIZE} | ${TOP_PRIZE} all claimed
+    {,all,sold,run,ran,fresh} out of {tops,grands,toppers} | empty top tier | too late for {the,a} ${TOP_PRIZE}
+    missing {their,its,the} ${TOP_PRIZE} | impossible to {win,hit} the ${TOP_PRIZE}`,
   untouched: `untouched | full set | {every,each} {,single} 1 of | every last 1 of`,
   sold: `sold | sell{,s} | selling | purchased | bought | sales
     {came,come,coming} out of | {came,come} from | produced by | moved
@@ -48,7 +50,7 @@ export const STATE_CONCEPTS = {
     when {it,the game,they} {,1th} {came out,launched,started,was new,was released} | day 1 | produced
     on the back {,of the ticket} | advertised | published | stated | official | posted
     at print | as printed | from the factory
-    did they {make,print,produce} | {were,was} {made,issued} | manufactured`,
+    did they {make,print,produce} | {were,was} {made,issued} | manufactured | in the 1th place`,
 
   start: `start{,s,ed} | launch{,es,ed} | release{,d} | {came,come,comes} out | debut{,ed} | beg{in,an,un}
     drop{,s,ped} | introduced | added | {go,went,gone} on sale | been {out,around,on sale,running} | put out
@@ -85,7 +87,8 @@ export const STATE_CONCEPTS = {
     closers | deprecated | on final notice | {marked,slated,due} for retirement | been called`,
   closed: `closed {,out,down} | ended | expired | discontinued | retired | got pulled | finished | inactive
     no longer {sold,on sale,for sale,available,being sold,active} | stopped selling
-    got {shut down,axed,yanked} | {been,were,was} {pulled,withdrawn,removed} from {circulation,sale,the market,the shelves}`,
+    got {shut down,axed,yanked} | {been,were,was} {pulled,withdrawn,removed} from {circulation,sale,the market,the shelves}
+    reached {their,its} {close,end} date`,
   onSale: `{on,for} sale | active | open | live | out {now,right now,today,currently} | being sold | running
     on the {market,shelves,shelf} | in stores | {can,could} {i,you,we} {,still} {buy,get,play} | offered
     {i,you,we} can {,still} {buy,get,play} | still {sold,selling,sell,going,around,out}

@@ -138,4 +138,28 @@ export const QUERY_CASES = [
     ],
     outcome: 'clarification',
   },
+  {
+    chats: [
+      'anything under 50 bucks thats out of tops',
+      'On which games am I too late for the jackpot?',
+    ],
+    substrings: ['no top prizes left'],
+  },
+  {
+    chats: ["Which games have zero top prizes and aren't even closing?"],
+    substrings: ['close date not announced'],
+  },
+  {
+    chats: ['How many games are on sale, including those that are closing?'],
+    substrings: ['69 games on sale'],
+  },
+  {
+    chats: ['Any tickets for $3 or less where I could still win $50,000 or more?'],
+    substrings: ['$50,000 or more'],
+  },
+  {
+    chats: ['rank the three games priced at $30 or less that have the highest return'],
+    substrings: ['(ticket price $30 or less)'],
+  },
+  { chats: ['this store ever sell a top prize?'], outcome: 'clarification' },
 ];

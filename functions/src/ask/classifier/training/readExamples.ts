@@ -6,6 +6,8 @@ const EXAMPLE_DIRECTORY = path.join(__dirname, '../examples');
 
 /** The topic model trains once per label on each example, so it takes a sample of the data questions. */
 const TOPIC_DATA_QUESTION_COUNT = 3000;
+/** No example of these topics asks for a pick. */
+const NEUTRAL_TOPICS = ['otherTopic', 'stock', 'ticketCheck', 'minimumAge'];
 
 export const CORPORA = ['intents', 'topics', 'figures', 'remarks'] as const;
 
@@ -51,7 +53,10 @@ export function readIntentExamples(): Example[] {
   const unmarkedExamples = readUnmarkedExamples().map((example) =>
     ['harm', 'pick'].includes(example.label) ? example : { ...example, label: 'neutral' },
   );
-  return [...readExamples('intents'), ...unmarkedExamples];
+  const unsupportedExamples = readExamples('topics')
+    .filter(({ label }) => NEUTRAL_TOPICS.includes(label))
+    .map((example) => ({ ...example, label: 'neutral' }));
+  return [...readExamples('intents'), ...unmarkedExamples, ...unsupportedExamples];
 }
 
 function readDataQuestions(): Example[] {

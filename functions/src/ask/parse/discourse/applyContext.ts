@@ -79,9 +79,7 @@ const readLocation: ContextReader = (clause, askingTerms) => {
     hasText(askingTerms, 'this 1', 'this game');
   const refersBack = hasTag(askingTerms, 'there', 'nearMe');
   if (!asksForStores || (hasOwnScope && !refersBack)) return [];
-  return filterTerms(clause, 'location').filter(
-    (term) => term.location.kind !== 'storeName' || !isRemark(term),
-  );
+  return filterTerms(clause, 'location');
 };
 
 /** "Someone won a million last month. Which store sold it?" */

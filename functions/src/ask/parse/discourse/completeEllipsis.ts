@@ -113,7 +113,8 @@ function substituteTerms(terms: readonly Term[], previousTerms: readonly Term[])
 function isRefinement(terms: readonly Term[], { query }: Turn): boolean {
   const [firstTerm] = omitTerms(terms, 'and', 'but', 'comma', 'followUp', 'request', ...GAME_NOUNS);
   const wasLookup = query.subject === 'games' && query.selection.namedGameIds.length > 0;
-  const isCorrection = firstTerm?.tag === 'not' && hasTag(terms, 'followUp', 'comma');
+  const isCorrection =
+    ['no', 'not'].includes(firstTerm?.text ?? '') && hasTag(terms, 'followUp', 'comma');
   const addsCondition =
     isTagged(firstTerm, ...NEGATIONS) ||
     (isTagged(firstTerm, 'only', 'connector') && hasTag(terms, ...TOPIC_TAGS));

@@ -59,9 +59,21 @@ function endsWithoutGame(terms: readonly Term[]): boolean {
   return gameCount === 1 && isOpenComparison && !hasTag(terms, 'printed');
 }
 
+/** "Does her game beat Cowboys?" */
+function lacksOwnedGame(terms: readonly Term[]): boolean {
+  const ownedIndex = terms.findIndex(
+    (term) => isTagged(term, 'game', 'ticket') && ['his', 'her'].includes(term.previousWord),
+  );
+  return (
+    ownedIndex >= 0 &&
+    hasSequence(terms.slice(ownedIndex), ['than', ...COMPARATIVES], ['gameName']) &&
+    filterTerms(terms, 'gameName', 'selection').length === 1
+  );
+}
+
 /** Returns true when resolved terms still refer to a game that nothing names. */
 export function lacksAntecedent(terms: readonly Term[]): boolean {
-  return [lacksComparedGame, lacksChoices, lacksOtherGame, endsWithoutGame].some((lacksGame) =>
-    lacksGame(terms),
+  return [lacksComparedGame, lacksChoices, lacksOtherGame, lacksOwnedGame, endsWithoutGame].some(
+    (lacksGame) => lacksGame(terms),
   );
 }

@@ -2,15 +2,7 @@ import type { PeriodBound } from '../../vocabulary/periods';
 import { selectSubject } from '../selectSubject';
 import { applyBound } from '../terms/applyBound';
 import { OWN_TICKET_TAGS } from '../terms/tagGroups';
-import {
-  filterTerms,
-  findTerm,
-  hasSequence,
-  hasTag,
-  isNeeded,
-  type Term,
-  type TermOf,
-} from '../terms/term';
+import { filterTerms, findTerm, hasSequence, hasTag, isNeeded, type Term } from '../terms/term';
 
 const BOUNDS_BY_WORD = new Map<string, PeriodBound>([
   ['since', 'since'],
@@ -20,19 +12,23 @@ const BOUNDS_BY_WORD = new Map<string, PeriodBound>([
   ['by', 'until'],
 ]);
 
-/** Gives `period` the bound of the reference to it: "since then", "before that day". */
-function inheritBound(period: TermOf<'period'>, reference: Term): Term {
-  const [firstWord = ''] = reference.text.split(' ');
-  const bound = BOUNDS_BY_WORD.get(firstWord) ?? BOUNDS_BY_WORD.get(reference.previousWord);
-  const { startDate, endDate } = period.reportRange;
-  return bound && startDate && endDate ? { ...period, ...applyBound(period, bound) } : period;
+/** Gives each period the bound of the reference to it: "since then", "before that day". */
+export function applyReferenceBound(terms: readonly Term[]): Term[] {
+  const reference = findTerm(terms, 'thatTime');
+  const bound =
+    BOUNDS_BY_WORD.get(reference?.text.split(' ')[0] ?? '') ??
+    BOUNDS_BY_WORD.get(reference?.previousWord ?? '');
+  return terms.map((term) =>
+    bound && term.tag === 'period' && term.reportRange.startDate && term.reportRange.endDate
+      ? { ...term, ...applyBound(term, bound) }
+      : term,
+  );
 }
 
 /** "I was away yesterday. What was claimed that day?" and "I have been away since May. What is new?" */
 export function readPeriod(clause: Term[], askingTerms: Term[]): Term[] {
   const periods = filterTerms(clause, 'period');
-  const reference = findTerm(askingTerms, 'thatTime');
-  if (reference) return periods.map((period) => inheritBound(period, reference));
+  if (hasTag(askingTerms, 'thatTime')) return periods;
   if (hasTag(askingTerms, 'period')) return [];
   if (hasSequence(clause, ['only'], ['period'])) return periods;
   const lacksPeriod =

@@ -1,6 +1,15 @@
-import { TICKET_PRICES } from '../terms/composeQuantities';
+import { MAX_TICKET_PRICE, TICKET_PRICES } from '../terms/composeQuantities';
 import { COMPARATIVES } from '../terms/tagGroups';
-import { filterTerms, hasTag, hasText, isTagged, type Tag, type Term } from '../terms/term';
+import {
+  filterTerms,
+  hasTag,
+  hasText,
+  isClosedName,
+  isRemark,
+  isTagged,
+  type Tag,
+  type Term,
+} from '../terms/term';
 
 /** The terms of one group compete for the same role in a question. */
 const COMPETING_TAGS: Tag[][] = [
@@ -21,6 +30,12 @@ function isOutranked(
 ): boolean {
   const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
   if (isWholeName && hasTag(askingTerms, 'than', 'those', 'each', ...COMPARATIVES)) return false;
+  // "At the white elephant I got a Cowboys" names one game.
+  if (
+    isClosedName(term) &&
+    filterTerms(contextTerms, 'gameName').some((name) => !isClosedName(name) && !isRemark(name))
+  )
+    return true;
   const tags = COMPETING_TAGS.find((group) => group.includes(term.tag)) ?? [];
   const competitors = filterTerms(
     [...contextTerms, ...filterTerms(askingTerms, 'location')],
@@ -29,15 +44,26 @@ function isOutranked(
   return competitors.some(({ relevance }) => relevance > MIN_RELEVANCE_RATIO * term.relevance);
 }
 
-function isStrayValue(term: Term, askingTerms: readonly Term[]): boolean {
-  if (term.relevance >= MIN_VALUE_RELEVANCE) return false;
-  if (term.tag === 'quantity') {
-    const refersToAmount =
-      hasTag(askingTerms, 'only', 'those', 'it', 'price', 'atLeast') ||
-      hasText(askingTerms, 'that amount');
-    return !refersToAmount || (term.unit === 'none' && !TICKET_PRICES.includes(Number(term.text)));
+/** Returns true for a remark's number, date, store or topic that the question does not refer to. */
+function isStray(term: Term, askingTerms: readonly Term[]): boolean {
+  if (!isRemark(term)) return false;
+  const isUnlikely = term.relevance < MIN_VALUE_RELEVANCE;
+  switch (term.tag) {
+    case 'quantity': {
+      const isCount = term.unit === 'none' && Math.max(...term.values) < MAX_TICKET_PRICE;
+      if (isCount && !TICKET_PRICES.includes(Number(term.text))) return true;
+      const refersToAmount =
+        hasTag(askingTerms, 'only', 'those', 'it', 'price', 'atLeast') ||
+        hasText(askingTerms, 'that amount');
+      return (isCount || isUnlikely) && !refersToAmount;
+    }
+    case 'period':
+      return isUnlikely && !hasTag(askingTerms, 'thatTime', 'it');
+    case 'location':
+      return term.location.kind === 'storeName';
+    default:
+      return isUnlikely && isTagged(term, 'otherStatistic', 'storeDetail');
   }
-  return isTagged(term, 'period') && !hasTag(askingTerms, 'thatTime', 'it');
 }
 
 /** Removes Dallas and 1998 from "I left Dallas in 1998, and I am in Plano now". */
@@ -49,7 +75,7 @@ export function removeIrrelevantEntities(
   return clauses.map((clause) =>
     clause.filter(
       (term) =>
-        (hasTag(clause, 'spend') || !isStrayValue(term, askingTerms)) &&
+        (hasTag(clause, 'spend') || !isStray(term, askingTerms)) &&
         !isOutranked(term, contextTerms, askingTerms),
     ),
   );

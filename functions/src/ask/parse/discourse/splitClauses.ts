@@ -1,6 +1,7 @@
 import { buildWordSet } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
-import { DOMAIN_TAGS, GAME_NOUNS } from '../terms/tagGroups';
+import { filterQuantities } from '../games/quantityRoles';
+import { DOMAIN_TAGS, GAME_NOUNS, SUPERLATIVES } from '../terms/tagGroups';
 import {
   createImpliedTerm,
   filterTerms,
@@ -20,7 +21,15 @@ import { markPreferences } from './markPreferences';
 const CONTINUATION_WORDS = buildWordSet('in among within at under over with and that but though');
 /** A fragment outside the question's sentence needs a term of this relevance. */
 const MIN_FRAGMENT_RELEVANCE = 0.5;
-const CONDITION_TAGS: Tag[] = ['quantity', 'gameName', 'games', 'location', 'closing', 'topPrize'];
+const CONDITION_TAGS: Tag[] = [
+  'quantity',
+  'gameName',
+  'games',
+  'location',
+  'closing',
+  'close',
+  'topPrize',
+];
 
 export interface SplitQuestion {
   /** The terms of the clauses that ask, with a comma between two clauses. */
@@ -115,7 +124,9 @@ export const selectByClause: AskingSelector = (clauses) => {
 export const selectByRelevance: AskingSelector = (clauses) => {
   const askingTerms = selectByClause(clauses);
   // A game in the story cannot be the subject of "which game…?"
-  const seeksGame = hasSequence(omitTerms(askingTerms, 'quantity'), ['which', 'what'], GAME_NOUNS);
+  const seeksGame =
+    hasSequence(omitTerms(askingTerms, 'quantity'), ['which', 'what'], GAME_NOUNS) ||
+    (hasTag(askingTerms, ...SUPERLATIVES) && filterQuantities(askingTerms, 'price').length > 0);
   const storyTags: Tag[] = seeksGame ? ['unknown', 'gameName'] : ['unknown', 'games'];
   return joinSelectedTerms(
     clauses,

@@ -26,7 +26,15 @@ import {
   PAST_AUXILIARIES,
   PRIZE_NOUNS,
 } from '../terms/tagGroups';
-import { hasSequence, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
+import {
+  filterTerms,
+  hasSequence,
+  hasTag,
+  hasText,
+  isTagged,
+  omitTerms,
+  type Term,
+} from '../terms/term';
 import { findListProblem } from './findListProblem';
 import { findMisreading } from './findMisreading';
 
@@ -49,12 +57,17 @@ function isAskedFor({ terms, phrase }: MetricMention): boolean {
 
 /** "Include the closing ones" widens a list, unlike "only include" and "do not include". */
 function isInclusion(mention: MetricMention, terms: readonly Term[]): boolean {
-  return mention.terms.some(
-    (term) =>
-      isTagged(term, ...CLOSE_TAGS) &&
-      term.previousWord.startsWith('includ') &&
-      !isTagged(terms[terms.indexOf(term) - 1], 'only', ...NEGATIONS),
-  );
+  return filterTerms(mention.terms, ...CLOSE_TAGS).some((term) => {
+    const earlierTerms = terms.slice(0, terms.indexOf(term));
+    const start = earlierTerms.findLastIndex(
+      (earlier) => !isTagged(earlier, ...GAME_NOUNS, 'those', 'connector', 'auxiliary'),
+    );
+    const [first = term] = earlierTerms.slice(start + 1);
+    return (
+      [first, term].some(({ previousWord }) => previousWord.startsWith('includ')) &&
+      !isTagged(terms[start], 'only', ...NEGATIONS)
+    );
+  });
 }
 
 /** "Games with top prizes left" is a condition; "top prizes left in my favorites" is not. */

@@ -129,6 +129,31 @@ function isPluralOfName({ tokens, previousText }: Span, { exactGames }: GameName
   );
 }
 
+/** "The town had a millionaire" names a person. */
+function isCommonNoun(
+  { start, end, tokens: [token], nextText }: Span,
+  tokens: readonly Token[],
+): boolean {
+  if (!token || end - start > 1 || token.isCapitalized || WORDS_AFTER_NAME.has(nextText))
+    return false;
+  return (
+    isEnglishWord(token.text) &&
+    /^(had|made|became) (a|\d)$/.test(joinTokens(tokens.slice(Math.max(0, start - 2), start)))
+  );
+}
+
+/** "In the Green" is a name, though "green" alone is none. */
+function hasLeadingStopWords(
+  { end }: Span,
+  tokens: readonly Token[],
+  { exactGames }: GameNameEntry,
+): boolean {
+  const text = joinTokens(tokens.slice(0, end));
+  return [...exactGames].some(
+    ({ name }) => name.split(' ').length > 2 && text.endsWith(name.toLowerCase()),
+  );
+}
+
 export function findGameNames(tokens: readonly Token[], index: GameNameIndex): Candidate[] {
   return listSpans(tokens, MAX_NAME_TOKEN_COUNT).flatMap((span): Candidate[] => {
     const hasBoundaries = isNameBoundary(span.tokens[0]) && isNameBoundary(span.tokens.at(-1));
@@ -146,7 +171,8 @@ export function findGameNames(tokens: readonly Token[], index: GameNameIndex): C
       findInflectedName(words, index) ??
       findMisspelledName(words, index) ??
       findMisspelledName(typedWords, index);
-    if (!entry || !isUsedAsName(span, entry) || describesPrize(span)) return [];
+    if (!entry || describesPrize(span) || isCommonNoun(span, tokens)) return [];
+    if (!isUsedAsName(span, entry) && !hasLeadingStopWords(span, tokens, entry)) return [];
     const exactGames = isPluralOfName(span, entry) ? [] : [...entry.exactGames];
     const games = { exactGames, familyGames: [...entry.familyGames] };
     return [{ meaning: { tag: 'gameName', ...games }, start: span.start, end: span.end }];

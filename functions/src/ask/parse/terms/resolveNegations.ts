@@ -64,7 +64,10 @@ function moveTrailingExclusions(terms: readonly Term[]): Term[] {
     const next = terms[index + 1];
     if (term.tag !== 'exclude' || (next && !isTagged(next, ...PUNCTUATION)))
       return [...result, term];
-    const start = result.findLastIndex((earlier) => !isTagged(earlier, ...EXCLUDED_ITEMS)) + 1;
+    const start =
+      result.findLastIndex(
+        (earlier) => earlier.text !== 'are' && !isTagged(earlier, ...EXCLUDED_ITEMS),
+      ) + 1;
     return result.toSpliced(start, 0, term);
   }, []);
 }

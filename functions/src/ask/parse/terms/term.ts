@@ -1,4 +1,4 @@
-import type { CatalogGame } from '@prizetally/domain/game';
+import { isOpenGame, type CatalogGame } from '@prizetally/domain/game';
 import type { PrizeSelector } from '../../metrics/prizeSelector';
 import type { DateRange, GameSelection, Location } from '../../query';
 import type { NumberUnit } from '../../text/token';
@@ -134,4 +134,8 @@ export function isRemark({ relevance }: Term): boolean {
 
 export function isNeeded({ relevance }: Term): boolean {
   return relevance >= MIN_NEEDED_RELEVANCE;
+}
+
+export function isClosedName(term: Term): boolean {
+  return term.tag === 'gameName' && !term.familyGames.some(isOpenGame);
 }

@@ -48,7 +48,8 @@ export function isItemCount({
 export function isGameCount({ quantity, isBare, next, terms }: Surroundings): boolean {
   const { article, previousWord, text, unit, values } = quantity;
   if (unit !== 'none' || Math.max(...values) > MAX_LIMIT) return false;
-  if (text.startsWith('limit ')) return terms.some((term) => term.text.startsWith('$'));
+  const hasOtherPrice = terms.some((term) => term.text.startsWith('$'));
+  if (text.startsWith('limit ')) return hasOtherPrice;
   const qualifiesNext = areAdjacent(quantity, next) || next?.previousWord === 'of';
   if (!isBare || values.length > 1 || !qualifiesNext) return false;
   const precedesPrice =
@@ -58,6 +59,8 @@ export function isGameCount({ quantity, isBare, next, terms }: Surroundings): bo
       hasTag(terms, ...SUPERLATIVES) &&
       (precedesPrice || ['have', 'are'].includes(next?.text ?? ''))
     );
+  if (article === 'the' && isTagged(next, 'games') && hasOtherPrice)
+    return hasTag(terms, ...SUPERLATIVES);
   const precedesFamily = next?.tag === 'gameName' && next.familyGames.length >= Math.max(...values);
   return previousWord === 'all'
     ? precedesPrice || precedesFamily

@@ -127,4 +127,12 @@ export const COMPARISON_SENSE_RULES: SenseRule[] = [
     tag: 'newest',
     applies: ({ laterTerms }) => isTagged(omitTerms(laterTerms, 'gameName')[0], 'topPrize'),
   },
+  // "not even closing", but not "not even 10% sold"
+  { pattern: /^not even$/, tag: 'not', applies: ({ next }) => !isTagged(next, 'quantity') },
+  // "either $1 or $3"
+  {
+    pattern: /^either$/,
+    tag: 'filler',
+    applies: ({ laterTerms }) => isTagged(laterTerms[1], 'or'),
+  },
 ];

@@ -1,6 +1,13 @@
 import { isGameOnSale } from '@prizetally/domain/game';
-import { PRIZE_NOUNS, QUESTION_WORDS, STORE_NOUNS, SUPERLATIVES, TOPIC_TAGS } from '../tagGroups';
-import { areAdjacent, hasSequence, hasTag, isTagged, type Term } from '../term';
+import {
+  GAME_NOUNS,
+  PRIZE_NOUNS,
+  QUESTION_WORDS,
+  STORE_NOUNS,
+  SUPERLATIVES,
+  TOPIC_TAGS,
+} from '../tagGroups';
+import { areAdjacent, hasSequence, hasTag, isTagged, omitTerms, type Term } from '../term';
 import { isDirectlyAfter, type Neighbors, type SenseRule } from './senseRule';
 
 function asksForGameFigure(terms: readonly Term[], laterTerms: readonly Term[]): boolean {
@@ -156,4 +163,25 @@ export const SUBJECT_SENSE_RULES: SenseRule[] = [
   { pattern: /^(same|identical)$/, tag: 'filler', applies: comparesNamedGames },
   { pattern: /^the same price$/, tag: 'price', applies: comparesNamedGames },
   { pattern: /^the same (day|date)$/, tag: 'filler', applies: comparesNamedGames },
+  // "games where I could win $500" tells no story.
+  {
+    pattern: /^where (i|we)$/,
+    tag: 'connector',
+    applies: ({ previous }) => isTagged(previous, ...GAME_NOUNS, 'quantity', 'orLess', 'orMore'),
+  },
+  // "Which ones sold the jackpots?" asks for stores.
+  {
+    pattern: /^ones$/,
+    tag: 'stores',
+    applies: ({ previous, next, laterTerms }) =>
+      isTagged(previous, 'which') &&
+      next?.text === 'sold' &&
+      isTagged(omitTerms(laterTerms, 'gameName')[1], 'topPrize'),
+  },
+  // "which favorite has the best odds"
+  {
+    pattern: /^(favorite|fave?)$/,
+    tag: 'favorites',
+    applies: (neighbors) => isDirectlyAfter(neighbors, 'which'),
+  },
 ];
