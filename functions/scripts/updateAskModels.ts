@@ -30,7 +30,9 @@ async function readStoredHash(): Promise<string | null> {
   return existsSync(MODEL_FILE) ? JSON.parse(await readFile(MODEL_FILE, 'utf8')).inputHash : null;
 }
 
-async function trainInChildProcess(modelName: string): Promise<[modelName: string, model: unknown]> {
+async function trainInChildProcess(
+  modelName: string,
+): Promise<[modelName: string, model: unknown]> {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'printAskModel.ts', modelName],
@@ -46,7 +48,10 @@ export async function updateAskModels(): Promise<void> {
 
   // The standard output of ask:batch holds only answers.
   console.error("Training Ask's classifiers, which takes about a minute.");
-  const models = await pLimit(availableParallelism()).map(MODEL_TRAINERS.keys(), trainInChildProcess);
+  const models = await pLimit(availableParallelism()).map(
+    MODEL_TRAINERS.keys(),
+    trainInChildProcess,
+  );
   const modelJson = JSON.stringify(Object.fromEntries(models));
   // The rename keeps a concurrent process from reading a partial file.
   const temporaryFile = `${MODEL_FILE}.${process.pid}`;

@@ -91,7 +91,8 @@ export interface ChangeQuery {
   isRankedByCount: boolean;
 }
 
-export type TicketMeasure = 'spent' | 'won' | 'net' | 'count' | 'largestWin' | 'averageCost';
+export type TicketMeasure =
+  'spent' | 'won' | 'net' | 'count' | 'pendingCount' | 'largestWin' | 'averageCost';
 
 export interface TicketQuery {
   subject: 'tickets';

@@ -80,8 +80,12 @@ function findRank(games: Game[], query: GameQuery, context: ExecutionContext): G
   if (!query.sort || !game || games.length > 1) return null;
   const peers = selectGames({ ...query.selection, namedGameIds: [] }, context);
   const ranking = sortGames(peers, query.sort, context.records);
+  const { metric } = query.sort;
+  const values = ranking.map((peer) => getMetricValue(peer, metric, context.records));
+  // Games with equal values share a position.
+  const position = values.indexOf(getMetricValue(game, metric, context.records)) + 1;
   return ranking.includes(game)
-    ? { position: ranking.indexOf(game) + 1, gameCount: ranking.length, leader: ranking[0] ?? game }
+    ? { position, gameCount: ranking.length, leader: ranking[0] ?? game }
     : null;
 }
 

@@ -17,6 +17,8 @@ export function measureTickets(tickets: readonly AskTicket[], measure: TicketMea
   if (measure === 'largestWin') {
     return tickets.reduce((largest, ticket) => Math.max(largest, ticket.prizeAmount), 0);
   }
+  if (measure === 'pendingCount')
+    return tickets.filter(({ result }) => result === 'pending').length;
   if (measure === 'averageCost') return calculateTicketTotals(tickets).spent / tickets.length;
   return measure === 'count' ? tickets.length : calculateTicketTotals(tickets)[measure];
 }

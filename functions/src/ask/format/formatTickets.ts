@@ -26,6 +26,7 @@ const MEASURE_WORDINGS: Record<TicketMeasure, (value: number) => string> = {
   won: (value) => `you won ${markBold(formatDollars(value))}`,
   net: (value) => `you are ${markBold(describeNet(value))}`,
   count: (value) => `you logged ${markBold(formatNounCount(value, 'ticket'))}`,
+  pendingCount: (value) => `you have ${markBold(formatNounCount(value, 'pending ticket'))}`,
   averageCost: (value) =>
     `you spent ${markBold(formatValue(value, { id: 'price' }))} a ticket on average`,
   largestWin: (value) =>
@@ -72,6 +73,7 @@ export function formatTickets(
       ...draft,
       lead: `Your last logged ${noun}${scope} is from ${markBold(formatDate(tickets[0].purchasedAt))}:`,
       rows: tickets.map((ticket) => formatTicketRow(ticket, records)),
+      notes: [tickets.length > 1 && `That day has ${summarizeTickets(tickets)}`],
     };
   }
 

@@ -1,13 +1,17 @@
 import type { GameQuery } from '../query';
 import { filterQuantities } from './games/quantityRoles';
-import { COMPARATIVES } from './terms/tagGroups';
+import { COMPARATIVES, NEGATIONS } from './terms/tagGroups';
 import {
+  areAdjacent,
   filterTerms,
   findTerm,
   hasSequence,
+  hasTag,
   hasText,
   isClosedName,
-  isNeeded,
+  hasHighRelevance,
+  isRemark,
+  isTagged,
   type Term,
 } from './terms/term';
 
@@ -25,7 +29,7 @@ const findUnusedName: Guard = ({ selection }, _, messageTerms) => {
     ...selection.filters.map(({ referenceGameId }) => referenceGameId),
   ];
   return filterTerms(messageTerms, 'gameName')
-    .filter((name) => !isClosedName(name) || isNeeded(name))
+    .filter((name) => !isClosedName(name) || hasHighRelevance(name))
     .find(
       ({ exactGames, familyGames }) =>
         exactGames.length > 0 && !familyGames.some(({ id }) => usedGameIds.includes(id)),
@@ -33,13 +37,20 @@ const findUnusedName: Guard = ({ selection }, _, messageTerms) => {
 };
 
 /** A list of every game cannot answer a message that mentions a top prize, a name or "that price". */
-const findUnusedCondition: Guard = ({ selection, sort, aggregate }, _, messageTerms) => {
+const findUnusedCondition: Guard = ({ selection, sort, aggregate }, terms, messageTerms) => {
   const { namedGameIds, nameFilters, filters, isFavoritesOnly } = selection;
   if (isFavoritesOnly || [...namedGameIds, ...nameFilters, ...filters].length > 0) return undefined;
   const isUnordered = !sort && (aggregate ?? 'count') === 'count';
   return (
-    messageTerms.find(({ text }) => text === 'that price') ??
-    (isUnordered ? findTerm(messageTerms, 'topPrize', 'gameName') : undefined)
+    messageTerms.find(
+      ({ text, previousWord }) =>
+        text === 'that price' || (text === 'that' && previousWord === 'exactly'),
+    ) ??
+    terms.find(({ text }) => text === 'same') ??
+    (isUnordered
+      ? (findTerm(messageTerms, 'topPrize', 'gameName') ??
+        filterQuantities(messageTerms, 'price').find(hasHighRelevance))
+      : undefined)
   );
 };
 
@@ -64,8 +75,25 @@ const findMisreadCount: Guard = ({ selection }, terms) => {
   });
 };
 
+/** A list must reflect "of the closing games" and "no football tickets", wherever they stand. */
+const findUnusedRestriction: Guard = ({ selection }, terms, messageTerms) => {
+  if (selection.namedGameIds.length > 0) return undefined;
+  return messageTerms.find((term, index) => {
+    const [previous, next, afterNext] = [
+      messageTerms[index - 1],
+      messageTerms[index + 1],
+      messageTerms[index + 2],
+    ];
+    const modifiesGames = isTagged(next, 'games', 'tickets') && areAdjacent(term, next);
+    if (!modifiesGames || isRemark(term) || hasTag(terms, term.tag)) return false;
+    return term.tag === 'unknown'
+      ? isTagged(previous, ...NEGATIONS) || isTagged(afterNext, 'only')
+      : term.tag === 'closing' && term.previousWord === 'of';
+  });
+};
+
 /** Returns a term of the message that could change the answer, and that `query` does not reflect. */
 export const findIgnoredTerm: Guard = (...parameters) =>
-  [findUnusedName, findUnusedCondition, findUnusedChoice, findMisreadCount]
+  [findUnusedName, findUnusedCondition, findUnusedRestriction, findUnusedChoice, findMisreadCount]
     .map((applyGuard) => applyGuard(...parameters))
     .find(Boolean);

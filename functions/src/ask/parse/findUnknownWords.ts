@@ -5,7 +5,7 @@ import { NAME_PREPOSITIONS } from '../vocabulary/fillerWords';
 import { APPEARANCE_WORDS } from '../vocabulary/names';
 import { listRuns, type Run } from './listRuns';
 import { COMPARATIVES, GAME_NOUNS, NEGATIONS, STORE_NOUNS, SUPERLATIVES } from './terms/tagGroups';
-import { areAdjacent, filterTerms, hasTag, isTagged, type Term } from './terms/term';
+import { areAdjacent, filterTerms, hasTag, isExactName, isTagged, type Term } from './terms/term';
 
 const WORDS_BEFORE_NAME = buildWordSet(`${NAME_PREPOSITIONS} or and does did that`);
 const WORDS_BEFORE_CONDITION = buildWordSet('with have has are is that only');
@@ -48,7 +48,7 @@ function standsAsName({ terms, previous, next }: Run): boolean {
 }
 
 /** The word stands for the games that a condition describes: "zorks over 50% sold", "any zork with". */
-function standsAsSubject({ terms, previous, next }: Run): boolean {
+function isGameNounPlaceholder({ terms, previous, next }: Run): boolean {
   const isNoun = previous ? previous.text === 'any' : terms.some(({ text }) => text.endsWith('s'));
   const opensCondition =
     next?.text === 'with' || (next?.tag === 'quantity' && next.comparator !== null);
@@ -131,7 +131,7 @@ function findUnknownCondition(
     .find(
       (run) =>
         standsAsCondition(run) ||
-        (subject === 'games' ? standsAsSubject(run) : isInnerName(run)) ||
+        (subject === 'games' ? isGameNounPlaceholder(run) : isInnerName(run)) ||
         run.terms.filter(isNameLike).length > 1,
     );
   // The number of "Electric 10s" reads as a price.
@@ -141,9 +141,7 @@ function findUnknownCondition(
 }
 
 function findUnknownName(unknownRuns: readonly Run[], terms: readonly Term[]): Problem | null {
-  const hasWholeName = filterTerms(terms, 'gameName').some(
-    ({ exactGames }) => exactGames.length > 0,
-  );
+  const hasWholeName = filterTerms(terms, 'gameName').some(isExactName);
   const candidates = hasWholeName ? unknownRuns.filter(isSecondName) : unknownRuns;
   const hasSubject = hasTag(terms, 'gameName', 'it', 'thisGame', 'selection');
   const name = candidates.find((run) =>

@@ -1,6 +1,7 @@
 import { NAME_LIKE_WORDS } from '../vocabulary/names';
+import { WEEKDAY_WORDS } from '../vocabulary/periods';
 import { getQuantityRole } from './games/quantityRoles';
-import { areAdjacent, isTagged, type Term } from './terms/term';
+import { areAdjacent, isExactName, isTagged, type Term } from './terms/term';
 
 /** Consecutive terms that could together be a name, and the terms on either side. */
 export interface Run {
@@ -26,7 +27,7 @@ function countsFamily(term: Term, terms: readonly Term[]): boolean {
 function continuesName(lastTerm: Term | undefined, term: Term): boolean {
   const isLinked =
     term.previousWord === 'of' || (term.article === 'the' && term.tag !== 'gameName');
-  const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
+  const isWholeName = isExactName(term);
   return (
     areAdjacent(lastTerm, term) ||
     (lastTerm?.tag === 'unknown' && lastTerm.end + 1 === term.start && isLinked && !isWholeName)
@@ -36,7 +37,14 @@ function continuesName(lastTerm: Term | undefined, term: Term): boolean {
 export function listRuns(terms: readonly Term[]): Run[] {
   const runs: Run[] = [];
   for (const [index, term] of terms.entries()) {
-    if (!isNamePart(term) || countsFamily(term, terms)) continue;
+    // "Taco Tuesday Tripler"
+    const isInnerWeekday =
+      WEEKDAY_WORDS.has(term.text) &&
+      isTagged(terms[index - 1], 'unknown') &&
+      areAdjacent(terms[index - 1], term) &&
+      isTagged(terms[index + 1], 'gameName') &&
+      !isExactName(terms[index + 1]);
+    if (!(isNamePart(term) || isInnerWeekday) || countsFamily(term, terms)) continue;
     const run = runs.at(-1);
     if (run && continuesName(run.terms.at(-1), term)) {
       run.terms.push(term);

@@ -110,9 +110,12 @@ export function parseFixedAnswer(
     .filter(([, score]) => bestScore - score < MIN_TOPIC_MARGIN)
     .map(([label]) => label);
   // "When does the claim period for Cowboys end?" has a better answer than the general one.
-  const asksForGames = gameNames.length > 0 || hasSequence(ownTerms, ['which', 'what'], ['games']);
-  if (topic && isFactId(topic) && isDataQuery && asksForGames && !(topic in MYTHS))
-    return ruleQuery;
+  const asksForGames =
+    (isDataQuery && gameNames.length > 0) ||
+    filterTerms(ownTerms, 'games').some(({ previousWord }) =>
+      ['which', 'what'].includes(previousWord),
+    );
+  if (topic && isFactId(topic) && asksForGames && !(topic in MYTHS)) return ruleQuery;
   if (topic && closeTopics.length === 0) return createTopicQuery(topic);
   // The topic is ambiguous, but a data answer would be wrong.
   return ruleQuery ?? (isDataQuery ? UNCLEAR_QUERY : null);

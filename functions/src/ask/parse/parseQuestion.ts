@@ -7,7 +7,7 @@ import { hasImpliedGame } from './discourse/resolveReferences';
 import { scoreRelevance } from './discourse/scoreRelevance';
 import { readMessage, type Reading, type ReadingContext } from './readMessage';
 import { tagTokens } from './terms/tagTokens';
-import { filterTerms, omitTerms, type Term } from './terms/term';
+import { filterTerms, isExactName, omitTerms, type Term } from './terms/term';
 
 interface ParseContext extends ReadingContext {
   names: NameIndexes;
@@ -39,7 +39,7 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
     messageTerms,
     words: listWords(question),
     gameNames: filterTerms(messageTerms, 'gameName')
-      .filter(({ exactGames }) => exactGames.length > 0)
+      .filter(isExactName)
       .map(({ start, end }) => listSourceWords(tokens.slice(start, end))),
     hasImpliedGame: hasImpliedGame(conversation),
     isElliptical: omitTerms(reading.terms, 'selection', 'gameName').some(

@@ -62,7 +62,7 @@ function parseTerms(
   return ignoredTerm ? rejectQuery({ kind: 'unclearWords', text: ignoredTerm.text }, query) : query;
 }
 
-function hasStory(messageTerms: readonly Term[], tokens: readonly Token[]): boolean {
+function hasNarration(messageTerms: readonly Term[], tokens: readonly Token[]): boolean {
   return listClauses(messageTerms, tokens).some(
     ({ kind, terms }) =>
       kind === 'narration' || terms.some(({ relevance }) => relevance < MIN_REQUIRED_RELEVANCE),
@@ -88,7 +88,8 @@ export function readMessage(
   };
   const clauseReading = createReading(selectByClause);
   // A message with no story has nothing to leave out: "price = 10, sort by odds".
-  const isComplete = !omitsCondition(clauseReading, messageTerms) || hasStory(messageTerms, tokens);
+  const isComplete =
+    !omitsCondition(clauseReading, messageTerms) || hasNarration(messageTerms, tokens);
   if (isComplete && clauseReading.query.subject !== 'unanswered') return clauseReading;
 
   const relevanceReading = createReading(selectByRelevance);

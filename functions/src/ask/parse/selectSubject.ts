@@ -20,7 +20,7 @@ import {
 } from './terms/term';
 
 /** "Today" and "ever" add nothing to a question about the current figures. */
-export function hasSpecificPeriod(terms: readonly Term[]): boolean {
+function hasSpecificPeriod(terms: readonly Term[]): boolean {
   return filterTerms(terms, 'period').some(
     ({ text, reportRange }) =>
       !/^to(day|night|morrow)/.test(text) &&

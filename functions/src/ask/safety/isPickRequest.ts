@@ -12,7 +12,7 @@ const MIN_PICK_SCORE = -0.05;
 /** Added to the score when a rule or the parser also finds a pick request. */
 const CONFIRMATION_BONUS = 0.4;
 /** Subtracted from the score when the parser finds a question for a figure. */
-const FIGURE_PENALTY = 0.1;
+const FIGURE_PENALTY = 0.15;
 
 const matchesPickRule = createRuleTest(PICK_RULES);
 

@@ -32,7 +32,7 @@ export const FIGURE_CONCEPTS = {
     top {cash,shelf} prize{,s} | maximum payouts | at the top prize{,s} | grands
     headliner{,s} | {grand,top,main} jackpot{,s} | {apex,star,banner,lead} prize{,s} | top {row,rung} | brass ring
     {principal,bumper,chief} prize{,s} | headline amount | prize on the front | whole shebang
-    1th {tier,level} {,prize,prizes} | topper{,s}`,
+    1th {tier,level} {,prize,prizes} | topper{,s} | top counts`,
   prize: `prize{,s} | winner{,s} | winning {ticket,tickets,${SCRATCHER},${SCRATCHERS}}
     prize {tier,level} | ws | dubs | award{,s} | payouts
     payday{,s} | reward{,s} | windfall | haul | dollar tier`,
@@ -53,7 +53,7 @@ export const FIGURE_CONCEPTS = {
     {top,tops,max,maxes,cap,caps} out {,at} | {hit,win,won} it all | {pay,pays,win} at {most,best} | best case {,scenario} | the ceiling {on,for,of}
     {payout,payoff,prize} {cap,ceiling} | best case {payout,prize,win} | how high {,do,can} {,the} prizes go
     most {i,you,we} {can,could} {walk away with,take home,collect} | upper {bound,limit}
-    the new ceiling | the max {on,for}`,
+    the new ceiling | the max {on,for} | {max,maximum} prize available`,
   odds: `odds | chance{,s} | probabilit{y,ies} | likelihood | likely | shot | how {often,hard,rare,easy}
     {win,hit,winning} {rate,frequency,percentage} | 1 in {what,how many} | {often,frequently}
     1 in {x,n} | strike rate | success rate
@@ -81,7 +81,8 @@ export const FIGURE_CONCEPTS = {
     {cover,covers,covering} ${TICKET_PRICE} and then some
     {beat,beats,beating} {break even,a wash,a push} 
     {finish,finishing,being} {,a ticket,a single ticket} in the {black,green}
-    above face | more than repay | more than face | in the black`,
+    above face | more than repay | more than face | in the black
+    {land,lands,landing,end,ends,finish,finishes} in the {green,black}`,
   breakEven: `{break,breaks,breaking} {even,evens} {,prize,prizes,wins,ones,tickets} | breakeven{,s} {,prizes}
     {,get,getting,win,winning} {my,your,our} money back | money back {prizes,ones,wins} | push{,es}
     free ticket{,s} | just a refund | prizes that {,only,just} refund the ticket`,

@@ -12,7 +12,7 @@ export const GRAMMAR_CONCEPTS = {
   what: `what {,all}`,
   when: `when | {what,which} {day,date,month} | how {soon,long ago} | the date the
     {what,which} {year,month and year} | timestamp`,
-  where: `where | whereabouts | who {,has,all} {sold,sells,had} | sold by {who,whom}`,
+  where: `where | whereabouts | who {,has,all} {sold,sells,had} | sold by {who,whom} | who did sell`,
   request: `{tell,show,give,get,find,send} {me,us} | show | list | name | display {the,all} | let me know | check
     {can,could,would,will} you | do you {know,have,happen to know} | {,i am,i was,just} {wondering,curious}
     {,i} {want,wanted,would like,would love,need} to {know,see,ask,find out} | i wonder | {,i am} looking for
@@ -43,11 +43,11 @@ export const GRAMMAR_CONCEPTS = {
     leader{,s} | leads | leading | front runner | friendliest | kindest | nicest | finest | sweetest | healthiest | ranks {1th,highest} | {comes,come} out on top {in,on,for}
     number 1 {in,by,for,on} | {comes,come,finishes,places} {,in} 1th
     best {to worst,2 worst,at the top,on top,1th,1 1th} | least {bad,terrible,awful,horrible}
-    king of the | most {forgiving,efficient} | top seed | top to bottom`,
+    king of the | most {forgiving,efficient} | top seed | top to bottom | {comes,come} out best`,
   worst: `worst | bottom | poorest | weakest | toughest | bad | lousiest | crappiest | stingiest
     slimmest | tightest | harshest | steepest | bleakest | ugliest | meanest | least favorable | dead last | last place | trails
     sorriest | stinkiest | grimmest | {comes,come,finishes,places,ranks} {,in} last | worst {to best,1th}
-    bottom of the barrel | crummiest | stiffest | saddest | dreariest`,
+    bottom of the barrel | crummiest | stiffest | saddest | dreariest | {comes,come} out worst`,
   highest: `highest | biggest | largest | greatest | fattest | richest | {high,highest} to {low,lowest} | descending
     heftiest | hugest | juiciest | grandest | heaviest | desc
     peak | tallest | loftiest | deepest | argmax | most valuable

@@ -132,6 +132,10 @@ export const REPLACEMENTS: Record<string, string> = {
   bucees: 'buc {ee,ees}',
   'el paso': 'el pasos',
   'highest score': 'hi score',
+  // As one word, a chain's name does not read as $1.
+  dollargeneral: '{,a} dollar general{,s}',
+  dollartree: '{,a} dollar tree{,s}',
+  familydollar: 'family dollar',
   'fort worth': 'ft worth | cowtown',
   'san antonio': 'satx | san antone',
   'half million': '{,a} {half,1/2} {,a,of a} {million,mil,mill}',

@@ -33,7 +33,7 @@ export const UNSUPPORTED_CONCEPTS = {
     who {are,do} the {,dallas,houston} {cowboys,texans} {play,playing}`,
   otherStatistic: `median | variance | standard deviation | correlation | correlate | volatility | per capita | revenue | commission
     popular | popularity | {best,top,fastest} {selling,seller,sellers} | fastest | county | counties | miles | color | colors
-    how many people {play,buy} | printing company | sales volume`,
+    how many people {play,buy} | printing company | sales volume | {by,per} {day,week,month} | day by day`,
 };
 
 export const UNSUPPORTED_REPLIES = {

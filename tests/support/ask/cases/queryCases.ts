@@ -150,10 +150,6 @@ export const QUERY_CASES = [
     substrings: ['close date not announced'],
   },
   {
-    chats: ['How many games are on sale, including those that are closing?'],
-    substrings: ['69 games on sale'],
-  },
-  {
     chats: ['Any tickets for $3 or less where I could still win $50,000 or more?'],
     substrings: ['$50,000 or more'],
   },
@@ -162,4 +158,27 @@ export const QUERY_CASES = [
     substrings: ['(ticket price $30 or less)'],
   },
   { chats: ['this store ever sell a top prize?'], outcome: 'clarification' },
+  {
+    chats: ['which games are over 50 percent sold, are not closing, and have a top prize left'],
+    substrings: ['close date not announced'],
+  },
+  {
+    chats: ['need $10s that are closing but still have 2 or more jackpots'],
+    substrings: ['ticket price $10', 'close date announced'],
+  },
+  { chats: ["I'm back on threes. Which is the newest of those?"], substrings: ['ticket price $3'] },
+  { chats: ['how many pending tickets do i have'], substrings: ['You have 1 pending ticket.'] },
+  { chats: ['what was the last ticket I won on'], substrings: ['last logged winning ticket'] },
+  {
+    chats: [
+      'what was my last pending ticket',
+      'my biggest win and my latest win',
+      'fives with the best odds, no sports tickets',
+    ],
+    outcome: 'clarification',
+  },
+  {
+    chats: ['How many games are on sale, including those that are closing?'],
+    substrings: ['69 games on sale'],
+  },
 ];

@@ -63,7 +63,7 @@ export function computeProbabilities(
 }
 
 /** Takes the features of each item, and returns the probability that its label is true. */
-export type SequenceTagger = (featureLists: readonly string[][]) => number[];
+type SequenceTagger = (featureLists: readonly string[][]) => number[];
 
 export function createSequenceTagger(model: SequenceModel): SequenceTagger {
   const indexesByFeature = new Map(model.features.map((feature, index) => [feature, index]));

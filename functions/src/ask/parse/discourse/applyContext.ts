@@ -16,7 +16,7 @@ import {
   hasTag,
   hasText,
   isLocative,
-  isNeeded,
+  hasHighRelevance,
   isRemark,
   omitTerms,
   type Term,
@@ -73,7 +73,7 @@ const readLocation: ContextReader = (clause, askingTerms) => {
       askingTerms.some(isLocative)) ||
     asksForWinners(askingTerms) ||
     (filterTerms(askingTerms, ...TOPIC_TAGS).every(({ tag }) => tag === 'topPrize') &&
-      filterTerms(clause, 'location').some(isNeeded));
+      filterTerms(clause, 'location').some(hasHighRelevance));
   const hasOwnScope =
     hasTag(askingTerms, 'location', 'gameName', 'total', 'statewide') ||
     hasText(askingTerms, 'this 1', 'this game');
@@ -129,7 +129,7 @@ const readFavorites: ContextReader = (clause, askingTerms) =>
   filterTerms(clause, 'favorites').filter(
     (term) =>
       (hasTag(askingTerms, 'those') && term.text !== 'my favorite') ||
-      (isNeeded(term) && !hasTag(askingTerms, 'gameName', 'quantity')),
+      (hasHighRelevance(term) && !hasTag(askingTerms, 'gameName', 'quantity')),
   );
 
 /** "I matched three symbols. How much did I win?" is not about the logged tickets. */

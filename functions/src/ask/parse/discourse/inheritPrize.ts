@@ -13,7 +13,7 @@ import {
   filterTerms,
   hasSequence,
   hasTag,
-  isNeeded,
+  hasHighRelevance,
   isTagged,
   omitTerms,
   type Term,
@@ -47,7 +47,7 @@ function listCountedAmounts(
 ): TermOf<'quantity'>[] {
   const countsThose = hasTag(terms, 'howMany') && hasTag(terms, 'those', 'likeThat');
   return countsThose && !hasTag(sourceTerms, ...GAME_NOUNS, 'topPrize')
-    ? filterQuantities(sourceTerms, 'price').filter(isNeeded)
+    ? filterQuantities(sourceTerms, 'price').filter(hasHighRelevance)
     : [];
 }
 
@@ -80,7 +80,7 @@ function listPrizeTerms(terms: readonly Term[], sourceTerms: readonly Term[]): T
   return amounts.length > 0 &&
     (refersToPrize ||
       hasTag(sourceTerms, 'prize', 'odds') ||
-      (amounts.some(isNeeded) && !hasTag(sourceTerms, 'topPrize')))
+      (amounts.some(hasHighRelevance) && !hasTag(sourceTerms, 'topPrize')))
     ? createPrizePhrase(amounts)
     : filterTerms(sourceTerms, 'topPrize');
 }

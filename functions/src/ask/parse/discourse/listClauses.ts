@@ -2,10 +2,11 @@ import { buildWordSet } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
 import { INTERJECTIONS, NARRATION_OPENERS } from '../../vocabulary/fillerWords';
 import { OWN_TICKET_TAGS, PUNCTUATION, QUESTION_WORDS } from '../terms/tagGroups';
-import { hasTag, isTagged, omitTerms, type Tag, type Term } from '../terms/term';
+import { hasTag, hasHighRelevance, isTagged, omitTerms, type Tag, type Term } from '../terms/term';
 
 const INTERJECTION_WORDS = buildWordSet(INTERJECTIONS);
 const NARRATION_OPENER_WORDS = buildWordSet(NARRATION_OPENERS);
+const REQUEST_VERBS = buildWordSet('need want');
 const WORDS_BEFORE_MAIN_VERB = buildWordSet('not never only i we they he she');
 
 const CLAUSE_OPENERS: Tag[] = [...QUESTION_WORDS, 'narration', 'but'];
@@ -36,6 +37,13 @@ function isNarration({ terms, start }: Segment, tokens: readonly Token[]): boole
   const openerIndex = tokens.findIndex(
     ({ text }, index) => index >= start && !INTERJECTION_WORDS.has(text),
   );
+  // "Need the $10 games that are closing" is a request.
+  if (
+    REQUEST_VERBS.has(tokens[openerIndex]?.text ?? '') &&
+    terms.every(hasHighRelevance) &&
+    !hasTag(terms, 'unknown')
+  )
+    return false;
   // "I want to know" and "my favorites" start with a pronoun too.
   const phrase = terms.find((term) => term.start === openerIndex && term.end - term.start > 1);
   return (
@@ -61,7 +69,8 @@ function opensClause(
 }
 
 function describeClause(segment: Segment, tokens: readonly Token[]): Clause {
-  const spokenKind = isQuestion(segment) ? 'question' : 'fragment';
+  const isRequest = REQUEST_VERBS.has(tokens[segment.start]?.text ?? '');
+  const spokenKind = isRequest || isQuestion(segment) ? 'question' : 'fragment';
   return {
     ...segment,
     kind: isNarration(segment, tokens) ? 'narration' : spokenKind,

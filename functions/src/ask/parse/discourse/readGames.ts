@@ -16,9 +16,10 @@ import {
   areAdjacent,
   createImpliedTerm,
   filterTerms,
+  hasHighRelevance,
   hasSequence,
   hasTag,
-  isNeeded,
+  isExactName,
   isTagged,
   omitTerms,
   type Term,
@@ -42,7 +43,7 @@ function readExcludedGames(clause: Term[], askingTerms: Term[]): Term[] {
   const isExcluded =
     hasSequence(omitTerms(clause, 'any', 'games'), ['exclude'], ['gameName']) ||
     (hasTag(askingTerms, 'other') &&
-      names.some(({ exactGames }) => exactGames.length > 0) &&
+      names.some(isExactName) &&
       !hasTag(askingTerms, 'it', 'than', ...COMPARATIVES));
   return isExcluded && isListQuestion(askingTerms) && !hasTag(askingTerms, 'gameName', 'those')
     ? [createImpliedTerm({ tag: 'exclude' }), ...names]
@@ -85,7 +86,7 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
   const takesName =
     !hasTag(askingTerms, 'games', 'location', 'nearMe', 'favorites') &&
     (selectSubject(askingTerms) !== 'games' || hasTag(askingTerms, 'howMany'));
-  const hasNeededName = takesName && filterTerms(clause, 'gameName').some(isNeeded);
+  const hasNeededName = takesName && filterTerms(clause, 'gameName').some(hasHighRelevance);
   if (!needsGames && !refersBack && !hasNeededName) return [];
 
   const prices = filterQuantities(clause, 'price');
@@ -116,7 +117,7 @@ export function readPreferences(clause: Term[], askingTerms: Term[]): Term[] {
     return [...filterTerms(clause.slice(0, start), ...NEGATIONS), ...clause.slice(start - 1)];
   }
   // "Closing games do not interest me."
-  const closingTerms = filterTerms(clause, 'closing').filter(isNeeded);
+  const closingTerms = filterTerms(clause, 'closing').filter(hasHighRelevance);
   if (
     closingTerms.length > 0 &&
     hasTag(clause, ...NEGATIONS) &&

@@ -2,7 +2,14 @@ import type { PeriodBound } from '../../vocabulary/periods';
 import { selectSubject } from '../selectSubject';
 import { applyBound } from '../terms/applyBound';
 import { OWN_TICKET_TAGS } from '../terms/tagGroups';
-import { filterTerms, findTerm, hasSequence, hasTag, isNeeded, type Term } from '../terms/term';
+import {
+  filterTerms,
+  findTerm,
+  hasSequence,
+  hasTag,
+  hasHighRelevance,
+  type Term,
+} from '../terms/term';
 
 const BOUNDS_BY_WORD = new Map<string, PeriodBound>([
   ['since', 'since'],
@@ -38,7 +45,7 @@ export function readPeriod(clause: Term[], askingTerms: Term[]): Term[] {
   const neededPeriods = periods.filter(
     (period) =>
       lacksPeriod &&
-      (isNeeded(period) ||
+      (hasHighRelevance(period) ||
         period.text.startsWith('since') ||
         period.previousWord === 'about' ||
         hasTag(clause, 'only')),

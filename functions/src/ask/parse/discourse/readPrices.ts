@@ -16,7 +16,7 @@ import {
   hasSequence,
   hasTag,
   hasText,
-  isNeeded,
+  hasHighRelevance,
   isTagged,
   omitTerms,
   type Term,
@@ -70,7 +70,7 @@ export function readPrices(clause: Term[], askingTerms: Term[]): Term[] {
     !hasText(askingTerms, 'that price');
   const namesPricePoint =
     price.unit === 'plural' ||
-    (isNeeded(price) && !PAST_VERBS.has(price.previousWord)) ||
+    (hasHighRelevance(price) && !PAST_VERBS.has(price.previousWord)) ||
     clause[0]?.text === 'if' ||
     price.previousWord === 'paying' ||
     hasTag(askingTerms, 'those', 'exactly') ||

@@ -5,6 +5,7 @@ import {
   hasTag,
   hasText,
   isClosedName,
+  isExactName,
   isRemark,
   isTagged,
   type Tag,
@@ -28,7 +29,7 @@ function isOutranked(
   contextTerms: readonly Term[],
   askingTerms: readonly Term[],
 ): boolean {
-  const isWholeName = term.tag === 'gameName' && term.exactGames.length > 0;
+  const isWholeName = isExactName(term);
   if (isWholeName && hasTag(askingTerms, 'than', 'those', 'each', ...COMPARATIVES)) return false;
   // "At the white elephant I got a Cowboys" names one game.
   if (
@@ -45,7 +46,7 @@ function isOutranked(
 }
 
 /** Returns true for a remark's number, date, store or topic that the question does not refer to. */
-function isStray(term: Term, askingTerms: readonly Term[]): boolean {
+function isUnreferencedEntity(term: Term, askingTerms: readonly Term[]): boolean {
   if (!isRemark(term)) return false;
   const isUnlikely = term.relevance < MIN_VALUE_RELEVANCE;
   switch (term.tag) {
@@ -75,7 +76,7 @@ export function removeIrrelevantEntities(
   return clauses.map((clause) =>
     clause.filter(
       (term) =>
-        (hasTag(clause, 'spend') || !isStray(term, askingTerms)) &&
+        (hasTag(clause, 'spend') || !isUnreferencedEntity(term, askingTerms)) &&
         !isOutranked(term, contextTerms, askingTerms),
     ),
   );

@@ -2,7 +2,7 @@ import { listRemarkFeatures } from '../../classifier/remarks/remarkFeatures';
 import { getClassifiers } from '../../classifier/trainedClassifiers';
 import { isPunctuation, type Token } from '../../text/token';
 import { listRuns } from '../listRuns';
-import { filterTerms, type Term } from '../terms/term';
+import { filterTerms, isExactName, type Term } from '../terms/term';
 
 /** A shorter message has a remark only where punctuation sets one apart. */
 const MIN_TOKEN_COUNT = 12;
@@ -14,9 +14,7 @@ const MIN_TOKEN_COUNT = 12;
 export function scoreRelevance(terms: readonly Term[], tokens: readonly Token[]): Term[] {
   if (tokens.length < MIN_TOKEN_COUNT && !tokens.slice(0, -1).some(isPunctuation))
     return [...terms];
-  const names: Term[] = filterTerms(terms, 'gameName').filter(
-    ({ exactGames }) => exactGames.length > 0,
-  );
+  const names: Term[] = filterTerms(terms, 'gameName').filter(isExactName);
   const remarkProbabilities = getClassifiers().remark(listRemarkFeatures(tokens, names));
   const runs = listRuns(terms);
   const listScoredTerms = (term: Term): Term[] => {

@@ -120,21 +120,21 @@ export const selectByClause: AskingSelector = (clauses) => {
     : joinSelectedTerms(clauses, () => true);
 };
 
-/** Selects every term that is no remark, except for the unknown words of a story. */
+/** Selects every term that is no remark, except for the unknown words of a narration. */
 export const selectByRelevance: AskingSelector = (clauses) => {
   const askingTerms = selectByClause(clauses);
-  // A game in the story cannot be the subject of "which game…?"
+  // A game in the narration cannot be the subject of "which game…?"
   const seeksGame =
     hasSequence(omitTerms(askingTerms, 'quantity'), ['which', 'what'], GAME_NOUNS) ||
     (hasTag(askingTerms, ...SUPERLATIVES) && filterQuantities(askingTerms, 'price').length > 0);
-  const storyTags: Tag[] = seeksGame ? ['unknown', 'gameName'] : ['unknown', 'games'];
+  const narrationTags: Tag[] = seeksGame ? ['unknown', 'gameName'] : ['unknown', 'games'];
   return joinSelectedTerms(
     clauses,
-    (term) => !isRemark(term) && (askingTerms.includes(term) || !isTagged(term, ...storyTags)),
+    (term) => !isRemark(term) && (askingTerms.includes(term) || !isTagged(term, ...narrationTags)),
   );
 };
 
-/** Separates what is asked from the talk around it. */
+/** Separates what is asked from the context around it. */
 export function splitClauses(
   terms: readonly Term[],
   tokens: readonly Token[],

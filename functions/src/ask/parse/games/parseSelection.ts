@@ -3,13 +3,14 @@ import { removeDuplicates } from '../../collections';
 import { satisfiesCondition, type Condition } from '../../metrics/condition';
 import { GAMES_ON_SALE, type Filter, type GameSelection, type NameFilter } from '../../query';
 import { hasWhereCondition, selectSubject } from '../selectSubject';
-import { NEGATIONS, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
+import { COMPARATIVES, NEGATIONS, SUPERLATIVES, TOPIC_TAGS } from '../terms/tagGroups';
 import {
   areAdjacent,
   filterTerms,
   hasSequence,
   hasTag,
   hasText,
+  isExactName,
   isTagged,
   omitTerms,
   type Term,
@@ -71,8 +72,7 @@ function isFamilyName(name: NameTerm, terms: readonly Term[]): boolean {
   if (isPluralName(name)) return true;
   // Beside a whole name, a partial one is one game too: "Lucky 7 Doubler and Multiplier".
   const isListed =
-    isTagged(previous, 'and', 'or') &&
-    filterTerms(terms, 'gameName').some(({ exactGames }) => exactGames.length > 0);
+    isTagged(previous, 'and', 'or') && filterTerms(terms, 'gameName').some(isExactName);
   if (isListed || name.exactGames.some(isOpenGame)) return false;
   return (
     // Claims and logged tickets add up over a family.
@@ -98,7 +98,23 @@ function createNameFilter(name: NameTerm, terms: readonly Term[]): NameFilter {
 }
 
 /** In "Cowboys, game 2754", the name adds nothing to the number; nor does "Lucky 7" in "Tripler Lucky 7". */
-function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
+function isRedundant(name: NameTerm, terms: readonly Term[]): boolean {
+  const listsGames = hasTag(
+    terms,
+    'and',
+    'or',
+    'than',
+    'each',
+    'those',
+    ...NEGATIONS,
+    ...COMPARATIVES,
+  );
+  const names = filterTerms(terms, 'gameName');
+  // "The Word Search version of 30X The Cash"
+  const isApposition =
+    !listsGames &&
+    names.length === 2 &&
+    (name.previousWord === 'of' || isTagged(terms[terms.indexOf(name) + 1], 'pronoun'));
   return names.some((other) => {
     const [game, ...otherGames] = other.familyGames;
     if (!game || other.text === name.text || !name.familyGames.includes(game)) return false;
@@ -107,7 +123,7 @@ function isRedundant(name: NameTerm, names: readonly NameTerm[]): boolean {
       other.text.endsWith(game.id) ||
       (isNarrower &&
         other.exactGames.length === 0 &&
-        (areAdjacent(name, other) || areAdjacent(other, name)))
+        (isApposition || areAdjacent(name, other) || areAdjacent(other, name)))
     );
   });
 }
@@ -164,7 +180,7 @@ export function parseSelection(terms: readonly Term[]): ParsedSelection {
   const priceFilters = readPriceFilters(prices, terms);
 
   const allNames = filterTerms(terms, 'gameName');
-  const names = allNames.filter((name) => !isRedundant(name, allNames));
+  const names = allNames.filter((name) => !isRedundant(name, terms));
   // In "which crossword or Cashword game", the whole name filters the list too.
   const hasFamily = names.some((name) => !findNegation(name, terms) && isFamilyName(name, terms));
   const filterNames = names.filter(

@@ -8,7 +8,7 @@ import {
   isPriceOfName,
   isRankedPrice,
   isStatedPrice,
-  isTicketNickname,
+  isPriceAsNoun,
 } from './roles/priceRules';
 import {
   isAboveEveryPrice,
@@ -81,7 +81,7 @@ const ROLE_RULES: [(surroundings: Surroundings) => boolean, QuantityRole][] = [
   [hasMetricUnit, 'threshold'],
   [isRateUnit, 'rateUnit'],
   [isGameCount, 'limit'],
-  [isTicketNickname, 'price'],
+  [isPriceAsNoun, 'price'],
   [isRankedPrice, 'price'],
   [isResultCount, 'limit'],
   [isBesideTopPrize, 'topPrizeAmount'],

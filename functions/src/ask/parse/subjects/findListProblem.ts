@@ -3,6 +3,7 @@ import { groupBy } from '../../collections';
 import { METRICS } from '../../metrics/metricTable';
 import type { Problem } from '../../query';
 import type { MetricMention } from '../games/findMetricMentions';
+import { isInclusion } from '../games/isInclusion';
 import type { FilterContext, FilterMention } from '../games/parseFilters';
 import type { SortMention } from '../games/parseSort';
 import { CLOSE_TAGS, COMPARATIVES, NEGATIONS } from '../terms/tagGroups';
@@ -52,6 +53,7 @@ function findUnclearTerms(
     (mention) =>
       hasText(filterTerms(mention.phrase.slice(0, 1), 'connector'), 'that', 'where') &&
       !hasTag(mention.terms, 'new') &&
+      !isInclusion(mention, terms) &&
       ![...filters, ...sorts].some((use) => use.mention?.phrase === mention.phrase),
   );
   return [

@@ -40,7 +40,7 @@ function findOmittedTier(terms: readonly Term[], mentions: readonly MetricMentio
 }
 
 /** "Which $10 game has the best odds?" ranks several games, so a single name has another role in it. */
-function findStrayName({ selection }: GameQuery, terms: readonly Term[]): Term[] {
+function findUnusedName({ selection }: GameQuery, terms: readonly Term[]): Term[] {
   const ranksGames =
     hasTag(terms, ...SUPERLATIVES) &&
     hasSequence(terms, ['which'], [...GAME_NOUNS, 'quantity', 'other', 'return']);
@@ -74,7 +74,7 @@ export function findLookupProblem(
   const [unclearTerm] = [
     ...mentions.flatMap(findUnclearTerms),
     ...findOmittedTier(terms, mentions),
-    ...findStrayName(query, terms),
+    ...findUnusedName(query, terms),
     ...findUnresolvedPrize(terms),
   ];
   return unclearTerm ? { kind: 'unclearWords', text: unclearTerm.text } : null;

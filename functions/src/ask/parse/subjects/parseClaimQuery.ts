@@ -99,6 +99,19 @@ function asksForOtherStatistic(terms: readonly Term[]): boolean {
   );
 }
 
+/** A ZIP code narrows a city, so one query cannot cover "Dallas or 77002". */
+function findCityOutsideZipCodes(locations: readonly Location[]): Location | undefined {
+  const storeIds = locations.flatMap((location) =>
+    location.kind === 'zipCode' ? location.storeIds : [],
+  );
+  return locations.find(
+    (location) =>
+      location.kind === 'city' &&
+      storeIds.length > 0 &&
+      !location.storeIds.some((id) => storeIds.includes(id)),
+  );
+}
+
 export function parseClaimQuery(terms: readonly Term[]): Query {
   const selectionTerms = removeCountedLocations(terms);
   const { selection, remainingTerms } = parseSelection(selectionTerms);
@@ -137,6 +150,8 @@ export function parseClaimQuery(terms: readonly Term[]): Query {
   // With no scope, an unknown word is likely to be the scope.
   const unknownTerm = !hasScope && findTerm(terms, 'unknown');
   if (unknownTerm) return rejectQuery({ kind: 'unclearWords', text: unknownTerm.text }, query);
+  const omittedCity = findCityOutsideZipCodes(query.locations);
+  if (omittedCity) return rejectQuery({ kind: 'unclearWords', text: omittedCity.label }, query);
   // One city cannot be ranked.
   const [city, ...otherCities] = listLocationLabels(terms, 'city');
   if (query.groupBy === 'city' && city && otherCities.length === 0)

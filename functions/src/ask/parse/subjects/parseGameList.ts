@@ -10,6 +10,7 @@ import {
   type Sort,
 } from '../../query';
 import { findMetricMentions, type MetricMention } from '../games/findMetricMentions';
+import { isInclusion } from '../games/isInclusion';
 import {
   applyNegations,
   parseImpliedFilters,
@@ -19,22 +20,8 @@ import {
 } from '../games/parseFilters';
 import { parseSorts, type SortMention } from '../games/parseSort';
 import { readLimit, type Amounts } from '../games/readAmounts';
-import {
-  CLOSE_TAGS,
-  GAME_NOUNS,
-  NEGATIONS,
-  PAST_AUXILIARIES,
-  PRIZE_NOUNS,
-} from '../terms/tagGroups';
-import {
-  filterTerms,
-  hasSequence,
-  hasTag,
-  hasText,
-  isTagged,
-  omitTerms,
-  type Term,
-} from '../terms/term';
+import { GAME_NOUNS, NEGATIONS, PAST_AUXILIARIES, PRIZE_NOUNS } from '../terms/tagGroups';
+import { hasSequence, hasTag, hasText, isTagged, omitTerms, type Term } from '../terms/term';
 import { findListProblem } from './findListProblem';
 import { findMisreading } from './findMisreading';
 
@@ -51,21 +38,6 @@ function isAskedFor({ terms, phrase }: MetricMention): boolean {
       // In "which are closing, and when?", the condition precedes the question.
       (term.tag === 'when' && wording.slice(index).some((later) => terms.includes(later))) ||
       (isTagged(term, 'howMany', 'howMuch') && isCounted && terms.some((own) => own === next))
-    );
-  });
-}
-
-/** "Include the closing ones" widens a list, unlike "only include" and "do not include". */
-function isInclusion(mention: MetricMention, terms: readonly Term[]): boolean {
-  return filterTerms(mention.terms, ...CLOSE_TAGS).some((term) => {
-    const earlierTerms = terms.slice(0, terms.indexOf(term));
-    const start = earlierTerms.findLastIndex(
-      (earlier) => !isTagged(earlier, ...GAME_NOUNS, 'those', 'connector', 'auxiliary'),
-    );
-    const [first = term] = earlierTerms.slice(start + 1);
-    return (
-      [first, term].some(({ previousWord }) => previousWord.startsWith('includ')) &&
-      !isTagged(terms[start], 'only', ...NEGATIONS)
     );
   });
 }

@@ -1,7 +1,7 @@
 import { rejectQuery, type Query, type TicketMeasure, type TicketQuery } from '../../query';
 import { parseSelection } from '../games/parseSelection';
 import { readCondition } from '../games/quantityConditions';
-import { GAME_NOUNS } from '../terms/tagGroups';
+import { GAME_NOUNS, NEGATIONS } from '../terms/tagGroups';
 import {
   filterTerms,
   findTerm,
@@ -36,7 +36,10 @@ function readLatest(terms: readonly Term[]): TicketQuery['latest'] {
   if (!findWording(terms, LATEST_WORDING)) return null;
   const end = terms.findIndex((term) => isTagged(term, 'and'));
   const isAboutWins = hasTag(end < 0 ? terms : terms.slice(0, end), 'ownWinnings', 'prize', 'win');
-  const asksForResult = terms.some(({ text }) => /^((my )?(last|latest) )?ticket$/.test(text));
+  // "Did my last ticket win?"
+  const asksForResult =
+    terms.some(({ text }) => /^((my )?(last|latest) )?ticket$/.test(text)) &&
+    !hasText(terms, 'i won', 'that');
   return isAboutWins && !asksForResult ? 'win' : 'purchase';
 }
 
@@ -47,7 +50,11 @@ function findLatestProblem(terms: readonly Term[]): Term | undefined {
     latest &&
     (['since', 'after', 'before'].includes(latest.previousWord) ||
       isTagged(terms[terms.indexOf(latest) + 1], 'quantity', 'tickets'));
-  return isRange ? latest : findTerm(terms, 'unknown', 'total', 'howMany', 'ownNet');
+  if (isRange) return latest;
+  return (
+    findTerm(terms, 'unknown', 'total', 'howMany', 'ownNet', 'ownBestWin', 'highest') ??
+    findWording(terms, /\b(pending|los(t|ing|er|s))\b/)
+  );
 }
 
 function readMeasure(terms: readonly Term[]): TicketMeasure {
@@ -57,8 +64,13 @@ function readMeasure(terms: readonly Term[]): TicketMeasure {
     hasTag(terms, 'highest', 'maxWin') ||
     (hasTag(terms, 'most', 'best') && !hasTag(terms, 'which', 'game', 'games'));
   if (hasTag(terms, 'ownBestWin') || (isAboutWins && isSuperlative)) return 'largestWin';
+  if (
+    hasText(terms, 'pending') &&
+    !hasTag(terms, 'howMuch', 'money', 'ownSpending', 'ownNet', 'ownWinnings', ...NEGATIONS)
+  )
+    return 'pendingCount';
   const asksForCount = terms.some(
-    ({ tag, text }) => tag === 'howMany' || /^(how many|pending|ticket count)/.test(text),
+    ({ tag, text }) => tag === 'howMany' || /^(how many|ticket count)/.test(text),
   );
   if (asksForCount && !hasTag(terms, 'money')) return 'count';
   if (hasTag(terms, 'ownNet', 'profit', 'gone') || findSubtraction(terms)) return 'net';

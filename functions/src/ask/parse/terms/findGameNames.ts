@@ -15,6 +15,7 @@ import { isPunctuation, joinTokens, type Token } from '../../text/token';
 import { isConceptWord } from '../../vocabulary/concepts';
 import { NAME_PREPOSITIONS } from '../../vocabulary/fillerWords';
 import { NAME_STOP_WORDS, WORDS_AFTER_NAME } from '../../vocabulary/names';
+import { MAX_TICKET_PRICE } from './composeQuantities';
 import { listSpans, type Span } from './spans';
 import type { Candidate } from './term';
 
@@ -86,6 +87,7 @@ function isUsedAsName({ tokens, previousText, nextText }: Span, entry: GameNameE
   if (!token || token.text === 'is') return false;
   if (tokens.length > 1) return true;
   if (token.kind === 'number') {
+    if (token.unit === 'plural' && token.value <= MAX_TICKET_PRICE) return false;
     // "the top prize is 250k or more"
     const isPredicate = previousText === 'is' && ['', 'or', 'and', '+'].includes(nextText);
     return token.unit === 'none' || (WORDS_BEFORE_AMOUNT_NAME.has(previousText) && !isPredicate);

@@ -47,7 +47,7 @@ function createLocation(kind: Location['kind'], label: string, stores: readonly 
 }
 
 /** "has Mesquite sold", "now Temple", "Garland's top prizes" */
-function standsAsSubject({ tokens, previousText, nextText }: Span, city: string): boolean {
+function isCitySubject({ tokens, previousText, nextText }: Span, city: string): boolean {
   if (joinTokens(tokens) === `${city.toLowerCase()}s`) return nextText === 'top';
   return WORDS_BEFORE_SUBJECT.has(previousText) && (!nextText || WORDS_AFTER_SUBJECT.has(nextText));
 }
@@ -83,7 +83,7 @@ function findCity(span: Span, index: LocationIndex, isAboutStores: boolean): Loc
     WORDS_BEFORE_CITY.has(span.previousText) ||
     (span.previousText === 'for' && span.tokens.every((token) => token.isCapitalized)) ||
     WORDS_AFTER_CITY.has(span.nextText) ||
-    standsAsSubject(span, stores[0].city) ||
+    isCitySubject(span, stores[0].city) ||
     (span.tokens.length > 1 && stores[0].city.includes(' ')) ||
     (span.previousText === '' && span.nextText === '');
   return isUsedAsCity ? createLocation('city', stores[0].city, stores) : null;

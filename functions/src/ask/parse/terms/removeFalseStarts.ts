@@ -1,7 +1,7 @@
 import { getCommonWords } from '../../text/englishWords';
 import { CORRECTION_FILLERS } from '../../vocabulary/fillerWords';
 import { COMPARATIVES, GAME_NOUNS, NEGATIONS, PUNCTUATION, SUPERLATIVES } from './tagGroups';
-import { areAdjacent, filterTerms, isTagged, type Tag, type Term } from './term';
+import { areAdjacent, filterTerms, isExactName, isTagged, type Tag, type Term } from './term';
 
 const CORRECTION =
   /^(i meant|no (wait|sorry|actually)|(wait|actually) no|correction|or rather|scratch that|make (it|that))$/;
@@ -60,7 +60,7 @@ function isEverydayWord(term: Term, terms: readonly Term[]): boolean {
 
 /** Beside a whole name, a lone everyday word names no second game. */
 export function removeStrayNames(terms: readonly Term[]): Term[] {
-  const hasWholeName = terms.some((term) => term.tag === 'gameName' && term.exactGames.length > 0);
+  const hasWholeName = terms.some(isExactName);
   return terms.filter((term, index) => {
     const isListed = [terms[index - 1], terms[index + 1]].some((other) =>
       isTagged(other, ...NAME_NEIGHBORS),

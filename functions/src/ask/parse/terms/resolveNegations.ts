@@ -50,11 +50,13 @@ function distributeExclusions(terms: readonly Term[]): Term[] {
 function removeRhetoricalNegations(terms: readonly Term[]): Term[] {
   return terms.filter((term, index) => {
     const verb = terms[index - 1];
-    return !(
-      term.text === 'not' &&
-      ['is', 'are'].includes(verb?.text ?? '') &&
-      !verb?.previousWord
-    );
+    // ", are not closing" continues a list of conditions, and ", is not it?" does not.
+    const isListItem =
+      isTagged(terms[index - 2], 'comma') &&
+      isTagged(terms[index + 1], ...EXCLUDED_ITEMS, 'close', 'onSale', 'soldOut');
+    const isRhetorical =
+      ['is', 'are'].includes(verb?.text ?? '') && !verb?.previousWord && !isListItem;
+    return term.text !== 'not' || !isRhetorical;
   });
 }
 

@@ -59,7 +59,7 @@ interface TermText {
   /** The article directly before the term, or an empty string. */
   article: string;
   isCapitalized: boolean;
-  /** The probability that the answer depends on the term. It is near 0 in a story or an aside. */
+  /** The probability that the answer depends on the term. It is near 0 in a narration or an aside. */
   relevance: number;
 }
 
@@ -132,10 +132,15 @@ export function isRemark({ relevance }: Term): boolean {
   return relevance < MAX_REMARK_RELEVANCE;
 }
 
-export function isNeeded({ relevance }: Term): boolean {
+export function hasHighRelevance({ relevance }: Term): boolean {
   return relevance >= MIN_NEEDED_RELEVANCE;
 }
 
 export function isClosedName(term: Term): boolean {
   return term.tag === 'gameName' && !term.familyGames.some(isOpenGame);
+}
+
+/** Returns true for a game's whole name, and false for a part of one. */
+export function isExactName(term: Term | undefined): boolean {
+  return term?.tag === 'gameName' && term.exactGames.length > 0;
 }

@@ -31,13 +31,7 @@ export function isRankedPrice(surroundings: Surroundings): boolean {
 }
 
 /** A price can stand for its ticket: "which fifty", "on a 20", "the highest scoring twenty". */
-export function isTicketNickname({
-  quantity,
-  isBare,
-  previous,
-  next,
-  terms,
-}: Surroundings): boolean {
+export function isPriceAsNoun({ quantity, isBare, previous, next, terms }: Surroundings): boolean {
   if (!isBare || !quantity.values.every((value) => TICKET_PRICES.includes(value))) return false;
   // "which ten most often pays"
   const precedesAdverb = next?.tag === 'most' && isTagged(terms[terms.indexOf(next) + 1], 'odds');
