@@ -15,6 +15,8 @@ export const redemptionRequestSchema = z.object({
   receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
   /** Null keeps the account's price point. */
   pricePoint: pricePointSchema.nullable().default(null),
+  /** True when no purchase or restore produced `receipt`. A sync never changes its owner. */
+  isSync: z.boolean().optional(),
 });
 export type RedemptionRequest = z.infer<typeof redemptionRequestSchema>;
 

@@ -5,7 +5,13 @@ import {
   type RedemptionResult,
 } from '@prizetally/domain/entitlement';
 import { instantSchema } from '@prizetally/domain/user';
-import { getFirestore, Timestamp, type Query } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  Timestamp,
+  type DocumentReference,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createRefusalError } from './refusalError';
 import { getUserReference, readUser, writePricePoint } from './userDocuments';
@@ -20,48 +26,68 @@ interface EntitlementWrite extends Entitlement {
   userId: string;
   /** Applies to Silver alone. Null keeps the user's price point. */
   pricePoint: number | null;
+  /** When true, the write never changes the owner. */
+  isSync?: boolean;
+}
+
+function getEntitlementReference(entitlementId: string): DocumentReference {
+  return getFirestore().collection(ENTITLEMENTS_PATH).doc(entitlementId);
 }
 
 export function queryEntitlements(userId: string): Query {
   return getFirestore().collection(ENTITLEMENTS_PATH).where('userId', '==', userId);
 }
 
-/** Stores one entitlement, and gives the user the best of all that they hold. */
+/** Runs a query, so call it before any other write of `transaction`. */
+async function storeEntitlementAndTier(
+  transaction: Transaction,
+  write: EntitlementWrite,
+  isLapsed: boolean,
+): Promise<void> {
+  const { entitlementId, userId, tier, expiresAt } = write;
+  const owned = await transaction.get(queryEntitlements(userId));
+  const otherEntitlements = owned.docs
+    .filter((snapshot) => snapshot.id !== entitlementId)
+    .map((snapshot) => storedEntitlementSchema.parse(snapshot.data()));
+  const selected = selectEntitlement([write, ...otherEntitlements], Date.now());
+
+  transaction.set(getEntitlementReference(entitlementId), {
+    userId,
+    tier,
+    expiresAt: Timestamp.fromMillis(expiresAt),
+    isLapsed,
+  });
+  transaction.update(getUserReference(userId), {
+    tier: selected.tier,
+    entitlementExpiresAt: Timestamp.fromMillis(selected.expiresAt),
+  });
+}
+
+/** Stores one entitlement, and gives its owner the best of all that they hold. */
 export function writeEntitlement(write: EntitlementWrite): Promise<RedemptionResult> {
-  const { entitlementId, userId, tier, expiresAt, pricePoint } = write;
-  const reference = getFirestore().collection(ENTITLEMENTS_PATH).doc(entitlementId);
+  const { entitlementId, userId, tier, expiresAt, pricePoint, isSync = false } = write;
 
   return getFirestore().runTransaction(async (transaction) => {
-    const [user, stored, owned] = await Promise.all([
+    const [user, stored] = await Promise.all([
       readUser(transaction, userId),
-      transaction.get(reference),
-      transaction.get(queryEntitlements(userId)),
+      transaction.get(getEntitlementReference(entitlementId)),
     ]);
-    // Not the stored expiresAt, which has also passed when the owner has yet to send a renewal.
+    // Uses the verified expiresAt, because the stored one also passes while a renewal is unsent.
     const isLapsed = expiresAt <= Date.now();
-    const hasOtherOwner = stored.exists && stored.get('userId') !== userId;
+    const ownerId = stored.exists ? z.string().parse(stored.get('userId')) : userId;
+    const hasOtherOwner = ownerId !== userId;
     if (hasOtherOwner && isLapsed) {
-      transaction.update(reference, { isLapsed });
+      // An account deletion removes the user document before the entitlements.
+      const owner = await transaction.get(getUserReference(ownerId));
+      if (owner.exists) {
+        await storeEntitlementAndTier(transaction, { ...write, userId: ownerId }, isLapsed);
+      }
       return { pricePointLockedUntil: null };
     }
-    if (hasOtherOwner && !stored.get('isLapsed')) {
+    if (hasOtherOwner && (isSync || !stored.get('isLapsed'))) {
       throw createRefusalError({ reason: 'receiptInUse' }, 'receipt belongs to another account');
     }
-    const otherEntitlements = owned.docs
-      .filter((snapshot) => snapshot.id !== entitlementId)
-      .map((snapshot) => storedEntitlementSchema.parse(snapshot.data()));
-    const selected = selectEntitlement([write, ...otherEntitlements], Date.now());
-
-    transaction.set(reference, {
-      userId,
-      tier,
-      expiresAt: Timestamp.fromMillis(expiresAt),
-      isLapsed,
-    });
-    transaction.update(getUserReference(userId), {
-      tier: selected.tier,
-      entitlementExpiresAt: Timestamp.fromMillis(selected.expiresAt),
-    });
+    await storeEntitlementAndTier(transaction, write, isLapsed);
     if (tier !== 'silver' || pricePoint === null) return { pricePointLockedUntil: null };
     return { pricePointLockedUntil: writePricePoint(transaction, user, pricePoint) };
   });

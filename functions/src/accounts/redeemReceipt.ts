@@ -8,7 +8,7 @@ import { createRefusalError } from './refusalError';
 export async function redeemReceipt(
   receiptVerifier: ReceiptVerifier,
   userId: string,
-  { receipt, pricePoint }: RedemptionRequest,
+  { receipt, pricePoint, isSync }: RedemptionRequest,
 ): Promise<RedemptionResult> {
   const purchase = await receiptVerifier.verifyReceipt(receipt);
   if (!purchase) {
@@ -16,5 +16,5 @@ export async function redeemReceipt(
   }
   // A vendor's id can be too long for a document id, or hold a slash.
   const entitlementId = createHash('sha256').update(purchase.subscriptionId).digest('hex');
-  return writeEntitlement({ ...purchase, entitlementId, userId, pricePoint });
+  return writeEntitlement({ ...purchase, entitlementId, userId, pricePoint, isSync });
 }

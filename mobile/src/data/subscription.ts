@@ -23,15 +23,11 @@ async function redeemReceipt(firebase: FirebaseClient, request: RedemptionReques
 }
 
 /** The purchase's price point must not undo a change that the user has made since. */
-function redeemEarlierPurchase(
-  firebase: FirebaseClient,
+function buildEarlierPurchaseRequest(
   user: User,
   { receipt, pricePoint }: PurchasedEntitlement,
-): Promise<void> {
-  return redeemReceipt(firebase, {
-    receipt,
-    pricePoint: user.pricePoint === null ? pricePoint : null,
-  });
+): RedemptionRequest {
+  return { receipt, pricePoint: user.pricePoint === null ? pricePoint : null };
 }
 
 /** False after the expiry, when the server must select among the user's other entitlements. */
@@ -44,7 +40,10 @@ export async function syncEntitlement({ firebase, billing }: Services, user: Use
   const entitlement = await billing.currentEntitlement();
   if (entitlement === null || isEntitlementInEffect(entitlement, user)) return;
   try {
-    await redeemEarlierPurchase(firebase, user, entitlement);
+    await redeemReceipt(firebase, {
+      ...buildEarlierPurchaseRequest(user, entitlement),
+      isSync: true,
+    });
   } catch (error) {
     // A receipt that the vendor no longer accepts has nothing to synchronize.
     if (getAccountRefusal(error)?.reason !== 'invalidReceipt') throw error;
@@ -70,7 +69,7 @@ export async function purchasePlan(
 export async function restorePlan({ firebase, billing }: Services, user: User): Promise<boolean> {
   const entitlement = await billing.restore();
   if (entitlement === null) return false;
-  await redeemEarlierPurchase(firebase, user, entitlement);
+  await redeemReceipt(firebase, buildEarlierPurchaseRequest(user, entitlement));
   return entitlement.expiresAt > Date.now();
 }
 

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createContext, useEffect } from 'react';
 import { z } from 'zod';
-import { deleteAccount, DELETING_USER_ID_KEY, type DeletionOutcome } from '../data/signOut';
+import { deleteAccount, DELETING_USER_ID_KEY, type DeletionOutcome } from '../data/accountDeletion';
 import { useDeviceValue, type DeviceValue } from './useDeviceValue';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';

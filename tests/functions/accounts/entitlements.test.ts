@@ -1,6 +1,7 @@
 import { resolveAccess } from '@prizetally/domain/access';
 import { queryEntitlements } from '../../../functions/src/accounts/entitlements';
 import { grantTier } from '../../../functions/src/accounts/grantTier';
+import { getUserReference } from '../../../functions/src/accounts/userDocuments';
 import { buildReceipt, DAY_MS, readUser } from '../../support/accountData';
 import { callFunction, createCaller } from '../../support/callFunction';
 import { resetEmulators } from '../../support/emulators';
@@ -98,6 +99,48 @@ describe('redeemReceipt', () => {
     await redeemPurchase(secondCaller);
 
     const call = redeemPurchase(firstCaller);
+
+    await expect(call).rejects.toMatchObject({ details: { reason: 'receiptInUse' } });
+  });
+
+  test("ends the owner's tier when another account reports a lapse", async () => {
+    const [owner, otherCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(owner);
+
+    await redeemPurchase(otherCaller, { expiresAt: 1 });
+
+    expect((await readAccess(owner)).tier).toBe('none');
+  });
+
+  test("selects the owner's next entitlement when another account reports a lapse", async () => {
+    const [owner, otherCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(owner, { subscriptionId: 'second', tier: 'gold' });
+    await redeemPurchase(owner, { tier: 'platinum' });
+
+    await redeemPurchase(otherCaller, { tier: 'platinum', expiresAt: 1 });
+
+    expect((await readAccess(owner)).tier).toBe('gold');
+  });
+
+  test("accepts a lapsed receipt while its owner's deletion is unfinished", async () => {
+    const [owner, otherCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(owner);
+    await getUserReference(owner.userId).delete();
+
+    const call = redeemPurchase(otherCaller, { expiresAt: 1 });
+
+    await expect(call).resolves.toEqual({ pricePointLockedUntil: null });
+  });
+
+  test("refuses another account's sync of a subscription that has resumed", async () => {
+    const [owner, otherCaller] = [await createCaller(), await createCaller()];
+    await redeemPurchase(owner, { expiresAt: 1 });
+
+    const call = callFunction(
+      'redeemReceipt',
+      { receipt: buildReceipt({}), isSync: true },
+      otherCaller,
+    );
 
     await expect(call).rejects.toMatchObject({ details: { reason: 'receiptInUse' } });
   });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setTimeout } from 'node:timers/promises';
+import * as storage from '../../../mobile/src/data/storage';
 import { openSetting, submitBirthDate } from '../../support/accountActions';
 import { ADULT_BIRTH_DATE, listAuthUsers } from '../../support/accountData';
 import { buildGame } from '../../support/buildGame';
@@ -167,6 +168,16 @@ test('clears the device when the server finished a deletion while the app was st
   await app.restart(() => callFunction('deleteAccount', {}, account));
 
   await waitFor(async () => expect(await readDeviceStorage()).not.toContain('users/'));
+});
+
+test('reports a confirmed deletion when clearing the device needs a retry', async () => {
+  await launchGames();
+  jest.spyOn(storage, 'clearUserStorage').mockRejectedValueOnce(new Error('multiRemove failed'));
+  await confirmDeletion();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
 });
 
 test('does not resume a confirmed deletion after a restart', async () => {

@@ -143,6 +143,17 @@ test("sells a plan when another account's subscription has lapsed", async () => 
   await expectUnlockedPrices(userId, [1, 5, 10]);
 });
 
+test("does not take another account's subscription that the app store has resumed", async () => {
+  const receipt = buildReceipt({ subscriptionId: 'resumed', expiresAt: 1 });
+  await callFunction('redeemReceipt', { receipt }, await createCaller());
+  const { billing } = await launchApp();
+  billing.setSubscription({ subscriptionId: 'resumed', tier: 'gold' });
+
+  await pressButton('Continue with Gold');
+
+  expect(await screen.findByText(/belongs to another PrizeTally account/)).toBeOnTheScreen();
+});
+
 test('locks the games and empties the cache when the subscription expires', async () => {
   const { userId, app, billing } = await launchApp();
   await pressButton('Continue with Gold');
