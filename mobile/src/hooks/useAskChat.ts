@@ -24,7 +24,7 @@ export interface Chat {
   /** Whether the next question can refer to the newest turn. */
   hasContext: boolean;
   unansweredQuestion: UnansweredQuestion | null;
-  /** Whether the newest turn's question was sent while ticket or favorite changes were queued. */
+  /** Whether the newest turn's question was sent while ticket or favorite changes were pending. */
   isLastTurnUnsynced: boolean;
   isLimitReached: boolean;
   canAsk: boolean;
@@ -54,8 +54,8 @@ export function useAskChat(gameId: string | undefined): Chat {
     mutationKey,
     async mutationFn(request: { question: string; requestId: string }) {
       // The server answers from its own copy of the tickets and favorites.
-      const { isQueueEmpty } = await store.flushQueue();
-      if (!isQueueEmpty) setUnsyncedRequestId(request.requestId);
+      const { hasPendingChanges } = await store.flushQueue();
+      if (hasPendingChanges) setUnsyncedRequestId(request.requestId);
       const { date, clockOffset } = quota ?? (await fetchQuota());
       const chatTurns = selectChatTurns(history.turns, { chatId, date });
       const previousQuestions = listPreviousQuestions(chatTurns);

@@ -1,4 +1,4 @@
-import type { QueueEntry } from '../data/player/changeQueue';
+import { partitionEntries, type QueueEntry } from '../data/player/changeQueue';
 import { useIsOnline } from './useIsOnline';
 import { usePlayerData } from './usePlayerData';
 
@@ -6,6 +6,7 @@ export type TicketSyncStatus = 'waiting' | 'refused' | null;
 
 interface SyncStatus {
   isDisconnected: boolean;
+  pendingEntries: QueueEntry[];
   /** Empty while connected, because a change then syncs before a label could be read. */
   waitingEntries: QueueEntry[];
   refusedEntries: QueueEntry[];
@@ -19,15 +20,13 @@ function hasTicket(entries: readonly QueueEntry[], ticketId: string): boolean {
 export function useSyncStatus(): SyncStatus {
   const { queueEntries, hasSyncFailed } = usePlayerData();
   const isDisconnected = !useIsOnline() || hasSyncFailed;
-  const waitingEntries = queueEntries.filter(
-    (entry) => isDisconnected && entry.refusalCode === null,
-  );
-  const refusedEntries = queueEntries.filter((entry) => entry.refusalCode !== null);
+  const { pendingEntries, refusedEntries } = partitionEntries(queueEntries);
+  const waitingEntries = isDisconnected ? pendingEntries : [];
 
   function getTicketSyncStatus(ticketId: string): TicketSyncStatus {
     if (hasTicket(refusedEntries, ticketId)) return 'refused';
     return hasTicket(waitingEntries, ticketId) ? 'waiting' : null;
   }
 
-  return { isDisconnected, waitingEntries, refusedEntries, getTicketSyncStatus };
+  return { isDisconnected, pendingEntries, waitingEntries, refusedEntries, getTicketSyncStatus };
 }

@@ -12,6 +12,16 @@ const queueEntrySchema = z.object({
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
+export function partitionEntries(entries: readonly QueueEntry[]): {
+  pendingEntries: QueueEntry[];
+  refusedEntries: QueueEntry[];
+} {
+  return {
+    pendingEntries: entries.filter((entry) => entry.refusalCode === null),
+    refusedEntries: entries.filter((entry) => entry.refusalCode !== null),
+  };
+}
+
 /**
  * One user's changes that the server has not confirmed. Each document has its own storage key, so
  * a newer change replaces an older one atomically and a corrupt value affects no other change.

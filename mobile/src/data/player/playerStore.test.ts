@@ -191,3 +191,22 @@ describe('a refused edit', () => {
     expect(serverData.tickets).toEqual([]);
   });
 });
+
+describe('flushQueue', () => {
+  test('reports a pending change when resumeWrites rejects', async () => {
+    const store = await launchStore();
+    server.sendChange.mockRejectedValue(new Error('unavailable'));
+    await saveChange(store, 'saveTicket');
+    server.resumeWrites.mockRejectedValue(new Error('reconnection failed'));
+
+    await expect(store.flushQueue()).resolves.toEqual({ hasPendingChanges: true });
+  });
+
+  test('does not report a refused change as pending', async () => {
+    const store = await launchStore();
+    server.sendChange.mockResolvedValue({ refusalCode: 'permission-denied' });
+    await saveChange(store, 'saveTicket');
+
+    await expect(store.flushQueue()).resolves.toEqual({ hasPendingChanges: false });
+  });
+});

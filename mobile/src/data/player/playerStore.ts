@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { ChangeQueue, type QueueEntry } from './changeQueue';
+import { ChangeQueue, partitionEntries, type QueueEntry } from './changeQueue';
 import {
   readPlayerCache,
   writeChangedPage,
@@ -84,15 +84,15 @@ export class PlayerStore {
     await this.startSync();
   }
 
-  /** Sends the pending changes, which continues after the timeout. A refused change stays queued. */
-  async flushQueue(): Promise<{ isQueueEmpty: boolean }> {
-    if (this.findPendingEntry()) {
-      await pTimeout(this.resumeSync(), {
-        milliseconds: FLUSH_TIMEOUT_MILLISECONDS,
-        message: false,
-      });
+  /** Waits up to FLUSH_TIMEOUT_MILLISECONDS for the pending changes to be sent. Never rejects. */
+  async flushQueue(): Promise<{ hasPendingChanges: boolean }> {
+    if (!this.findPendingEntry()) return { hasPendingChanges: false };
+    try {
+      await pTimeout(this.resumeSync(), { milliseconds: FLUSH_TIMEOUT_MILLISECONDS });
+    } catch {
+      // After a timeout or a failure, the unsent changes stay queued for the sync loop.
     }
-    return { isQueueEmpty: this.queue.getEntries().length === 0 };
+    return { hasPendingChanges: this.findPendingEntry() !== undefined };
   }
 
   reloadData(): Promise<void> {
@@ -101,12 +101,12 @@ export class PlayerStore {
   }
 
   private async updateRefusedEntries(update: (entry: QueueEntry) => Promise<void>): Promise<void> {
-    const refusedEntries = this.queue.getEntries().filter((entry) => entry.refusalCode !== null);
+    const { refusedEntries } = partitionEntries(this.queue.getEntries());
     await Promise.all(refusedEntries.map(update)).finally(() => this.notifyListeners());
   }
 
   private findPendingEntry(): QueueEntry | undefined {
-    return this.queue.getEntries().find((entry) => entry.refusalCode === null);
+    return partitionEntries(this.queue.getEntries()).pendingEntries[0];
   }
 
   private hasWork(): boolean {

@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { usePlayerData } from '../../hooks/usePlayerData';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { ConfirmModal } from '../../modals/ConfirmModal';
 import { translate } from '../../translations/translate';
 
 export function SignOutModal({ onClose }: { onClose: () => void }): ReactElement {
   const signOut = useSignOut();
-  const { queueEntries, unreadableChangeCount } = usePlayerData();
-  const unsyncedCount = queueEntries.length + unreadableChangeCount;
-  const pendingCount = queueEntries.filter((entry) => entry.refusalCode === null).length;
-  const unsendableCount = unsyncedCount - pendingCount;
+  const { unreadableChangeCount } = usePlayerData();
+  const { pendingEntries, refusedEntries } = useSyncStatus();
+  const pendingCount = pendingEntries.length;
+  const unsendableCount = refusedEntries.length + unreadableChangeCount;
+  const unsyncedCount = pendingCount + unsendableCount;
   return (
     <ConfirmModal
       title={translate('signOut.title')}
