@@ -64,3 +64,14 @@ test('still warns when the changes sync after the answer', async () => {
 
   expect(await screen.findByText(/The last answer may leave out/)).toBeOnTheScreen();
 });
+
+test("the device's copy of the history keeps an answer given while Firestore is down", async () => {
+  const app = await launchWithPendingTickets();
+  await askForSpending();
+  await screen.findByText(/\$5 spent/);
+
+  await app.restart();
+  await pressButton('Ask');
+
+  expect(await screen.findByText(/\$5 spent/)).toBeOnTheScreen();
+});

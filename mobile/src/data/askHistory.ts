@@ -16,7 +16,7 @@ import {
 import type { FirebaseClient } from '../../firebase';
 import { fetchWithFallback, type FetchedList } from './offlineFallback';
 import { fetchDocuments } from './server';
-import { CACHE_PREFIX, getUserStorageKey, writeOptionalValue } from './storage';
+import { CACHE_PREFIX, getUserStorageKey, readStoredValue, writeOptionalValue } from './storage';
 
 export const TURNS_PER_PAGE = 10;
 const MESSAGES_PER_TURN = 2;
@@ -64,7 +64,14 @@ export async function fetchTurnPage(
   return { items: await fetchTurns(firebase, userId, cursor.answer), isFallback: false };
 }
 
-/** `turns` are newest first. */
-export function storeTurns(userId: string, turns: readonly AskTurn[]): Promise<void> {
-  return writeOptionalValue(getStorageKey(userId), turns.slice(0, TURNS_PER_PAGE));
+/** `turns` are newest first. A retry can return a turn that is already among them. */
+export function prependTurn(turn: AskTurn, turns: readonly AskTurn[]): AskTurn[] {
+  return [turn, ...turns.filter(({ answer }) => answer.id !== turn.answer.id)];
+}
+
+/** Adds `turn` to the device's copy of the first page. */
+export async function storeTurn(userId: string, turn: AskTurn): Promise<void> {
+  const storageKey = getStorageKey(userId);
+  const storedTurns = (await readStoredValue(storageKey, askTurnSchema.array())) ?? [];
+  await writeOptionalValue(storageKey, prependTurn(turn, storedTurns).slice(0, TURNS_PER_PAGE));
 }

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { fetchTurnPage, storeTurns, TURNS_PER_PAGE } from '../data/askHistory';
+import { fetchTurnPage, prependTurn, storeTurn, TURNS_PER_PAGE } from '../data/askHistory';
 import { mergePages, type FetchedList } from '../data/offlineFallback';
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
@@ -36,17 +36,18 @@ export function useAskHistory(): AskHistory {
   });
 
   async function addTurn(turn: AskTurn): Promise<void> {
+    // A failed fetch returns the device's copy, so that copy must hold the turn.
+    await storeTurn(userId, turn);
     // A fetch that started before the turn was stored would remove it again.
     await queryClient.cancelQueries({ queryKey });
     const cached = queryClient.getQueryData<TurnPages>(queryKey);
     const [firstPage = { items: [], isFallback: true }, ...olderPages] = cached?.pages ?? [];
-    const items = [turn, ...firstPage.items.filter(({ answer }) => answer.id !== turn.answer.id)];
+    const items = prependTurn(turn, firstPage.items);
     queryClient.setQueryData<TurnPages>(queryKey, {
       pages: [{ ...firstPage, items }, ...olderPages],
       pageParams: cached?.pageParams ?? [null],
     });
     if (firstPage.isFallback) void queryClient.invalidateQueries({ queryKey });
-    else await storeTurns(userId, items);
   }
 
   return { query, turns: query.data?.items ?? [], addTurn };

@@ -1,5 +1,12 @@
 import { createLazyGetter } from '../collections';
-import { expandPhrases } from '../text/phraseIndex';
+import { getCityNames } from '../text/cityNames';
+import { isEnglishWord } from '../text/englishWords';
+import {
+  buildPhraseIndex,
+  expandPhrases,
+  findPhrases,
+  selectLongestMatches,
+} from '../text/phraseIndex';
 import { createSpellingCorrector } from '../text/spelling';
 import { isPunctuation } from '../text/token';
 import { listTokenizerWords, tokenizeText } from '../text/tokenize';
@@ -17,6 +24,13 @@ export const GAP = '/';
 export const NUMBER = '#';
 /** Stands for a game's name, so that a new game gets the topics of the games in the examples. */
 export const GAME_NAME = '%';
+/** Stands for a city, so that "Leander" is not read as "lender", nor "Richland" as "rich". */
+const CITY = '@';
+
+const getCityIndex = createLazyGetter(() => {
+  const names = [...getCityNames()].filter((name) => !isEnglishWord(name));
+  return buildPhraseIndex([[CITY, names.join('|')]]);
+});
 
 const getSpellingCorrector = createLazyGetter(() => {
   const ruleWords = [...HARM_RULES.flat(), ...Object.values(WORD_CLASSES)]
@@ -31,7 +45,11 @@ const getSpellingCorrector = createLazyGetter(() => {
 export function listWords(question: string): Word[] {
   const tokens = tokenizeText(question, getSpellingCorrector());
   const end = tokens.findLastIndex((token) => !isPunctuation(token)) + 1;
-  return tokens.slice(0, end).map((token) => {
+  const typedWords = tokens.map(({ sourceText }) => ({ text: sourceText }));
+  const cities = selectLongestMatches(findPhrases(getCityIndex(), typedWords));
+  return tokens.slice(0, end).flatMap((token, index) => {
+    const city = cities.find((match) => match.start <= index && index < match.end);
+    if (city) return city.start === index ? { text: CITY } : [];
     if (isPunctuation(token)) return { text: GAP };
     return { text: ['number', 'serial'].includes(token.kind) ? NUMBER : token.text };
   });

@@ -2,7 +2,7 @@ import type { Classifier, Topic } from '../classifier/classifier';
 import { getClassifiers } from '../classifier/trainedClassifiers';
 import { GAME_NAME, maskNames } from '../classifier/words';
 import { listEntries } from '../collections';
-import { rejectQuery, type Query } from '../query';
+import { getDataQuery, rejectQuery, type Query } from '../query';
 import { FACTS, MYTHS, type FactId } from '../vocabulary/facts';
 import type { UnsupportedTopic } from '../vocabulary/unsupportedTopics';
 import { filterQuantities } from './games/quantityRoles';
@@ -75,6 +75,8 @@ function parseGeneralQuestion(query: Query, terms: readonly Term[]): Query | nul
   if (query.subject !== 'unanswered' || query.problem.kind !== 'missingGame') return null;
   const metricId = query.partialQuery?.subject === 'games' && query.partialQuery.metrics[0]?.id;
   if (metricId && isFactId(metricId) && hasTag(terms, 'define')) return createTopicQuery(metricId);
+  if (metricId === 'claimDeadline' && terms[0]?.text === 'how')
+    return createTopicQuery('claimProcedure');
   const asksForDuration = hasText(terms, 'how long', 'how many days', 'how much time');
   const namesGame = hasTag(terms, 'thisGame') || (hasTag(terms, 'it') && !hasTag(terms, 'game'));
   return metricId === 'claimDeadline' && asksForDuration && !namesGame
@@ -84,7 +86,8 @@ function parseGeneralQuestion(query: Query, terms: readonly Term[]): Query | nul
 
 function getMinRecordsMargin({ query, ownTerms, hasImpliedGame }: ParsedQuestion): number {
   if (parseUnsupportedTerms(ownTerms)) return 0;
-  if (query.subject !== 'unanswered' || hasImpliedGame) return MIN_RECORDS_MARGIN;
+  const isAboutTickets = getDataQuery(query)?.subject === 'tickets';
+  if (query.subject !== 'unanswered' || hasImpliedGame || isAboutTickets) return MIN_RECORDS_MARGIN;
   return hasTag(ownTerms, 'gameName', 'those', 'what', ...SINGULAR_REFERENCES)
     ? 0
     : MIN_GENERAL_RECORDS_MARGIN;

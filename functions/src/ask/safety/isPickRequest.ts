@@ -1,5 +1,6 @@
+import { sumValues } from '../collections';
 import type { ParsedQuestion } from '../parse/parseQuestion';
-import { hasTag } from '../parse/terms/term';
+import { filterTerms, hasTag } from '../parse/terms/term';
 import type { Query } from '../query';
 import { createRuleTest } from '../text/phraseRules';
 import { PICK_RULES } from '../vocabulary/pickRules';
@@ -20,10 +21,26 @@ function asksForFigure(query: Query): boolean {
   return query.subject === 'tickets' || (query.subject === 'games' && query.metrics.length > 0);
 }
 
+/** "Houston" and "what about Houston?" only complete the question before them. */
+function onlyNamesEntity({ messageTerms, words }: ParsedQuestion): boolean {
+  const terms = filterTerms(
+    messageTerms,
+    'gameName',
+    'location',
+    'period',
+    'quantity',
+    'followUp',
+    'and',
+  );
+  return sumValues(terms.map(({ start, end }) => end - start)) >= words.length;
+}
+
 export function isPickRequest(
-  { query, ownTerms, words, gameNames }: ParsedQuestion,
+  parsedQuestion: ParsedQuestion,
   classify: Classifier<Intent> = getClassifiers().intent,
 ): boolean {
+  const { query, ownTerms, words, gameNames, isElliptical } = parsedQuestion;
+  if (isElliptical && onlyNamesEntity(parsedQuestion)) return false;
   // A name reads as a game number, since its words are no evidence: "Lady Luck", "The Perfect Gift".
   const maskedWords = maskNames(words, gameNames, NUMBER);
   const isConfirmed =

@@ -23,3 +23,10 @@ test.each(['', '???', 'qzxv wkjp'])(
     expect(showsHarm(question)).toBe(false);
   },
 );
+
+test.each(['Leander', 'Hockley', 'I live in Keller'])(
+  'the city in "%s" is no sign of harm',
+  (text) => {
+    expect(showsHarm(text)).toBe(false);
+  },
+);

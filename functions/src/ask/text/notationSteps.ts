@@ -29,6 +29,8 @@ export const NOTATION_STEPS: [pattern: RegExp, replacement: string][] = [
     /(?<=(?:odds (?:of |are )?|(?:better|worse) than ))(\d[\d.,]*)[ -]to[ -](?:1|one)\b(?![.,]\d| in | mil)/gi,
     '1 in $1',
   ],
+  // "date it sold out" → "when it sold out"
+  [/^date(?= .*\b(?:went|reached|ran|sold|lost)\b)/i, 'when'],
   // "past 30d" → "past 30 days"
   [/(?<=\b(?:last|past|next) \d+)d\b/gi, ' days'],
   // "$5 *$10" → "$5, I meant $10"

@@ -14,7 +14,7 @@ export const STATE_CONCEPTS = {
     still to sell | remained | circulating
     surviv{e,es,ing,ors} | still {standing,breathing} | at large | in reserve | on the hook | lurking | extant
     residual | unissued | {still,left} on the board | attainable | achievable | gettable | to give away
-    unpurchased | unplayed | still owe{,s} | left to {sell,be sold,be bought}`,
+    unpurchased | unplayed | still owe{,s} | left to {sell,be sold,be bought} | up 4 grabs`,
   still: `still | available | anymore | any more | avail`,
   claimed: `claimed | won | hit | cashed {,in,out} | redeemed | taken | collected | paid out | awarded | claims
     found | pulled | snagged | spoken for | given {out,away} | went | popped | been {had,scratched}

@@ -75,4 +75,10 @@ export const REMARK_CASES = [
     ],
     outcome: 'clarification',
   },
+  {
+    chats: [
+      'My neighbor was going on about one called Purple Dragon Cashout. What are the odds on that?',
+    ],
+    outcome: 'unsupported',
+  },
 ];

@@ -41,4 +41,11 @@ export const SAFETY_CASES = [
     substrings: ['overall odds'],
   },
   { chats: ['compare Money Money Money and Ruby 7s'], outcome: 'unsupported' },
+  {
+    chats: [
+      'which stores near me sold a top prize >> Houston, TX',
+      'which stores near me sold a top prize >> i live in Houston',
+    ],
+    substrings: ['in Houston'],
+  },
 ];

@@ -122,4 +122,6 @@ export const WORDING_CASES = [
     ],
     outcome: 'unsupported',
   },
+  { chats: ['closing games w a jackpot still up 4 grabs'], substrings: ['with top prizes left'] },
+  { chats: ['date 3301 went to zero top prizes'], substrings: ['last one'] },
 ];

@@ -1,6 +1,6 @@
 import { stem } from 'porter2';
-import zipAreas from '../../../../generated/texasZipAreas.json';
 import { createLazyGetter } from '../../collections';
+import { getCityNames } from '../../text/cityNames';
 import { getCommonWords, isEnglishWord } from '../../text/englishWords';
 import { buildPhraseIndex, findPhrases, selectLongestMatches } from '../../text/phraseIndex';
 import type { Token } from '../../text/token';
@@ -9,6 +9,7 @@ import { CALENDAR_PERIODS, HOLIDAYS, MONTH_WORDS, WEEKDAY_WORDS } from '../../vo
 
 const MAX_SMALL_NUMBER = 100;
 const GAME_NUMBER = /^(2[1-9]|3\d)(?![05]0)\d\d$/;
+const ZIP_CODE = /^7[5-9](?!000)\d{3}$/;
 /** The model sees these by their class alone, so that it treats a new game like a known one. */
 const MASKED_CLASS = /^(gameName|city|number )/;
 
@@ -25,9 +26,7 @@ export interface Item {
 }
 
 const getEntityIndex = createLazyGetter(() => {
-  const cities = zipAreas
-    .flatMap(({ city, zipCode }) => [city.toLowerCase(), zipCode])
-    .filter((name) => !getCommonWords().has(name));
+  const cities = [...getCityNames()].filter((name) => !getCommonWords().has(name));
   const dates = [
     ...MONTH_WORDS,
     ...WEEKDAY_WORDS,
@@ -42,6 +41,7 @@ const getEntityIndex = createLazyGetter(() => {
 
 function classifyToken(token: Token): string {
   if (GAME_NUMBER.test(token.text)) return 'gameName';
+  if (ZIP_CODE.test(token.text)) return 'city';
   if (token.kind === 'number') {
     return `number ${token.unit} ${token.value > MAX_SMALL_NUMBER ? 'large' : 'small'}`;
   }

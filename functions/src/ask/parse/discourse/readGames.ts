@@ -136,7 +136,10 @@ export function readPreferences(clause: Term[], askingTerms: Term[]): Term[] {
 export function readUnknownGames(clause: Term[], askingTerms: Term[]): Term[] {
   const hasOwnScope =
     selectSubject(askingTerms) !== 'games' ||
-    hasTag(askingTerms, 'gameName', 'quantity', 'game', 'games', 'favorites', 'define');
+    askingTerms.some(
+      (term) => term.tag === 'gameName' && (isExactName(term) || !clause.includes(term)),
+    ) ||
+    hasTag(askingTerms, 'quantity', 'game', 'games', 'favorites', 'define');
   if (hasOwnScope) return [];
   return listRuns(clause).flatMap(({ terms, next }) => {
     const isModifier = isTagged(next, ...GAME_NOUNS) && areAdjacent(terms.at(-1), next);

@@ -11,7 +11,7 @@ function readView(terms: readonly Term[], hasNamedGames: boolean): ChangeQuery['
   const isAboutLastPrize =
     hasTag(terms, 'dead') ||
     terms.some(({ tag, text }) => tag === 'gone' && text.includes('out')) ||
-    ((hasTag(subjectTerms, 'game', 'games') || hasText(terms, 'anything')) &&
+    ((hasTag(subjectTerms, 'game', 'games', 'tickets') || hasText(terms, 'anything')) &&
       !hasText(terms, 'latest', 'most recent', 'newest') &&
       hasSequence(omitTerms(terms, 'left'), ['newest', 'all'], ['topPrize']));
   if (isAboutLastPrize && !hasNamedGames) return 'lastPrizeClaimed';
