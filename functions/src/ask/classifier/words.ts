@@ -36,17 +36,18 @@ const getSpellingCorrector = createLazyGetter(() => {
   const ruleWords = [...HARM_RULES.flat(), ...Object.values(WORD_CLASSES)]
     .flatMap(expandPhrases)
     .flat();
-  return createSpellingCorrector(
+  const correctSpelling = createSpellingCorrector(
     new Set([...getVocabularyWords(), ...ruleWords, ...listTokenizerWords()]),
   );
+  const cityWords = new Set([...getCityNames()].flatMap((name) => name.split(' ')));
+  return (word: string) => (cityWords.has(word) ? word : correctSpelling(word));
 });
 
 /** Returns the words that the rules and the classifier read, without the final punctuation. */
 export function listWords(question: string): Word[] {
   const tokens = tokenizeText(question, getSpellingCorrector());
   const end = tokens.findLastIndex((token) => !isPunctuation(token)) + 1;
-  const typedWords = tokens.map(({ sourceText }) => ({ text: sourceText }));
-  const cities = selectLongestMatches(findPhrases(getCityIndex(), typedWords));
+  const cities = selectLongestMatches(findPhrases(getCityIndex(), tokens));
   return tokens.slice(0, end).flatMap((token, index) => {
     const city = cities.find((match) => match.start <= index && index < match.end);
     if (city) return city.start === index ? { text: CITY } : [];
