@@ -2,7 +2,7 @@ import { rejectQuery, type Query } from '../query';
 import type { Token } from '../text/token';
 import { applyContext } from './discourse/applyContext';
 import type { Conversation } from './discourse/conversation';
-import { listClauses } from './discourse/listClauses';
+import { listClauses, type Clause } from './discourse/listClauses';
 import { applyReferenceBound } from './discourse/readPeriod';
 import { resolveReferences } from './discourse/resolveReferences';
 import {
@@ -62,8 +62,8 @@ function parseTerms(
   return ignoredTerm ? rejectQuery({ kind: 'unclearWords', text: ignoredTerm.text }, query) : query;
 }
 
-function hasNarration(messageTerms: readonly Term[], tokens: readonly Token[]): boolean {
-  return listClauses(messageTerms, tokens).some(
+function hasNarration(clauses: readonly Clause[]): boolean {
+  return clauses.some(
     ({ kind, terms }) =>
       kind === 'narration' || terms.some(({ relevance }) => relevance < MIN_REQUIRED_RELEVANCE),
   );
@@ -81,15 +81,15 @@ export function readMessage(
   tokens: readonly Token[],
   { calendar, conversation }: ReadingContext,
 ): Reading {
+  const clauses = listClauses(messageTerms, tokens);
   const createReading = (selectAskingTerms: AskingSelector): Reading => {
-    const ownTerms = applyContext(splitClauses(messageTerms, tokens, selectAskingTerms));
+    const ownTerms = applyContext(splitClauses(clauses, tokens, selectAskingTerms));
     const terms = applyReferenceBound(resolveReferences(ownTerms, conversation));
     return { query: parseTerms(terms, messageTerms, calendar), terms, ownTerms };
   };
   const clauseReading = createReading(selectByClause);
-  // A message with no story has nothing to leave out: "price = 10, sort by odds".
-  const isComplete =
-    !omitsCondition(clauseReading, messageTerms) || hasNarration(messageTerms, tokens);
+  // A message with no narration has nothing to leave out: "price = 10, sort by odds".
+  const isComplete = !omitsCondition(clauseReading, messageTerms) || hasNarration(clauses);
   if (isComplete && clauseReading.query.subject !== 'unanswered') return clauseReading;
 
   const relevanceReading = createReading(selectByRelevance);

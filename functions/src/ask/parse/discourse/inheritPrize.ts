@@ -40,7 +40,7 @@ function createPrizePhrase(amounts: readonly Term[]): Term[] {
   ]);
 }
 
-/** Before "how many of those are left?", a needed amount is a prize unless it describes a ticket. */
+/** Before "how many of those are left?", a relevant amount is a prize unless it describes a ticket. */
 function listCountedAmounts(
   terms: readonly Term[],
   sourceTerms: readonly Term[],

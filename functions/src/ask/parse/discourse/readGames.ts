@@ -86,8 +86,8 @@ export function readGames(clause: Term[], askingTerms: Term[]): Term[] {
   const takesName =
     !hasTag(askingTerms, 'games', 'location', 'nearMe', 'favorites') &&
     (selectSubject(askingTerms) !== 'games' || hasTag(askingTerms, 'howMany'));
-  const hasNeededName = takesName && filterTerms(clause, 'gameName').some(hasHighRelevance);
-  if (!needsGames && !refersBack && !hasNeededName) return [];
+  const hasRelevantName = takesName && filterTerms(clause, 'gameName').some(hasHighRelevance);
+  if (!needsGames && !refersBack && !hasRelevantName) return [];
 
   const prices = filterQuantities(clause, 'price');
   return clause.flatMap((term, index) => {

@@ -42,7 +42,7 @@ export function readPeriod(clause: Term[], askingTerms: Term[]): Term[] {
     (selectSubject(askingTerms) !== 'games' ||
       hasTag(askingTerms, 'start', 'new', 'claimed', ...OWN_TICKET_TAGS)) &&
     !hasTag(askingTerms, 'vaguePeriod', 'when', 'gameName', 'left', 'all', 'newest');
-  const neededPeriods = periods.filter(
+  const relevantPeriods = periods.filter(
     (period) =>
       lacksPeriod &&
       (hasHighRelevance(period) ||
@@ -50,5 +50,5 @@ export function readPeriod(clause: Term[], askingTerms: Term[]): Term[] {
         period.previousWord === 'about' ||
         hasTag(clause, 'only')),
   );
-  return neededPeriods.flatMap((period) => [...filterTerms(clause, 'exclude'), period]);
+  return relevantPeriods.flatMap((period) => [...filterTerms(clause, 'exclude'), period]);
 }

@@ -15,7 +15,7 @@ import {
   type Term,
 } from '../terms/term';
 import { isConstraint, isRestriction } from './isConstraint';
-import { listClauses, type Clause } from './listClauses';
+import type { Clause } from './listClauses';
 import { markPreferences } from './markPreferences';
 
 const CONTINUATION_WORDS = buildWordSet('in among within at under over with and that but though');
@@ -93,13 +93,11 @@ export function joinClauses(clauses: readonly (readonly Term[])[]): Term[] {
 
 function joinSelectedTerms(
   clauses: readonly Clause[],
-  isSelected: (term: Term, clause: Clause) => boolean,
+  isSelected: (term: Term) => boolean,
 ): Term[] {
   return joinClauses(
     clauses
-      .map((clause) =>
-        omitTerms(clause.terms, 'narration').filter((term) => isSelected(term, clause)),
-      )
+      .map((clause) => omitTerms(clause.terms, 'narration').filter(isSelected))
       .filter((terms) => terms.length > 0),
   );
 }
@@ -109,10 +107,8 @@ export type AskingSelector = (clauses: readonly Clause[]) => Term[];
 
 /** Selects the clauses that ask, without their remarks. With no such clause, all of them ask. */
 export const selectByClause: AskingSelector = (clauses) => {
-  const askingTerms = joinSelectedTerms(
-    clauses,
-    (term, clause) => !isRemark(term) && isAsking(clause, clauses),
-  );
+  const askingClauses = clauses.filter((clause) => isAsking(clause, clauses));
+  const askingTerms = joinSelectedTerms(askingClauses, (term) => !isRemark(term));
   if (hasTag(askingTerms, ...DOMAIN_TAGS, 'followUp', 'which', 'howMany')) return askingTerms;
   const relevantTerms = joinSelectedTerms(clauses, (term) => !isRemark(term));
   return hasTag(relevantTerms, ...DOMAIN_TAGS, 'where')
@@ -136,11 +132,10 @@ export const selectByRelevance: AskingSelector = (clauses) => {
 
 /** Separates what is asked from the context around it. */
 export function splitClauses(
-  terms: readonly Term[],
+  clauses: readonly Clause[],
   tokens: readonly Token[],
-  selectAskingTerms = selectByClause,
+  selectAskingTerms: AskingSelector,
 ): SplitQuestion {
-  const clauses = listClauses(terms, tokens);
   const askingTerms = selectAskingTerms(clauses);
   return {
     askingTerms,

@@ -41,7 +41,7 @@ export function applyCorrections(terms: readonly Term[]): Term[] {
 }
 
 /** "a lady asked", "at the holiday lunch", "bingo at the VFW, so Bingo Times 20" */
-function isEverydayWord(term: Term, terms: readonly Term[]): boolean {
+function isCommonWord(term: Term, terms: readonly Term[]): boolean {
   if (term.tag !== 'gameName' || term.exactGames.length > 0) return false;
   const next = terms[terms.indexOf(term) + 1];
   const modifiesNoun =
@@ -65,6 +65,6 @@ export function removeStrayNames(terms: readonly Term[]): Term[] {
     const isListed = [terms[index - 1], terms[index + 1]].some((other) =>
       isTagged(other, ...NAME_NEIGHBORS),
     );
-    return !hasWholeName || isListed || !isEverydayWord(term, terms);
+    return !hasWholeName || isListed || !isCommonWord(term, terms);
   });
 }

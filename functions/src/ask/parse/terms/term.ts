@@ -5,7 +5,7 @@ import type { NumberUnit } from '../../text/token';
 import type { Concept } from '../../vocabulary/concepts';
 
 const MAX_REMARK_RELEVANCE = 0.2;
-const MIN_NEEDED_RELEVANCE = 0.75;
+const MIN_HIGH_RELEVANCE = 0.75;
 
 /** One wording of a time has a different range for each kind of question. */
 export interface Period {
@@ -133,7 +133,7 @@ export function isRemark({ relevance }: Term): boolean {
 }
 
 export function hasHighRelevance({ relevance }: Term): boolean {
-  return relevance >= MIN_NEEDED_RELEVANCE;
+  return relevance >= MIN_HIGH_RELEVANCE;
 }
 
 export function isClosedName(term: Term): boolean {
